@@ -1,0 +1,3 @@
+export * from './builders';
+export * from './random';
+export * from './simulateHistory';
