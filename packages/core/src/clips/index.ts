@@ -1,1 +1,3 @@
-export {};
+export * from './clipReadingSchema';
+export * from './clipReadingText';
+export * from './types';
