@@ -1,1 +1,3 @@
+export * from './assessSafety';
 export * from './detectRedFlags';
+export * from './safetyText';

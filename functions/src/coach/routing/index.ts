@@ -1,0 +1,2 @@
+export * from './routeMessage';
+export * from './types';
