@@ -1,1 +1,16 @@
-export {};
+export { findBestTime, getCalmSec, type BestTime } from './calmTime';
+export * from './chartPoints';
+export * from './computeInsights';
+export * from './decline';
+export * from './forecast';
+export * from './goal';
+export * from './milestones';
+export * from './patterns';
+export * from './plateau';
+export * from './recentDays';
+export * from './recoveries';
+export * from './recurringSigns';
+export type { TimeOfDay } from './timeOfDay';
+export * from './totals';
+export * from './trend';
+export * from './weeklySummary';

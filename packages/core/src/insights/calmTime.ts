@@ -1,0 +1,67 @@
+import type { LoggedSession } from '../model/records';
+import { getObservedCalmSec } from '../plan/countedSessions';
+import { getLowerMedian } from './statistics';
+
+const MEDIAN_WINDOW_SIZE = 3;
+const MIN_MEASURED_TARGET_FRACTION = 0.8;
+
+export interface BestTime {
+  durationSec: number;
+  /** The first session that reached `durationSec`. */
+  session: LoggedSession;
+  /** True when the latest session exceeded an earlier calm absence. */
+  isNewBest: boolean;
+}
+
+export function isCalmAbsence(session: LoggedSession): boolean {
+  return session.type === 'absence' && session.outcome === 'calm';
+}
+
+/** Returns `actualSec` when calm, and the observed calm time otherwise. */
+export function getCalmSec(session: LoggedSession): number {
+  return session.outcome === 'calm'
+    ? session.actualSec
+    : getObservedCalmSec(session);
+}
+
+/** False for a calm absence that the owner cut short, which does not measure the dog's limit. */
+export function isMeasuredAbsence(session: LoggedSession): boolean {
+  return (
+    session.type === 'absence' &&
+    (session.outcome !== 'calm' ||
+      session.actualSec >= session.plannedSec * MIN_MEASURED_TARGET_FRACTION)
+  );
+}
+
+/**
+ * Returns the calm time at the end of `absences`: the last one's when it was
+ * calm, and otherwise a median, so that one bad session does not decide it.
+ */
+export function getFinalCalmSec(
+  absences: readonly LoggedSession[],
+): number | undefined {
+  const lastAbsence = absences[absences.length - 1];
+  return lastAbsence?.outcome === 'calm'
+    ? lastAbsence.actualSec
+    : getLowerMedian(absences.slice(-MEDIAN_WINDOW_SIZE).map(getCalmSec));
+}
+
+export function findBestTime(
+  countedSessions: readonly LoggedSession[],
+): BestTime | undefined {
+  const latestSession = countedSessions[countedSessions.length - 1];
+  let bestTime: BestTime | undefined;
+  for (const session of countedSessions) {
+    if (
+      isCalmAbsence(session) &&
+      session.actualSec > (bestTime?.durationSec ?? 0)
+    ) {
+      bestTime = {
+        durationSec: session.actualSec,
+        session,
+        isNewBest: bestTime !== undefined && session === latestSession,
+      };
+    }
+  }
+  return bestTime;
+}

@@ -1,0 +1,122 @@
+import { MAX_TARGET_SEC } from '../model/limits';
+import type { Dog, LocalDate } from '../model/records';
+import { clampTarget, increaseTarget } from '../plan/targets';
+import { formatDuration } from '../time/duration';
+import { countDaysBetween } from '../time/localDate';
+import {
+  computeForecast,
+  formatForecast,
+  type Forecast,
+  type Growth,
+} from './forecast';
+
+export type GoalStatus =
+  | 'reached'
+  | 'onTrack'
+  | 'uncertain'
+  | 'outOfReach'
+  | 'overFourHours'
+  | 'tooEarly';
+
+export interface GoalAssessment {
+  status: GoalStatus;
+  goalSec: number;
+  goalDate?: LocalDate;
+  /** Days until `goalDate`; negative once it has passed. */
+  remainingDayCount?: number;
+  /** The current calm time as a fraction of `goalSec`, from 0 to 1. */
+  progress: number;
+  forecast?: Forecast;
+}
+
+interface GoalEvidence {
+  currentCalmSec?: number;
+  growth?: Growth;
+}
+
+/** Counts the plan's increases from `startSec` to `goalSec` when every session is calm. */
+function countMinimumSteps(startSec: number, goalSec: number): number {
+  let stepCount = 0;
+  let targetSec = clampTarget(startSec);
+  while (targetSec < clampTarget(goalSec)) {
+    targetSec = increaseTarget(targetSec);
+    stepCount += 1;
+  }
+  return stepCount;
+}
+
+function getGoalStatus(
+  dog: Dog,
+  { currentCalmSec, growth }: GoalEvidence,
+  goal: Omit<GoalAssessment, 'status'>,
+): GoalStatus {
+  const { goalSec, forecast, remainingDayCount = Infinity } = goal;
+  if (goalSec > MAX_TARGET_SEC) {
+    return 'overFourHours';
+  }
+  if (goal.progress === 1) {
+    return 'reached';
+  }
+  const minDayCount =
+    forecast?.minDayCount ??
+    countMinimumSteps(currentCalmSec ?? dog.baselineCalmSec, goalSec);
+  if (remainingDayCount < minDayCount) {
+    return 'outOfReach';
+  }
+  if (!growth) {
+    return 'tooEarly';
+  }
+  return forecast && forecast.maxDayCount <= remainingDayCount
+    ? 'onTrack'
+    : 'uncertain';
+}
+
+/** Absent when the dog has no goal. */
+export function assessGoal(
+  dog: Dog,
+  evidence: GoalEvidence,
+  currentDate: LocalDate,
+): GoalAssessment | undefined {
+  const { goalSec, goalDate } = dog;
+  if (!goalSec) {
+    return undefined;
+  }
+  const goal = {
+    goalSec,
+    goalDate,
+    remainingDayCount: goalDate
+      ? countDaysBetween(currentDate, goalDate)
+      : undefined,
+    progress: Math.min(1, (evidence.currentCalmSec ?? 0) / goalSec),
+    forecast: computeForecast(evidence.growth, goalSec),
+  };
+  return { ...goal, status: getGoalStatus(dog, evidence, goal) };
+}
+
+export function describeGoalAssessment(
+  { status, goalSec, forecast, remainingDayCount = Infinity }: GoalAssessment,
+  dogName: string,
+): string {
+  const goal = formatDuration(goalSec);
+  const estimate =
+    forecast &&
+    `At ${dogName}’s recent pace, ${goal} is about ${formatForecast(forecast)} away`;
+  switch (status) {
+    case 'reached':
+      return `${dogName} has reached your goal of ${goal}. A few sessions a week will keep it familiar.`;
+    case 'onTrack':
+      return `${estimate}, so you’re on track.`;
+    case 'uncertain':
+      return estimate
+        ? `${estimate}. Your date could be close, so have backup care ready.`
+        : `${dogName}’s calm time isn’t growing steadily right now, so it’s hard to say when ${goal} will come.`;
+    case 'outOfReach':
+      return remainingDayCount < 0
+        ? `Your goal date has passed and ${dogName} is still working toward ${goal}. Pick a new date when you’re ready.`
+        : `${dogName} is unlikely to be ready for ${goal} by your date. A sitter, daycare or a friend can cover the gap while you keep training.`;
+    case 'overFourHours':
+      return `Four hours is the longest any dog should be left. For ${goal}, plan a walker, sitter or daycare for ${dogName}.`;
+    case 'tooEarly':
+      return `It’s too early to say when ${dogName} will reach ${goal}. About two weeks of regular timed absences will show the pace.`;
+  }
+}
