@@ -1,0 +1,3 @@
+export * from './clipDirectory';
+export * from './generateClip';
+export * from './synthesizeAudio';
