@@ -124,9 +124,9 @@ function findLayoutByDate(
 }
 
 function detectLayout(text: string): Layout | undefined {
-  const previewText = text.slice(0, PREVIEW_LENGTH);
+  const leadingText = text.slice(0, PREVIEW_LENGTH);
   const layouts = DELIMITERS.flatMap(delimiter => {
-    const records = readRecords(previewText, delimiter, PREVIEW_RECORD_COUNT);
+    const records = readRecords(leadingText, delimiter, PREVIEW_RECORD_COUNT);
     return (
       findLayoutByHeader(records, delimiter) ??
       findLayoutByDate(records, delimiter) ??
