@@ -1,3 +1,4 @@
 export * from './assessSafety';
-export * from './detectRedFlags';
+export { isTypoOf } from './matching/spelling';
+export { tokenizeText } from './matching/tokenize';
 export * from './safetyText';

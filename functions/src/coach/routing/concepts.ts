@@ -1,0 +1,118 @@
+/**
+ * Comma-separated phrases with a shared meaning. The classifier learns one
+ * weight per concept, so a synonym needs no phrasing of its own. Phrases are
+ * compared by stem, and `0` stands for any number.
+ */
+export const CONCEPTS: Record<string, string> = {
+  progress: `progress, improve, improvement, headway, trend, overall, summary, summarize, summarise, recap, overview, rundown, on track,
+    so far, coming along, getting on, getting better, any better, stats, report card, how are we, how is he, how is she, hows he, hows she, hows it going, since we started, since we began, big picture, trajectory, getting anywhere`,
+  reason:
+    'why, how come, what gives, reason, reasoning, logic, explain, based on, calculate, worked out, decide, come up with, rationale',
+  plan: 'plan, target, app, timer, duration, algorithm, schedule, level',
+  planChange: `shorter, lower, reduce, drop, went down, gone down, go down, decrease, cut, shrink, shrank, repeat, same time, same as, switch,
+    put us back, moved us, sent us, knocked, bumped, went up, gone up, easier, less than yesterday, instead of`,
+  upcoming:
+    'today, todays, tomorrow, tonight, next, coming up, upcoming, lined up, agenda, on deck, in store',
+  record:
+    'record, longest, personal best, pb, best time, best ever, highest, furthest, high score, peak, best so far, best absence, ever managed, ever done, ever lasted, his best, her best, our best',
+  forecast: `when will, when can, when could, when might, when do you think, how long until, how long till, how long before, how long will it, how much longer, how soon,
+    how many weeks, how many months, timeline, timeframe, time frame, timescale, eta, estimate, predict, forecast, projection, ballpark, realistic, at this rate, at this pace,
+    current pace, current rate, ready by, by then, ever be able, going to take, does it take, in time for`,
+  calendar:
+    'january, february, march, april, june, july, august, september, october, november, december, christmas, xmas, easter, thanksgiving, summer, spring, autumn, winter, new year',
+  recent:
+    'yesterday, last session, last time, last one, last night, latest, most recent, previous, this morning, earlier, just logged, just did, last absence, last go, how did, how was',
+  weekday:
+    'monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend, weekday',
+  pattern: `pattern, in common, most common, correlation, correlate, recurring, recur, tend to, usually, most often, most frequent, certain days, particular day, theme,
+    time of day, day of the week, connection, trigger, mornings, evenings, bad days, good days, noticed`,
+  history: 'log, history, data, notes, results, entries, chart, graph, numbers',
+  method: `desensitization, desensitisation, method, approach, technique, science, scientific, evidence, research, proven, studies, theory, principle, basics, get started,
+    where do i start, where to start, where to begin, how does this, program, programme, gradual, exposure, the idea, the point`,
+  diagnosis: `bored, boredom, fomo, naughty, attention seeking, frustration, diagnose, diagnosis, something else, really anxiety, actually anxiety, or just, or is he just,
+    or is she just, is it separation, is this separation, even have, really have, actually have, mischief, tantrum, brat, drama queen, acting out, playing up, isolation distress`,
+  blame: `fault, blame, cause, spite, spiteful, revenge, payback, on purpose, deliberately, get back at, spoil, spoilt, coddle, mollycoddle, babied, genetic, hereditary, inherited,
+    born, did i do, did i make, did we do, did i create, made him this, made her this, like this, this way, lockdown, pandemic, covid, mad at me, vindictive, develop`,
+  bodyLanguage: `yawn, lip lick, lips, whale eye, ears, tail, body language, tremble, shake off, freeze, frozen, stare, sigh, whimper, stress signal, sign of stress, signs, alert, posture, pupils, pant, look for, watch for`,
+  rating:
+    'mild, count as, does that count, log it as, log that as, mark it, mark that, rate, score, classify, grade, calm or, or distressed, put that down as, outcome, relaxed',
+  midSession: `mid session, midway, halfway, half way, partway, part way, in the middle, during a session, during the session, go back in, come back in, go in, rush back, head back, abort, bail,
+    end early, end it, stop the session, end the session, cut it short, finish the timer, right now, im outside, keep going, push through, time is up, seconds left, before the timer`,
+  warmUp:
+    'warm up, warmup, rep, repetition, between, in between, rest period, short ones, little ones, mini, main one, long one, order, rounds, breather',
+  cue: `keys, shoes, boots, trainers on, sneakers, coat, jacket, bag, purse, handbag, backpack, briefcase, wallet, lanyard, uniform, makeup, perfume, hairdryer, hair dryer,
+    handle, doorknob, knob, deadbolt, garage, cue, get ready, get dressed, pre departure, predeparture, before i even, before ive even, about to leave`,
+  greeting: `goodbye, say bye, say hi, say hello, greet, fuss, farewell, sneak, slip out, slip away, reunion, welcome, homecoming, arrival, low key, when i get home, when i come home,
+    when i get back, when i come back, when i return, walk back in, be right back, be good, kiss, excited`,
+  frequency: `how often, how many sessions, how many times, times a day, times a week, days a week, per day, per week, twice a day, once a day, every day, everyday, daily, every other day,
+    rest day, day off, second session, another session, more than one, frequency, frequently, what time, same time each, same time every, sessions a day`,
+  gap: `missed, skipped, gap, hiatus, lapse, restart, resume, pick up where, pick back up, pick it back, left off, start over, start again, back into, havent trained, havent done,
+    havent practiced, havent practised, didnt train, no training, no sessions, weeks off, been away, off the wagon, slacked, from scratch, flu, ill for`,
+  faster: `faster, quicker, speed, accelerate, hurry, rush, skip ahead, jump ahead, jump to, jump straight, straight to, leap, double, triple, bigger, too easy, too slow, so slow,
+    shortcut, fast track, push, ramp up, bump, exceed, go over, longer than the, stay out longer, ready for more, breezing, smashing, nailing, acing`,
+  plateau: `stuck, plateau, stall, stagnant, stagnate, wall, flat, flatline, get past, get beyond, break through, budge, hover, no progress, no movement, no improvement,
+    not moving, not moved, hasnt moved, havent moved, not progressing, nowhere, standstill, rut, level off, for weeks, for ages, still at, still on`,
+  regression: `regress, regression, setback, set back, relapse, backwards, backslide, backslid, reverted, used to, square one, was doing, were doing, was fine, was managing, were up to, was up to, got up to, had got,
+    and now, but now, anymore, any more, suddenly, all of a sudden, out of nowhere, out of the blue, fell apart, undone, lost ground, started again`,
+  obligation: `have to leave, have to go, have to be, need to leave, need to go, need to be, got to go, gotta, must, no choice, no option, unavoidable, cant avoid, cant get out of, cant skip, cant miss,
+    had to leave, can i leave, can i go, could i go, ok to leave, okay to leave, pop out, nip out`,
+  outing: `office, job, shift, go to work, at work, full time, appointment, appt, doctor, dentist, hospital, funeral, wedding, interview, meeting, exam, class, jury duty, errand, groceries, grocery,
+    shop, supermarket, gym, cinema, restaurant, pub, party, concert, church, haircut, school run`,
+  sitter: `sitter, dogsitter, petsitter, dog sit, pet sit, babysit, daycare, day care, creche, boarding, boarder, kennels, dog walker, walker, rover, minder, look after, watch him, watch her,
+    mind him, mind her, stay with, sit with, drop him, drop her, leave him with, leave her with, dog hotel`,
+  limit: `maximum, max, limit, ceiling, cap, top out, too long, cruel, humane, ethical, legal, illegal, welfare, acceptable, guideline, how many hours, a dog be, any dog, dogs be left, in general, eventually, fully trained`,
+  neighbor: `neighbor, neighbour, next door, landlord, landlady, tenant, tenancy, lease, evict, eviction, complain, complaint, council, hoa, strata, condo, building manager, property manager,
+    management, leasing office, letting agent, residents, thin walls, across the hall, kicked out, reported us, animal control, flat below, flat above, guy upstairs, people downstairs`,
+  lifeChange: `move house, moving, we moved, just moved, the move, move in, move out, relocate, new house, new home, new flat, new apartment, new place, baby, newborn, pregnant, expecting, due in, divorce, breakup, break up,
+    broke up, split up, separated, died, passed away, death, grieve, grief, bereavement, renovate, renovation, travel, hotel, airbnb, cottage, camping, caravan, college, university, uni`,
+  vacation: 'holiday, vacation, trip, abroad',
+  household:
+    'husband, hubby, wife, partner, spouse, boyfriend, bf, girlfriend, gf, fiance, fiancee, other half, roommate, flatmate, housemate, family, son, daughter',
+  onePerson: `one person, only me, only when i, just me, but me, for me, not me, attached, attachment, bonded, favorite, favourite, obsessed, fixated, both of us, each of us, one of us, which of us, take turns, we both,
+    who should, same person, someone else, anyone else, is home, still home`,
+  following: `follow, shadow, velcro, clingy, glued, trail, room to room, another room, other room, different room, leave the room, out of sight, bathroom, shower, loo, bedroom, my bed, our bed, at night, bedtime,
+    around the house, my side, underfoot, on my heels, independence, independent`,
+  crate: `crate, cage, kennel, pen, playpen, xpen, gate, stair gate, confine, confinement, free roam, roam, loose, run of the, free run, free rein, which room, one room, whole house, den, enclosure, kitchen, utility room, where should i leave, shut in`,
+  foodToy: `kong, toppl, treat, a chew, chews, chew toy, puzzle, lick mat, lickimat, licki mat, snuffle, bully stick, yak, antler, bone, feeder, dispenser, peanut butter, snack, biscuit, toy, food, cheese, chicken, stuffed`,
+  exercise: `exercise, walk, walkies, a run, jog, hike, fetch, frisbee, tire, tire out, wear him out, wear her out, worn out, knacker him, knacker her, energy, enrichment, stimulation, brain game, sniff, sniffari,
+    scent work, nosework, agility, dog park, swim, playtime, workout, flirt pole`,
+  sound: `tv, television, telly, radio, music, playlist, spotify, youtube, netflix, podcast, audiobook, white noise, brown noise, sound machine, classical, classic fm, fan, background, silence, curtains, blinds, window, lights,
+    outside noise, street, traffic, hallway, corridor, sirens, delivery, postman, mailman, garbage truck, bin lorry, noises, drown out`,
+  camera: `camera, cam, webcam, petcam, monitor, film, video, footage, clip, recording, livestream, stream, furbo, wyze, nest, blink, tapo, petcube, zoom, facetime, skype, spare phone, old phone, old iphone,
+    second phone, other phone, ipad, two way, speaker, microphone, mic, intercom`,
+  product: `adaptil, dap, pheromone, diffuser, plug in, plugin, thundershirt, thunder shirt, thunder vest, thunder jacket, wrap, vest, compression, weighted, cbd, hemp, zylkene, yucalm, solliquin, anxitane, composure, calmex,
+    supplement, herbal, natural, remedy, remedies, holistic, homeopathic, lavender, essential oil, aromatherapy, valerian, chamomile, theanine, ashwagandha, probiotic, bach, calming, snuggle puppy, product`,
+  punishment: `punish, punishment, scold, tell off, tell him off, tell her off, told him off, told her off, reprimand, discipline, yell, shout, smack, spank, swat, hit him, hit her, correction, correct him, correct her, bark collar, anti bark,
+    shock, e collar, ecollar, zap, citronella, ultrasonic, prong, vibrate, spray bottle, squirt, nose in it, aversive, alpha, firm, stern, consequence, rattle can, pet corrector, a lesson`,
+  cryItOut: `cry it out, bark it out, howl it out, wait it out, ride it out, tough it out, cio, let him cry, let her cry, let him bark, let her bark, let him howl, let her howl, to cry, get used to it, get over it, deal with it, get on with it, tough love,
+    self soothe, flooding, cold turkey, deep end, until he stops, until she stops, gives up, eventually stop, stop eventually, just leave, just ignore, himself out, herself out, toughen`,
+  professional: `vet, veterinarian, veterinary, behaviorist, behaviourist, trainer, specialist, expert, professional, pro, csat, consultant, consultation, referral, certified, qualified, accredited, credentials, hire, checkup, check up, in person, outside help`,
+  illness:
+    'vomit, throw up, threw up, lethargic, weak, pain, yelp, sick, unwell, emergency, blood, bleed, hurt, injure, wound, escaped',
+  emotion: `exhausted, drained, burnout, burnt out, burned out, overwhelmed, trapped, prisoner, hostage, isolated, lonely, hopeless, helpless, depressed, miserable, resent, guilt, guilty, failure, fed up, wits end, tether, end of my rope,
+    in tears, i cried, i cry, sobbing, i feel, im feeling, im so, im tired, im done, i hate, my life, no life, social life, sanity, breaking point, defeated, discouraged, demoralized, motivation, i cant cope, i cant take, shattered, getting me down`,
+  rehoming: `rehome, re home, surrender, give him up, give her up, give him away, give her away, give him back, give her back, take him back, take her back, send him back, send her back, return him, return her, back to the shelter, back to the rescue,
+    back to the breeder, another family, different family, new family, another home, different home, better home, right home, better off, happier with, keep him, keep her, part with, relinquish, euthanasia, euthanize, put down, put to sleep`,
+  secondDog: `second dog, 0 nd dog, another dog, other dog, 0 dogs, both dogs, my dogs, our dogs, second one, another one, second pup, another puppy, get a puppy, companion, playmate, a buddy, a friend for, him a friend, her a friend, a pal, sibling,
+    a brother, a sister, company, a cat, kitten, another pet, multiple dogs`,
+  puppy:
+    'puppy, puppies, pup, young, youngster, grow out, outgrow, adolescent, adolescence, teething, litter, littermate, fear period, 0 weeks old, 0 months old, 0 wk old, 0 wks, 0 mo old, hes 0 months, shes 0 months, hes 0 weeks, shes 0 weeks',
+  senior:
+    'senior, elderly, older, old dog, old boy, old girl, old man, old lady, old age, too old, aging, ageing, geriatric, dementia, senile, cognitive, ccd, deaf, blind, arthritis, his age, her age, late in life, later in life, golden years',
+  rescue: `rescue, adopt, adoption, shelter, pound, stray, street dog, foster, humane society, spca, dogs trust, battersea, decompress, decompression, settle in, 0 0 0 rule, just got, only had, new dog, brought him home, brought her home, ex racer, came to us`,
+  toileting: `pee, peed, wee, weed, piddle, piss, urine, urinate, urination, poo, pooed, poop, crap, defecate, feces, faeces, stool, diarrhea, diarrhoea, accident, puddle, soil, toilet, potty, wet, house trained, housetrained, housebroken, bladder, messes`,
+  destruction: `destroy, destruction, destructive, chewed, chew up, shred, rip, tear, tore, torn, wreck, trash, demolish, gnaw, scratch, claw, dig, dug, damage, to pieces, to bits, deposit, hole`,
+  property:
+    'sofa, couch, cushion, pillow, carpet, rug, furniture, door frame, doorframe, skirting, baseboard, molding, trim, drywall, mattress, lino, floor, paint, woodwork',
+  appControl: `edit, delete, remove, undo, export, import, csv, spreadsheet, excel, download, reminder, notification, settings, account, profile, sync, offline, sign in, sign out, log in, log out, login, password,
+    button, screen, tab, rename, by mistake, accidentally, wrong, tapped, pressed, clicked, crash, bug, glitch, backup, privacy, in the app`,
+  billing: `subscription, subscribe, unsubscribe, sub, membership, cancel, refund, price, pricing, cost, pay, paid, payment, charge, bill, fee, free, trial, renew, renewal, purchase, restore, paywall, premium, monthly, quarterly, annual, discount, money back, credit card, receipt`,
+  pleasantry:
+    'hi, hello, hey, hiya, howdy, yo, thanks, thank you, thx, ty, cheers, appreciate, awesome, brilliant, lovely, amazing, got it, good morning, good afternoon, goodnight, see you, talk later',
+  coachIdentity:
+    'are you, who are you, you a, bot, chatbot, robot, ai, human, real person, your name, can you do, talking to',
+  otherDogCare: `leash, lead, harness, heel, recall, trick, sit, roll over, groom, bath, bathe, shampoo, brush, shed, flea, tick, worm, vaccine, vaccination, booster, neuter, spay, microchip, in heat, in season, diet, brand, allergy,
+    insurance, hump, beg, counter surf, chase, reactive, on walks, dogs eat, dog food, ear infection`,
+  otherSubject: `weather, joke, poem, story, song, recipe, cook, bake, pizza, pasta, movie, book, football, soccer, basketball, world cup, super bowl, election, president, politics, news, stock, bitcoin, invest, mortgage, tax,
+    code, javascript, python, essay, email, resume, translate, capital of, math, flight, car, wifi, printer, horoscope, lottery`,
+};
