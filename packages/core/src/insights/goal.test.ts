@@ -1,0 +1,45 @@
+import { buildDog, FIRST_DATE } from '../testing';
+import { addDays } from '../time/localDate';
+import { assessGoal, describeGoalAssessment } from './goal';
+
+const IMPROVING = {
+  currentCalmSec: 300,
+  growth: { currentCalmSec: 300, dailyRate: 0.05 },
+};
+const FLAT = {
+  currentCalmSec: 300,
+  growth: { currentCalmSec: 300, dailyRate: 0 },
+};
+
+it('is absent without a goal', () => {
+  expect(assessGoal(buildDog(), IMPROVING, FIRST_DATE)).toBeUndefined();
+});
+
+describe.each([
+  ['calm time matches the goal', 'reached', IMPROVING, 300, 10],
+  ['the forecast ends before the date', 'onTrack', IMPROVING, 1800, 150],
+  ['there is a forecast and no date', 'onTrack', IMPROVING, 1800, null],
+  ['the date is within the forecast', 'uncertain', IMPROVING, 1800, 40],
+  ['the trend is flat', 'uncertain', FLAT, 1800, 150],
+  ['the forecast starts after the date', 'outOfReach', IMPROVING, 1800, 14],
+  ['all-calm steps would be too slow', 'outOfReach', {}, 1800, 14],
+  ['the date has passed', 'outOfReach', IMPROVING, 1800, -1],
+  ['the goal is 8 h', 'overFourHours', IMPROVING, 28800, 150],
+  ['there is no history', 'tooEarly', {}, 1800, 150],
+])('when %s', (_, expectedStatus, evidence, goalSec, dayCount) => {
+  const goalDate =
+    dayCount === null ? undefined : addDays(FIRST_DATE, dayCount);
+  const assessment = assessGoal(
+    buildDog({ goalSec, goalDate }),
+    evidence,
+    FIRST_DATE,
+  );
+
+  it(`has status ${expectedStatus}`, () => {
+    expect(assessment.status).toBe(expectedStatus);
+  });
+
+  it('names the dog in its description', () => {
+    expect(describeGoalAssessment(assessment, 'Maple')).toContain('Maple');
+  });
+});
