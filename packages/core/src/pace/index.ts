@@ -1,1 +1,5 @@
-export * from './limits';
+export { MAX_PUPPY_TARGET_SEC } from './limits';
+export * from './paceText';
+export * from './suggestPredepartureLevel';
+export * from './suggestTargetDuration';
+export type { PaceReasonCode, PaceSuggestion } from './types';
