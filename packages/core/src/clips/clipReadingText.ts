@@ -33,7 +33,7 @@ export function describeClipReading(
     return `This clip can’t tell us whether ${dogName} stayed calm, so go by what you noticed.`;
   }
   if (firstSignSec === null) {
-    return `We noticed no barking, howling, whining or pacing from ${dogName}. Quieter signs, like panting, are worth a look yourself.`;
+    return `We noticed no repeated barking, howling, whining or pacing from ${dogName}. We can’t spot quieter signs like panting, so the clip is still worth a look.`;
   }
   const signList = formatList(
     signs.map(sign => SIGN_LABELS[sign].toLowerCase()),

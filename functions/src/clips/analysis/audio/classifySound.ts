@@ -2,119 +2,117 @@ import type { DetectableSign } from '@doorstep/core';
 import { getLengthSec } from '../intervals';
 import { sumBy } from '../statistics';
 import {
-  combineBandPowers,
-  convertToDecibels,
-  type BandPowers,
-} from './audioFrames';
-import type { SoundSegment } from './soundSegments';
+  extractBarkFeatures,
+  scoreBarkFeatures,
+  type BarkFeatures,
+  type BarkModel,
+} from './barkModel';
+import { getEnergyFraction, type Sound } from './sounds';
 
-export type VocalSign = Exclude<DetectableSign, 'pace'>;
-
-// `minLevelDb` is relative to full scale; band limits are relative to the vocal band.
-const VOICE = { minLevelDb: -55, maxLowBandDb: -12, minPitchHz: 250 };
+const SPEECH = { maxPitchHz: 220, minEnergyFraction: 0.4 };
 const ELECTRONIC_TONE = { minPeriodicity: 0.9, maxPitchVariation: 0.015 };
-const HOWL = { minSec: 1, minPeriodicity: 0.7, maxCentroidHz: 1200 };
-const WHINE = {
-  minSec: 0.2,
+const BARK = { minSec: 0.04, maxSec: 0.7, minRelativeEnergy: 0.05 };
+const TONAL = {
   minPeriodicity: 0.9,
+  maxLowBandDb: -12,
+  minTotalSec: 0.5,
+  minEnergyFraction: 0.4,
+};
+const HOWL = { minSec: 0.45, maxCentroidHz: 1100, maxHighBandDb: -28 };
+const WHINE = {
+  minSec: 0.08,
   minPitchHz: 350,
-  maxCentroidToPitchRatio: 1.5,
+  maxPitchHz: 2000,
+  maxCentroidToPitchRatio: 1.25,
 };
-const BARK = {
-  minSec: 0.07,
-  maxSec: 0.4,
-  minPeriodicity: 0.5,
-  maxCentroidHz: 1800,
-  maxHighBandDb: -20,
-  maxContextHighBandDb: -19,
-  referenceCentroidHz: 1000,
-};
-/** Stationary noise stays within this multiple of its quietest block. */
-const NOISE_FLOOR_MARGIN = 1.5;
 
-function isVoice(sound: SoundSegment, noiseFloor: BandPowers): boolean {
-  const lowBandDb = convertToDecibels(
-    (sound.lowPower - noiseFloor.lowPower) / sound.vocalPower,
-  );
-  const isElectronicTone =
+function hasSpeechPitch(sound: Sound): boolean {
+  return sound.pitchHz <= SPEECH.maxPitchHz;
+}
+
+function isElectronicTone(sound: Sound): boolean {
+  return (
     sound.periodicity >= ELECTRONIC_TONE.minPeriodicity &&
-    sound.pitchVariation <= ELECTRONIC_TONE.maxPitchVariation;
-  return (
-    convertToDecibels(sound.vocalPower) >= VOICE.minLevelDb &&
-    lowBandDb <= VOICE.maxLowBandDb &&
-    sound.pitchHz >= VOICE.minPitchHz &&
-    !isElectronicTone
+    sound.pitchVariation <= ELECTRONIC_TONE.maxPitchVariation
   );
 }
 
-function isHowl(sound: SoundSegment): boolean {
+function isTonalVoice(sound: Sound): boolean {
   return (
+    sound.periodicity >= TONAL.minPeriodicity &&
+    sound.lowBandDb <= TONAL.maxLowBandDb &&
+    !hasSpeechPitch(sound) &&
+    !isElectronicTone(sound)
+  );
+}
+
+/** A howl has weak upper harmonics; an infant's cry has strong ones. */
+function isHowl(sound: Sound): boolean {
+  return (
+    isTonalVoice(sound) &&
     getLengthSec(sound) >= HOWL.minSec &&
-    sound.periodicity >= HOWL.minPeriodicity &&
-    sound.centroidHz <= HOWL.maxCentroidHz
+    sound.centroidHz <= HOWL.maxCentroidHz &&
+    sound.highBandDb <= HOWL.maxHighBandDb
   );
 }
 
-/** A whine has its power in the fundamental; an infant's cry has it in the harmonics. */
-function isWhine(sound: SoundSegment): boolean {
+/** A whine has nearly all its power in the fundamental. */
+function isWhine(sound: Sound): boolean {
   return (
+    isTonalVoice(sound) &&
     getLengthSec(sound) >= WHINE.minSec &&
-    sound.periodicity >= WHINE.minPeriodicity &&
     sound.pitchHz >= WHINE.minPitchHz &&
+    sound.pitchHz <= WHINE.maxPitchHz &&
     sound.centroidHz <= sound.pitchHz * WHINE.maxCentroidToPitchRatio
   );
 }
 
-function isBark(sound: SoundSegment, noiseFloor: BandPowers): boolean {
-  const highBandDb = convertToDecibels(
-    (sound.highPower - noiseFloor.highPower) / sound.vocalPower,
+function isHowlOrWhine(sound: Sound): boolean {
+  return isHowl(sound) || isWhine(sound);
+}
+
+function isTonalContext(context: readonly Sound[]): boolean {
+  return (
+    sumBy(context.filter(isHowlOrWhine), getLengthSec) >= TONAL.minTotalSec &&
+    getEnergyFraction(context, isHowlOrWhine) >= TONAL.minEnergyFraction
   );
+}
+
+function isBarkCandidate(sound: Sound, context: readonly Sound[]): boolean {
   return (
     getLengthSec(sound) >= BARK.minSec &&
     getLengthSec(sound) <= BARK.maxSec &&
-    sound.periodicity >= BARK.minPeriodicity &&
-    sound.centroidHz <= BARK.maxCentroidHz &&
-    highBandDb <= BARK.maxHighBandDb
+    context.every(
+      ({ energy }) => sound.energy >= energy * BARK.minRelativeEnergy,
+    ) &&
+    !isElectronicTone(sound) &&
+    !isHowl(sound) &&
+    getEnergyFraction(context, hasSpeechPitch) < SPEECH.minEnergyFraction
   );
 }
 
-/** The voiced part of a sneeze or a word resembles a bark, but has high-band noise around it. */
-function hasFricativeContext(
-  sound: SoundSegment,
-  context: readonly BandPowers[],
-  noiseFloor: BandPowers,
-): boolean {
-  const highPower = sumBy(context, block =>
-    Math.max(0, block.highPower - noiseFloor.highPower * NOISE_FLOOR_MARGIN),
-  );
-  const vocalPower = sumBy(context, block => block.vocalPower);
-  // A smaller dog's whole spectrum is higher, so the limit rises 6 dB per octave.
-  const limitOffsetDb = convertToDecibels(
-    (sound.centroidHz / BARK.referenceCentroidHz) ** 2,
-  );
-  return (
-    convertToDecibels(highPower / vocalPower) >
-    BARK.maxContextHighBandDb + limitOffsetDb
-  );
-}
-
-/** `context` holds the consecutive audio blocks around and including `sound`. */
-export function classifySound(
-  sound: SoundSegment,
-  context: readonly BandPowers[],
-): VocalSign | null {
-  const noiseFloor = combineBandPowers(context, powers => Math.min(...powers));
-  if (!isVoice(sound, noiseFloor)) {
-    return null;
-  }
-  if (isHowl(sound)) {
-    return 'howl';
-  }
-  if (isWhine(sound)) {
-    return 'whine';
-  }
-  return isBark(sound, noiseFloor) &&
-    !hasFricativeContext(sound, context, noiseFloor)
-    ? 'bark'
+/** Returns the bark model's input, or `null` when `sound` cannot be a bark. */
+export function getCandidateFeatures(
+  sound: Sound,
+  context: readonly Sound[],
+): BarkFeatures | null {
+  // Dogs alternate barks and howls, so a howl is no evidence against barking.
+  return isBarkCandidate(sound, context)
+    ? extractBarkFeatures(context.filter(other => !isHowl(other)))
     : null;
+}
+
+export function classifySound(
+  sound: Sound,
+  context: readonly Sound[],
+  barkModel: BarkModel,
+): DetectableSign | null {
+  const features = getCandidateFeatures(sound, context);
+  if (features && scoreBarkFeatures(features, barkModel) > 0) {
+    return 'bark';
+  }
+  if (isHowlOrWhine(sound) && isTonalContext(context)) {
+    return isHowl(sound) ? 'howl' : 'whine';
+  }
+  return null;
 }

@@ -19,7 +19,7 @@ export interface AudioBlock extends ClipInterval, BandPowers {}
 
 export interface DecodedAudio {
   blocks: AudioBlock[];
-  sounds: SoundSegment[];
+  segments: SoundSegment[];
 }
 
 const OUTPUT_ARGUMENTS = [
@@ -66,5 +66,5 @@ export async function decodeAudio(source: MediaSource): Promise<DecodedAudio> {
       ),
   );
   segmenter.endSegment(timeSec);
-  return { blocks, sounds: segmenter.segments };
+  return { blocks, segments: segmenter.segments };
 }

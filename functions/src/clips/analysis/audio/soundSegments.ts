@@ -3,7 +3,7 @@ import {
   getInterdecileRange,
   getMean,
   getQuantile,
-  sumBy,
+  getWeightedMean,
 } from '../statistics';
 import { combineBandPowers, HOP_SEC, type AudioFrame } from './audioFrames';
 
@@ -19,16 +19,14 @@ export interface SoundSegment extends ClipInterval, AudioFrame {
 }
 
 function buildSegment(frames: AudioFrame[], endSec: number): SoundSegment {
-  const totalPower = sumBy(frames, frame => frame.vocalPower);
-  const getWeightedMean = (feature: 'centroidHz' | 'periodicity'): number =>
-    sumBy(frames, frame => frame[feature] * frame.vocalPower) / totalPower;
+  const getPower = (frame: AudioFrame): number => frame.vocalPower;
   const pitchesHz = frames.map(frame => frame.pitchHz);
   const pitchHz = getQuantile(pitchesHz, 0.5);
   return {
     startSec: endSec - frames.length * HOP_SEC,
     endSec,
-    centroidHz: getWeightedMean('centroidHz'),
-    periodicity: getWeightedMean('periodicity'),
+    centroidHz: getWeightedMean(frames, frame => frame.centroidHz, getPower),
+    periodicity: getWeightedMean(frames, frame => frame.periodicity, getPower),
     pitchHz,
     pitchVariation: getInterdecileRange(pitchesHz) / pitchHz,
     ...combineBandPowers(frames, getMean),

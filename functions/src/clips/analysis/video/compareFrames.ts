@@ -56,8 +56,15 @@ export function compareFrames(
   let changedCount = 0;
   let columnSum = 0;
   let rowSum = 0;
-  residuals.forEach((residual, index) => {
-    if (residual >= threshold) {
+  const isChanged = (index: number): boolean =>
+    (residuals[index] ?? 0) >= threshold;
+  residuals.forEach((_, index) => {
+    // Noise changes isolated pixels; an object also changes the adjacent ones.
+    if (
+      isChanged(index) &&
+      (isChanged(index - 1) || isChanged(index + 1)) &&
+      (isChanged(index - FRAME_WIDTH) || isChanged(index + FRAME_WIDTH))
+    ) {
       changedCount += 1;
       columnSum += index % FRAME_WIDTH;
       rowSum += Math.floor(index / FRAME_WIDTH);
