@@ -4,6 +4,8 @@ export * from './clips';
 export * from './coach';
 export * from './csv';
 export * from './insights';
+export * from './model/coachTopics';
+export * from './model/documentPaths';
 export * from './model/enums';
 export * from './model/labels';
 export * from './model/limits';

@@ -1,1 +1,2 @@
-export {};
+export * from './guideIds';
+export * from './messages';

@@ -5,6 +5,8 @@ import { durationSchema, idSchema, timestampSchema } from '../model/schemas';
 import {
   buildSessionSteps,
   isDepartureStep,
+  type CueStep,
+  type DepartureStep,
   type SessionStep,
 } from './buildSessionSteps';
 import type { SessionMeasurements } from './transitions';
@@ -156,4 +158,15 @@ export function measureRun(
       : 0,
     firstSignSec: run.firstSignSec,
   };
+}
+
+/** Returns the current step or, during a rest, the one that follows it. */
+export function getUpcomingExercise(
+  session: Session,
+  run: SessionRun,
+): CueStep | DepartureStep {
+  const step = getCurrentStep(session, run);
+  return step.kind === 'rest'
+    ? getUpcomingExercise(session, { ...run, stepIndex: run.stepIndex + 1 })
+    : step;
 }

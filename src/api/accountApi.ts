@@ -1,0 +1,7 @@
+import type { FirebaseClients } from './firebaseClients';
+
+export interface AccountApi {}
+
+export function createAccountApi(_clients: FirebaseClients): AccountApi {
+  return {};
+}

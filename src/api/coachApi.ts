@@ -1,0 +1,7 @@
+import type { FirebaseClients } from './firebaseClients';
+
+export interface CoachApi {}
+
+export function createCoachApi(_clients: FirebaseClients): CoachApi {
+  return {};
+}

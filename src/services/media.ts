@@ -1,0 +1,5 @@
+export interface MediaStore {}
+
+export interface Camera {}
+
+export interface Thumbnails {}

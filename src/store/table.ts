@@ -1,0 +1,106 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStore } from '../services/device';
+
+export interface Row {
+  id: string;
+}
+
+export interface RowSchema<T> {
+  validateSync(value: unknown, options: { strict: true }): T;
+}
+
+export interface TableDefinition<T extends Row> {
+  /** Part of the storage key, and so of the storage format. */
+  name: string;
+  schema: RowSchema<T>;
+}
+
+/** Rows that are persisted under one key each and observable in memory. */
+export interface Table<T extends Row> {
+  rows: StoreApi<ReadonlyMap<string, T>>;
+  getRow(id: string): T | undefined;
+  getAllRows(): T[];
+  /** Throws before writing anything when one of `rows` fails the schema. */
+  putRows(rows: readonly T[]): void;
+  /** Skips each of `rows` that fails the schema. */
+  putValidRows(rows: readonly T[]): void;
+  removeRow(id: string): void;
+}
+
+interface TableOptions<T extends Row> extends TableDefinition<T> {
+  keyValueStore: KeyValueStore;
+  keyPrefix: string;
+  onDamagedRow?(): void;
+}
+
+export function openTable<T extends Row>({
+  name,
+  schema,
+  keyValueStore,
+  keyPrefix,
+  onDamagedRow,
+}: TableOptions<T>): Table<T> {
+  const rowKeyPrefix = `${keyPrefix}${name}/`;
+
+  function loadRows(): Map<string, T> {
+    const loadedRows = new Map<string, T>();
+    for (const key of keyValueStore
+      .getAllKeys()
+      .filter(storedKey => storedKey.startsWith(rowKeyPrefix))) {
+      const json = keyValueStore.getString(key) ?? '';
+      try {
+        const row = schema.validateSync(JSON.parse(json), { strict: true });
+        loadedRows.set(row.id, row);
+      } catch {
+        onDamagedRow?.();
+        keyValueStore.set(
+          `${keyPrefix}damaged/${key.slice(keyPrefix.length)}`,
+          json,
+        );
+        keyValueStore.remove(key);
+      }
+    }
+    return loadedRows;
+  }
+
+  const rows = createStore<ReadonlyMap<string, T>>(loadRows);
+
+  function isValidRow(row: T): boolean {
+    try {
+      schema.validateSync(row, { strict: true });
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  function writeRows(changedRows: readonly T[]): void {
+    if (changedRows.length === 0) {
+      return;
+    }
+    const nextRows = new Map(rows.getState());
+    for (const row of changedRows) {
+      keyValueStore.set(rowKeyPrefix + row.id, JSON.stringify(row));
+      nextRows.set(row.id, row);
+    }
+    rows.setState(nextRows, true);
+  }
+
+  return {
+    rows,
+    getRow: id => rows.getState().get(id),
+    getAllRows: () => [...rows.getState().values()],
+    putRows(changedRows) {
+      changedRows.forEach(row => schema.validateSync(row, { strict: true }));
+      writeRows(changedRows);
+    },
+    putValidRows: changedRows => writeRows(changedRows.filter(isValidRow)),
+    removeRow(id) {
+      keyValueStore.remove(rowKeyPrefix + id);
+      const nextRows = new Map(rows.getState());
+      if (nextRows.delete(id)) {
+        rows.setState(nextRows, true);
+      }
+    },
+  };
+}
