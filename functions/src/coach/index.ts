@@ -1,0 +1,5 @@
+import type { Dependencies } from '../dependencies';
+
+export function createCoachFunctions(_dependencies: Dependencies): Record<string, unknown> {
+  return {};
+}
