@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing, tones, type Tone } from '../../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+interface Props {
+  message: string;
+  icon: IconComponent;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  message,
+  icon,
+  tone = 'info',
+  action,
+}: Props): ReactElement {
+  const { foreground, background } = tones[tone];
+  return (
+    <Row
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} size={16} color={foreground} />
+      <Text variant="caption" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextLink
+          label={action.label}
+          color={foreground}
+          onPress={action.onPress}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import type Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors, type ColorName } from '../../theme';
+
+export type IconComponent = typeof Check;
+
+interface Props {
+  icon: IconComponent;
+  size?: number;
+  color?: ColorName;
+  strokeWidth?: number;
+}
+
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  strokeWidth = 2,
+}: Props): ReactElement {
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

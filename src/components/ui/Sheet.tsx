@@ -1,0 +1,127 @@
+import {
+  createRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import ActionSheet, {
+  ScrollView,
+  type ActionSheetRef,
+} from 'react-native-actions-sheet';
+import { colors, radii, spacing, type Tone } from '../../theme';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+export interface SheetController {
+  ref: RefObject<ActionSheetRef | null>;
+  open(): void;
+  /** `nextAction` runs after the sheet has closed, because iOS presents one modal at a time. */
+  close(nextAction?: () => void): void;
+  takeNextAction(): (() => void) | undefined;
+}
+
+interface Props {
+  controller: SheetController;
+  title: string;
+  description?: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  /** Called when the sheet closes without a `nextAction`, as on a swipe or Android's back button. */
+  onDismiss?(): void;
+  /** Mounted only while the sheet is open. */
+  children: ReactNode;
+}
+
+function createSheetController(): SheetController {
+  const ref = createRef<ActionSheetRef>();
+  let pendingAction: (() => void) | undefined;
+  return {
+    ref,
+    open() {
+      Keyboard.dismiss();
+      ref.current?.show();
+    },
+    close(nextAction) {
+      pendingAction = nextAction;
+      ref.current?.hide();
+    },
+    takeNextAction() {
+      const nextAction = pendingAction;
+      pendingAction = undefined;
+      return nextAction;
+    },
+  };
+}
+
+export function useSheet(): SheetController {
+  const [controller] = useState(createSheetController);
+  return controller;
+}
+
+export function Sheet({
+  controller,
+  title,
+  description,
+  icon,
+  tone,
+  onDismiss,
+  children,
+}: Props): ReactElement {
+  function handleClose(): void {
+    const nextAction = controller.takeNextAction() ?? onDismiss;
+    // The library calls `onClose` before React has unmounted its modal.
+    if (nextAction) {
+      requestAnimationFrame(() => nextAction());
+    }
+  }
+
+  return (
+    <ActionSheet
+      ref={controller.ref}
+      gestureEnabled
+      drawUnderStatusBar={false}
+      overlayColor={colors.primary}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      containerStyle={styles.container}
+      indicatorStyle={styles.indicator}
+      disableElevation
+      onClose={handleClose}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {icon && <IconTile icon={icon} tone={tone} size={56} />}
+        <Column gap="sm">
+          <Text role="heading" variant={icon ? 'title' : 'heading'}>
+            {title}
+          </Text>
+          {description !== undefined && (
+            <Text color="textSecondary">{description}</Text>
+          )}
+        </Column>
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  indicator: {
+    width: 40,
+    height: 5,
+    marginTop: spacing.sm,
+    backgroundColor: colors.controlBorder,
+  },
+  content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,6 @@
+/** Adds `item` to a multi-select value, or removes it when present. */
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
