@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SubscriptionSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function MonitorLinkRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ReminderRow(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+import { formatDuration, type SessionTarget } from '@doorstep/core';
+
+/** Returns "3 min 21 s" or "Level 3". */
+export function formatTarget(target: SessionTarget): string {
+  return target.type === 'absence'
+    ? formatDuration(target.plannedSec)
+    : `Level ${target.predepartureLevel}`;
+}

@@ -1,0 +1,8 @@
+// PLACEHOLDER
+export function usePaidAccess(): boolean {
+  return true;
+}
+
+export function useCanStartSession(): boolean {
+  return true;
+}

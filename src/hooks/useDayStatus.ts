@@ -1,0 +1,37 @@
+import {
+  getDayStatus,
+  isOpenSession,
+  isResumable,
+  toLocalDate,
+  type DayStatus,
+} from '@doorstep/core';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../services/Services';
+import { useAccount } from './useAccount';
+import { useClockValue } from './useClockValue';
+import { useSessions } from './useRecords';
+
+export function useDayStatus(dogId: string): DayStatus {
+  const { clock } = useServices();
+  const runs = useStore(useAccount().store.runs.rows);
+  const sessions = useSessions(dogId);
+  const openSessions = useMemo(
+    () => sessions.filter(isOpenSession),
+    [sessions],
+  );
+
+  // The status changes with time in two cases: at midnight, and when a run stops being resumable.
+  useClockValue(
+    now =>
+      [
+        toLocalDate(now),
+        ...openSessions.map(session =>
+          isResumable(session, runs.get(session.id), now),
+        ),
+      ].join(),
+    1_000,
+  );
+
+  return getDayStatus(sessions, runs, clock.getNow());
+}

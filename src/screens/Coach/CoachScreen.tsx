@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CoachScreen(): null {
+  return null;
+}

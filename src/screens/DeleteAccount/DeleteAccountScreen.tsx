@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function DeleteAccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function GoalScreen(): null {
+  return null;
+}

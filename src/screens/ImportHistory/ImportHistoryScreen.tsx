@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ImportHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function TermsScreen(): null {
+  return null;
+}

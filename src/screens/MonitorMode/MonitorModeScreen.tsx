@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function MonitorModeScreen(): null {
+  return null;
+}

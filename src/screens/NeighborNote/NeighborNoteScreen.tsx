@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function NeighborNoteScreen(): null {
+  return null;
+}

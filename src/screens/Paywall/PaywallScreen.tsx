@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function PaywallScreen(): null {
+  return null;
+}

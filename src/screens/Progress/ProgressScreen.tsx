@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ProgressScreen(): null {
+  return null;
+}

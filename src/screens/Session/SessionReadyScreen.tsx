@@ -1,0 +1,113 @@
+import {
+  buildSessionSteps,
+  describePlanReason,
+  formatDuration,
+  getPlanTarget,
+  SESSION_TYPE_LABELS,
+} from '@doorstep/core';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactElement } from 'react';
+import { FirstSessionNotice } from '../../components/Audience/FirstSessionNotice';
+import { RunnerAdvice } from '../../components/Audience/RunnerAdvice';
+import { MonitorLinkRow } from '../../components/Monitor/MonitorLinkRow';
+import { formatTarget } from '../../components/Session/formatTarget';
+import {
+  Button,
+  Column,
+  Pill,
+  RadioCard,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../components/ui';
+import { useAccount } from '../../hooks/useAccount';
+import { useCurrentDate } from '../../hooks/useClockValue';
+import { useEasierTarget } from '../../hooks/useEasierTarget';
+import { usePlan } from '../../hooks/usePlan';
+import { useDog } from '../../hooks/useRecords';
+import type { StackScreenProps } from '../../navigators/routes';
+import { useServices } from '../../services/Services';
+import { beginSession } from '../../store/sessionActions';
+import { ReadyChecklist } from './ReadyChecklist';
+
+export function SessionReadyScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SessionReady'>): ReactElement {
+  const { clock, haptics } = useServices();
+  const { store } = useAccount();
+  const dog = useDog(route.params.dogId);
+  const date = useCurrentDate();
+  const plan = usePlan(dog);
+  const easier = useEasierTarget(dog, date);
+  const [isEasierSelected, setIsEasierSelected] = useState(true);
+
+  const planTarget = getPlanTarget(plan);
+  const target = easier && isEasierSelected ? easier.target : planTarget;
+  const {
+    steps: [firstStep],
+    estimatedTotalSec,
+  } = buildSessionSteps({ ...target, dogId: dog.id, date });
+  const isAbsence = target.type === 'absence';
+
+  function handleBegin(): void {
+    haptics.playPattern('impact');
+    const session = beginSession(store, dog.id, target, clock.getNow());
+    navigation.replace('SessionRunner', { sessionId: session.id });
+  }
+
+  const footer = (
+    <>
+      {isAbsence && firstStep && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Tap, then step outside for {formatDuration(firstStep.durationSec)}.
+        </Text>
+      )}
+      <Button label="Begin session" onPress={handleBegin} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          leadingAction="close"
+          title={SESSION_TYPE_LABELS[target.type]}
+        />
+      }
+      footer={footer}
+    >
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          Ready when {dog.name} is
+        </Text>
+        <Text color="textSecondary">
+          {formatTarget(target)} today, about{' '}
+          {Math.round(estimatedTotalSec / 60)} minutes in all.
+        </Text>
+      </Column>
+      {easier && (
+        <Column gap="sm" role="radiogroup" aria-label="Today’s target">
+          <RadioCard
+            title={formatTarget(easier.target)}
+            badge={<Pill icon={Sparkles} label="Coach’s pick" />}
+            description={easier.reason}
+            isSelected={isEasierSelected}
+            onPress={() => setIsEasierSelected(true)}
+          />
+          <RadioCard
+            title={formatTarget(planTarget)}
+            badge={<Pill tone="neutral" label="The plan" />}
+            description={describePlanReason(plan.reasonCode, dog.name)}
+            isSelected={!isEasierSelected}
+            onPress={() => setIsEasierSelected(false)}
+          />
+        </Column>
+      )}
+      <FirstSessionNotice dog={dog} />
+      <ReadyChecklist dogName={dog.name} sessionType={target.type} />
+      {isAbsence && <MonitorLinkRow />}
+      <RunnerAdvice dog={dog} target={target} />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SessionDetailScreen(): null {
+  return null;
+}

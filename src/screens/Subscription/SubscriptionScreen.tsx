@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SubscriptionScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function VetSummaryScreen(): null {
+  return null;
+}

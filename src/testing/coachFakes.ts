@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createCoachFakes() {
+  return { services: {}, backend: {} };
+}

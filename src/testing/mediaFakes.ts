@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createMediaFakes() {
+  return { services: {}, backend: {} };
+}

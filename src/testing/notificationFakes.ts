@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createNotificationFakes() {
+  return { services: {}, backend: {} };
+}
