@@ -1,0 +1,6 @@
+import type { FakeContext } from '../fakes/fakeContext';
+
+export type BrowserContext = Pick<
+  FakeContext,
+  'clock' | 'keyValueStore' | 'registry'
+>;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type { Thumbnails } from '../../src/services/media';
+
+export const browserThumbnails: Thumbnails = {};

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createDirectoryClipStorage(): undefined {
+  return undefined;
+}
