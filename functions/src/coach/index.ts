@@ -1,5 +1,8 @@
 import type { Dependencies } from '../dependencies';
+import { createCoachReply } from './coachReply';
 
-export function createCoachFunctions(_dependencies: Dependencies): Record<string, unknown> {
-  return {};
+export function createCoachFunctions(
+  dependencies: Dependencies,
+): Record<string, unknown> {
+  return { coachReply: createCoachReply(dependencies) };
 }

@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import {
+  getCollectionPath,
+  getTombstonePath,
+  type CoachQuestion,
+} from '@doorstep/core';
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Firestore,
+} from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/v2/https';
+import type { StoredMessage, StoredReply } from '../types';
+
+const RECENT_MESSAGE_COUNT = 20;
+
+export interface Turn {
+  question: CoachQuestion;
+  reply: StoredReply;
+}
+
+function getMessages(firestore: Firestore, uid: string): CollectionReference {
+  return firestore.collection(getCollectionPath(uid, 'coachMessages'));
+}
+
+/** A hash keeps the id within `MAX_ID_LENGTH` for every `requestId`. */
+export function getReplyId(requestId: string): string {
+  return `reply-${createHash('sha256').update(requestId).digest('base64url')}`;
+}
+
+function toTurn([question, reply]: DocumentSnapshot[]): Turn | undefined {
+  return question?.exists && reply?.exists
+    ? {
+        question: question.data() as CoachQuestion,
+        reply: reply.data() as StoredReply,
+      }
+    : undefined;
+}
+
+/** Returns the dog's latest messages, oldest first. */
+export async function readRecentMessages(
+  firestore: Firestore,
+  uid: string,
+  dogId: string,
+): Promise<StoredMessage[]> {
+  const { docs } = await getMessages(firestore, uid)
+    .where('dogId', '==', dogId)
+    .orderBy('createdAt', 'desc')
+    .limit(RECENT_MESSAGE_COUNT)
+    .get();
+  return docs.map(snapshot => snapshot.data() as StoredMessage).reverse();
+}
+
+/** Stores `turn`, or returns the turn that another attempt stored under the same ids. */
+export function saveTurn(
+  firestore: Firestore,
+  uid: string,
+  turn: Turn,
+): Promise<Turn> {
+  const messages = getMessages(firestore, uid);
+  const questionReference = messages.doc(turn.question.id);
+  const replyReference = messages.doc(turn.reply.id);
+  return firestore.runTransaction(async transaction => {
+    const [tombstone, ...snapshots] = await transaction.getAll(
+      firestore.doc(getTombstonePath(uid)),
+      questionReference,
+      replyReference,
+    );
+    if (tombstone?.exists) {
+      throw new HttpsError('unauthenticated', `user ${uid} is deleted`);
+    }
+    const storedTurn = toTurn(snapshots);
+    if (!storedTurn) {
+      transaction.create(questionReference, turn.question);
+      transaction.create(replyReference, turn.reply);
+    }
+    return storedTurn ?? turn;
+  });
+}
