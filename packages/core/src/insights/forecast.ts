@@ -11,7 +11,7 @@ const MIN_ABSENCE_COUNT = 8;
 const MIN_SPAN_DAY_COUNT = 9;
 /** The trend over this many days must be improving for the rate to still apply. */
 const CURRENT_TREND_DAY_COUNT = 21;
-const FAST_RATE_FACTOR = 1.2;
+const FAST_RATE_FACTOR = 1.5;
 const SLOW_RATE_FACTOR = 0.5;
 const MAX_FORECAST_DAY_COUNT = 365;
 const DAYS_PER_WEEK = 7;

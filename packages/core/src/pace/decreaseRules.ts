@@ -7,10 +7,10 @@ const DECREASE_PERCENTS = {
   earlySigns: 85,
   mildSigns: 85,
   repeatedMild: 80,
-  recentSetback: 67,
+  recentSetback: 70,
 };
 /** Without `firstSignSec`, signs are assumed to begin at this percent of the absence. */
-const ASSUMED_ONSET_PERCENT = 85;
+const ASSUMED_ONSET_PERCENT = 90;
 
 export const LONG_BREAK_DAY_COUNT = 7;
 const LONG_BREAK_PERCENT = 80;

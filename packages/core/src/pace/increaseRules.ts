@@ -1,21 +1,24 @@
+import { isCalmAbsence } from '../insights/calmTime';
 import type { LoggedSession } from '../model/records';
 import { scaleDuration } from '../plan/targets';
 import type { PaceContext, PaceSuggestion } from './types';
 
 /** Percent added to the last calm target, by reason. */
 const STEP_PERCENTS = {
+  firstAbsences: 2,
   frequentSetbacks: 4,
   longAbsence: 4,
   sustainableRate: 5,
   rebuilding: 6,
 };
 const MAX_STEP_PERCENT = 10;
+const FIRST_ABSENCE_COUNT = 10;
 const LONG_ABSENCE_SEC = 30 * 60;
 const SETBACK_WINDOW_SIZE = 45;
 const FREQUENT_SETBACK_COUNT = 3;
 /** Past this many consecutive calm absences, each `CALM_COUNT_PER_PERCENT` add 1% to the step. */
 const ACCELERATION_CALM_COUNT = 30;
-const CALM_COUNT_PER_PERCENT = 5;
+const CALM_COUNT_PER_PERCENT = 10;
 const PLAN_RATE_WINDOW_SIZE = 8;
 
 function countConsecutiveCalm(absences: readonly LoggedSession[]): number {
@@ -51,6 +54,9 @@ function getStepReason(
   { absences, bestSec }: PaceContext,
   lastAbsence: LoggedSession,
 ): keyof typeof STEP_PERCENTS {
+  if (absences.length < FIRST_ABSENCE_COUNT && absences.every(isCalmAbsence)) {
+    return 'firstAbsences';
+  }
   if (countRecentSetbacks(absences) >= FREQUENT_SETBACK_COUNT) {
     return 'frequentSetbacks';
   }

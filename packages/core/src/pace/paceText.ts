@@ -13,6 +13,8 @@ const PACE_TEMPLATES: Record<PaceReasonCode, (name: string) => string> = {
     `${name} stayed calm, but you noticed a sign along the way. The same time again will show if it’s comfortable.`,
   secondAttempt: name =>
     `${name} needed two tries at that length. One more calm day there would make it solid.`,
+  firstAbsences: name =>
+    `${name} has made a good start. Very small steps for a few days let it settle in.`,
   rebuilding: name =>
     `${name} is building back toward their best time. Smaller steps help it stick.`,
   frequentSetbacks: name =>

@@ -44,11 +44,11 @@ describe('no suggestion', () => {
 describe('after signs', () => {
   it.each([
     ['earlySigns', 85, [{ ...MILD_ENTRY, firstSignSec: 100 }]],
-    ['mildSigns', 145, [MILD_ENTRY]],
-    ['repeatedMild', 136, [MILD_ENTRY, MILD_ENTRY]],
+    ['mildSigns', 153, [MILD_ENTRY]],
+    ['repeatedMild', 144, [MILD_ENTRY, MILD_ENTRY]],
     [
       'recentSetback',
-      67,
+      70,
       [
         { plannedSec: 200 },
         { plannedSec: 230, outcome: 'distressed', firstSignSec: 100 },
@@ -63,20 +63,21 @@ describe('after signs', () => {
 
 describe('step size', () => {
   it.each([
-    ['sustainableRate', 105, buildCalmEntries(60, 69, 79, 100)],
+    ['firstAbsences', 102, buildCalmEntries(60, 69, 79, 100)],
+    ['sustainableRate', 105, Array(10).fill({ plannedSec: 100 })],
     ['rebuilding', 106, [{ plannedSec: 180 }, MILD_ENTRY, { plannedSec: 100 }]],
     [
       'frequentSetbacks',
       104,
       ['calm', 'mild', 'calm', 'mild', 'calm', 'mild', { plannedSec: 100 }],
     ],
-    ['longAbsence', 2080, buildCalmEntries(2000)],
+    ['longAbsence', 2080, Array(10).fill({ plannedSec: 2000 })],
   ])('returns %s with %i s', (reasonCode, targetSec, entries) => {
     expect(suggestAfter(entries)).toEqual({ targetSec, reasonCode });
   });
 
-  it('grows to 7% after 40 consecutive calm absences', () => {
-    expect(suggestAfter(Array(40).fill({ plannedSec: 100 })).targetSec).toBe(
+  it('grows to 7% after 50 consecutive calm absences', () => {
+    expect(suggestAfter(Array(50).fill({ plannedSec: 100 })).targetSec).toBe(
       107,
     );
   });
@@ -85,7 +86,7 @@ describe('step size', () => {
     [5000, 5300],
     [10_000, 10_900],
   ])('limits the step from %i s to %i s', (plannedSec, targetSec) => {
-    expect(suggestAfter(Array(60).fill({ plannedSec }))).toEqual({
+    expect(suggestAfter(Array(90).fill({ plannedSec }))).toEqual({
       targetSec,
       reasonCode: 'largeStep',
     });

@@ -8,6 +8,7 @@ export type PaceReasonCode =
   | 'recentSetback'
   | 'signWhileCalm'
   | 'secondAttempt'
+  | 'firstAbsences'
   | 'rebuilding'
   | 'frequentSetbacks'
   | 'longAbsence'
