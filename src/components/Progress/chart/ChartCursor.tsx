@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { colors } from '../../../theme';
+import { PLOT_INSET, type ChartSize, type Marker } from './chartGeometry';
+import { MARKER_COLORS, OutcomeMarker } from './OutcomeMarker';
+
+const RING_RADIUS = PLOT_INSET - 1;
+const SELECTED_MARKER_RADIUS = 4.5;
+
+export function ChartCursor({
+  marker: { point, x, y, isOnLine },
+  size: { width, height },
+}: {
+  marker: Marker;
+  size: ChartSize;
+}): ReactElement {
+  return (
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+      <Line
+        x1={x}
+        x2={x}
+        y2={height - PLOT_INSET}
+        stroke={colors.textSecondary}
+        strokeDasharray="3 3"
+      />
+      <Circle
+        cx={x}
+        cy={y}
+        r={RING_RADIUS}
+        fill={colors.card}
+        stroke={MARKER_COLORS[point.outcome]}
+        strokeWidth={1.5}
+      />
+      <OutcomeMarker
+        outcome={point.outcome}
+        x={x}
+        y={y}
+        radius={SELECTED_MARKER_RADIUS}
+        isHollow={!isOnLine}
+      />
+    </Svg>
+  );
+}
