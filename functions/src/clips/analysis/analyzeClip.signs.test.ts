@@ -125,6 +125,7 @@ describe('limitations', () => {
     ['silent', { noiseAmplitude: 0 }],
     ['dark', { videoFilter: darkFilter }],
     ['tooFewFrames', { keyframeIntervalSec: 30 }],
+    ['tooFewFrames', { keyframeIntervalSec: 5 }],
     ['tooShort', { durationSec: 2 }],
   ])('returns %s and no outcome', async (limitation, options) => {
     expect(await analyzeGeneratedClip(options)).toMatchObject({

@@ -1,3 +1,4 @@
+import { MAX_TARGET_SEC } from '@doorstep/core';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -7,6 +8,8 @@ import { text } from 'node:stream/consumers';
 /** Self-contained formats only: a playlist could reference other files or URLs. */
 const ALLOWED_DEMUXERS = 'mov,matroska,avi,mpegts';
 const MAX_PIXEL_COUNT = 8192 * 4320;
+/** The longest target plus overtime. Bounds the memory that retained features use. */
+export const MAX_DECODED_SEC = MAX_TARGET_SEC + 30 * 60;
 
 export interface MediaSource {
   filePath: string;

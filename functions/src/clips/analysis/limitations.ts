@@ -1,9 +1,13 @@
 import type { ClipEvent, ClipInterval, ClipLimitation } from '@doorstep/core';
 import { convertToDecibels } from './audio/audioFrames';
 import type { DecodedClip } from './decodeClip';
-import { getLengthSec, getOverlapSec } from './intervals';
+import { getLengthSec, getOverlapSec, selectContained } from './intervals';
 import { sumBy } from './statistics';
-import { isUsablePair, MAX_KEYFRAME_GAP_SEC } from './video/movement';
+import {
+  isUsablePair,
+  MAX_KEYFRAME_GAP_SEC,
+  MIN_PAIR_COUNT,
+} from './video/movement';
 
 const MIN_OBSERVED_SEC = 5;
 /** Allows for the monitor's start latency and clock offset. */
@@ -48,10 +52,13 @@ function findVideoLimitation(
   if (getCoveredSec(litPairs, absences) < requiredSec) {
     return 'dark';
   }
-  return getCoveredSec(keyframePairs.filter(isUsablePair), absences) <=
-    requiredSec
-    ? 'tooFewFrames'
-    : null;
+  const usablePairs = keyframePairs.filter(isUsablePair);
+  const hasEnoughFrames =
+    getCoveredSec(usablePairs, absences) >= requiredSec &&
+    absences.some(
+      absence => selectContained(usablePairs, absence).length >= MIN_PAIR_COUNT,
+    );
+  return hasEnoughFrames ? null : 'tooFewFrames';
 }
 
 /** Returns the interval that all of the clip's tracks cover. A truncated file declares a longer duration. */

@@ -1,5 +1,10 @@
-import { MAX_RECORDED_SEC, type ClipInterval } from '@doorstep/core';
-import { readBlocks, runMediaCommand, type MediaSource } from '../ffmpeg';
+import type { ClipInterval } from '@doorstep/core';
+import {
+  MAX_DECODED_SEC,
+  readBlocks,
+  runMediaCommand,
+  type MediaSource,
+} from '../ffmpeg';
 import { getMean } from '../statistics';
 import {
   AudioFrameAnalyzer,
@@ -24,7 +29,7 @@ export interface DecodedAudio {
 
 const OUTPUT_ARGUMENTS = [
   ['-map', '0:a:0'],
-  ['-t', String(MAX_RECORDED_SEC)],
+  ['-t', String(MAX_DECODED_SEC)],
   // Pads a late start and gaps with silence, so that a sample's index gives its clip time.
   ['-af', `aresample=${SAMPLE_RATE_HZ}:async=1:first_pts=0`],
   ['-ac', '1'],

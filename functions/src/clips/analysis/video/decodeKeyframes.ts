@@ -1,7 +1,12 @@
-import { MAX_RECORDED_SEC, type ClipInterval } from '@doorstep/core';
+import type { ClipInterval } from '@doorstep/core';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { readBlocks, runMediaCommand, type MediaSource } from '../ffmpeg';
+import {
+  MAX_DECODED_SEC,
+  readBlocks,
+  runMediaCommand,
+  type MediaSource,
+} from '../ffmpeg';
 import {
   compareFrames,
   FRAME_HEIGHT,
@@ -22,10 +27,10 @@ const FILTERS = [
   "metadata=mode=print:key=sampled:file='pipe\\:3'",
 ];
 const COMMAND_OPTIONS = {
-  input: ['-skip_frame', 'nokey'],
+  input: ['-discard', 'nokey', '-skip_frame', 'nokey'],
   output: [
     ['-map', '0:v:0'],
-    ['-t', String(MAX_RECORDED_SEC)],
+    ['-t', String(MAX_DECODED_SEC)],
     ['-vf', FILTERS.join(',')],
     ['-vsync', 'passthrough'],
     ['-f', 'rawvideo', 'pipe:1'],

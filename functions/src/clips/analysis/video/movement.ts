@@ -4,9 +4,9 @@ import { getInterdecileRange, sumBy } from '../statistics';
 import type { KeyframePair } from './decodeKeyframes';
 
 export const MAX_KEYFRAME_GAP_SEC = 12;
+export const MIN_PAIR_COUNT = 3;
 
 const MIN_CHANGED_FRACTION = 0.005;
-const MIN_PAIR_COUNT = 3;
 const MIN_MOVEMENT_SEC = 10;
 const MAX_PAUSE_SEC = 3;
 /** A fraction of the frame. A television, a fan or a wagging tail changes pixels in one position. */
