@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/navy" />
+    <foreground android:drawable="@drawable/ic_launcher_foreground" />
+    <!-- The paw is transparent in the foreground, so it serves as the monochrome layer too. -->
+    <monochrome android:drawable="@drawable/ic_launcher_foreground" />
+</adaptive-icon>
