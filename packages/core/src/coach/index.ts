@@ -1,2 +1,3 @@
 export * from './guideIds';
+export * from './guides';
 export * from './messages';
