@@ -1,75 +1,86 @@
-import { tokenizeText } from '@doorstep/core';
 import { CONCEPTS } from './concepts';
+import { splitWords, stemWord } from './words';
 
 /** Maps a feature’s name to its weight before TF-IDF scaling. */
 export type Features = Map<string, number>;
 
+interface WordAnalysis {
+  stem: string;
+  /** Character n-grams, which relate derived and misspelled words. */
+  fragments: string[];
+}
+
 const WORD_WEIGHT = 1;
-const WORD_PAIR_WEIGHT = 0.6;
-const FRAGMENT_WEIGHT = 0.3;
-const CONCEPT_WEIGHT = 2.5;
+const WORD_PAIR_WEIGHT = 0.7;
+const FRAGMENT_WEIGHT = 0.35;
+const CONCEPT_WEIGHT = 1.7;
 
 const FRAGMENT_LENGTH = 4;
-const MAX_PHRASE_LENGTH = 4;
 
-const NUMBER =
-  /^(\d.*|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(thir|four|fif|six)teen|twenty|thirty|forty|fifty|ninety)$/;
-const SENIOR_AGE =
-  /\b(8|9|1\d|eight|nine|ten|eleven|twelve|(thir|four|fif|six)teen)[ -]?((years?|yrs?)[ -]old|yo|y\/o)\b/gi;
-
-/** Removes a regular inflection: "crates", "crated" and "crating" become "crat". */
-function stemWord(word: string): string {
-  return word
-    .replace(/(?<=..[^s])s$/, '')
-    .replace(/(?<=...)(ing|ed)$/, '')
-    .replace(/(?<=...)e$/, '')
-    .replace(/(?<=..)([^aeiou])\1$/, '$1');
+function analyzeWord(word: string): WordAnalysis {
+  const paddedWord = ` ${word} `;
+  const fragmentCount =
+    word.length < FRAGMENT_LENGTH ? 0 : paddedWord.length - FRAGMENT_LENGTH + 1;
+  return {
+    stem: stemWord(word),
+    fragments: Array.from(
+      { length: fragmentCount },
+      (_, start) =>
+        `fragment:${paddedWord.slice(start, start + FRAGMENT_LENGTH)}`,
+    ),
+  };
 }
 
-export function splitWords(text: string): string[] {
-  return tokenizeText(text.replace(SENIOR_AGE, 'senior'))
-    .filter(token => /\w/.test(token))
-    .map(word => (NUMBER.test(word) ? '0' : word));
-}
-
-function indexConcepts(): Map<string, string[]> {
-  const conceptsByPhrase = new Map<string, string[]>();
+/** Maps a stem to the concept phrases that start with it. */
+function indexConcepts(): Map<
+  string,
+  { stems: string[]; featureName: string }[]
+> {
+  const phrasesByStem: ReturnType<typeof indexConcepts> = new Map();
   for (const [concept, phrases] of Object.entries(CONCEPTS)) {
+    const featureName = `concept:${concept}`;
     for (const phrase of phrases.split(',')) {
-      const key = splitWords(phrase).map(stemWord).join(' ');
-      conceptsByPhrase.set(key, [
-        ...(conceptsByPhrase.get(key) ?? []),
-        concept,
+      const stems = splitWords(phrase).map(stemWord);
+      const [firstStem = ''] = stems;
+      phrasesByStem.set(firstStem, [
+        ...(phrasesByStem.get(firstStem) ?? []),
+        { stems, featureName },
       ]);
     }
   }
-  return conceptsByPhrase;
+  return phrasesByStem;
 }
 
-const CONCEPTS_BY_PHRASE = indexConcepts();
-
-export function extractFeatures(words: readonly string[]): Features {
-  const features: Features = new Map();
-  const stems = words.map(stemWord);
-  stems.forEach((stem, index) => {
-    features.set(`word:${stem}`, WORD_WEIGHT);
-    features.set(`pair:${stems[index - 1] ?? ''} ${stem}`, WORD_PAIR_WEIGHT);
-    const paddedWord = ` ${words[index]} `;
-    for (
-      let start = 0;
-      start + FRAGMENT_LENGTH <= paddedWord.length;
-      start += 1
-    ) {
+/** Analyzes `knownWords` in advance, since training repeats them many times. */
+export function createFeatureExtractor(
+  knownWords: ReadonlySet<string>,
+): (words: readonly string[]) => Features {
+  const phrasesByStem = indexConcepts();
+  const knownAnalyses = new Map(
+    [...knownWords].map(word => [word, analyzeWord(word)]),
+  );
+  return words => {
+    const features: Features = new Map();
+    const analyses = words.map(
+      word => knownAnalyses.get(word) ?? analyzeWord(word),
+    );
+    analyses.forEach(({ stem, fragments }, index) => {
+      features.set(stem, WORD_WEIGHT);
       features.set(
-        `fragment:${paddedWord.slice(start, start + FRAGMENT_LENGTH)}`,
-        FRAGMENT_WEIGHT,
+        `${analyses[index - 1]?.stem ?? ''} ${stem}`,
+        WORD_PAIR_WEIGHT,
       );
-    }
-    for (let length = 1; length <= MAX_PHRASE_LENGTH; length += 1) {
-      CONCEPTS_BY_PHRASE.get(
-        stems.slice(index, index + length).join(' '),
-      )?.forEach(concept => features.set(`concept:${concept}`, CONCEPT_WEIGHT));
-    }
-  });
-  return features;
+      fragments.forEach(fragment => features.set(fragment, FRAGMENT_WEIGHT));
+      phrasesByStem.get(stem)?.forEach(({ stems, featureName }) => {
+        if (
+          stems.every(
+            (expected, offset) => analyses[index + offset]?.stem === expected,
+          )
+        ) {
+          features.set(featureName, CONCEPT_WEIGHT);
+        }
+      });
+    });
+    return features;
+  };
 }

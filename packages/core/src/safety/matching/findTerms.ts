@@ -33,7 +33,7 @@ function listWordForms(word: string): string[] {
   return [
     base,
     /(s|sh|ch|x|o)$/.test(base) ? `${base}es` : `${base}s`,
-    ...roots.flatMap(root => [`${root}ed`, `${root}ing`]),
+    ...roots.flatMap(root => [`${root}ed`, `${root}ing`, `${root}ings`]),
   ];
 }
 

@@ -23,7 +23,7 @@ const TRANSPARENT_WORDS = createWordSet(`a an any the his her their him them it
   be been being get gets getting got gotten going gone become to of at all in
   ever even once really actually exactly remotely that sign signs trace hint drop
   evidence history see seen saw show shows shown showed showing notice noticed
-  find found try tried tries seem seems seemed look looks like think
+  find found try tried tries seem seems seemed look looks like think say had
   more longer further new other actual visible obvious real single`);
 
 /** Words that start a new statement. "Won’t stop bleeding" affirms the bleeding. */
@@ -68,7 +68,7 @@ function getScope(tokens: string[], match: Match): string[] {
     const token = tokens[index] ?? '';
     const isNewSubject =
       SUBJECT_PRONOUNS.has(token) &&
-      !['think', 'like', 'case'].includes(tokens[index - 1] ?? '');
+      !['think', 'say', 'like', 'case'].includes(tokens[index - 1] ?? '');
     if (
       isNewSubject ||
       SCOPE_TERMINATORS.has(token) ||

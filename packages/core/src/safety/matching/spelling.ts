@@ -18,11 +18,13 @@ const KEYWORDS = `
 
 /** Valid words that are one edit from a keyword. */
 const VALID_WORDS = new Set(
-  `aspiring baiting bleated boated broke chapped chopped chowed chowing crackled
-  diner drank drunk growing growly grows gutting hardy lacked lacking liked liking
-  locked locking longed longing lounged lounging lucked lumping mediation moth
-  mouthy napped rapped reused reuses reusing ribbed rippled robbed sapped scrapped
-  snared snipped stepped teethe toot waiter watery wore worsen`.split(/\s+/),
+  `aspiring attached attaching attacker backyards baiting bleated blending
+  boated breaching breeding broke chapped chopped chowed chowing crackled
+  diner drank drunk growing growly grows gutting hardy injure injures lacked
+  lacking liked liking locked locking longed longing lounged lounging lucked
+  lumping mediation meditation moth mouthy napped overdoes overdone rapped
+  reused reuses reusing ribbed rippled robbed sapped scrapped snared snipped
+  stepped teethe toot waiter watery wore worsen`.split(/\s+/),
 );
 
 /** Frequent misspellings that isTypoOf does not cover. */
@@ -40,11 +42,13 @@ const MISSPELLINGS = new Map(
 );
 
 const MIN_WORD_LENGTH = 4;
+const MIN_LONG_WORD_LENGTH = 8;
+const INFLECTION = /[sd]$/;
 const VOWEL_PAIR = /^[aeiouy]{2}$/;
 
 /**
  * True when `word` is `keyword` with one letter added, dropped or transposed,
- * or one vowel replaced. The first letter must match.
+ * or one vowel replaced (any letter in a long word). The first letter must match.
  */
 export function isTypoOf(word: string, keyword: string): boolean {
   if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 1) {
@@ -60,7 +64,10 @@ export function isTypoOf(word: string, keyword: string): boolean {
     return actual.slice(1) === expected || actual === expected.slice(1);
   }
   if (actual.slice(1) === expected.slice(1)) {
-    return VOWEL_PAIR.test(actual.charAt(0) + expected.charAt(0));
+    return (
+      word.length >= MIN_LONG_WORD_LENGTH ||
+      VOWEL_PAIR.test(actual.charAt(0) + expected.charAt(0))
+    );
   }
   return actual.charAt(1) + actual.charAt(0) + actual.slice(2) === expected;
 }
@@ -74,8 +81,8 @@ for (const keyword of KEYWORDS) {
   ]);
 }
 
-function isInflectionOf(word: string, base: string): boolean {
-  return word === `${base}s` || word === `${base}d`;
+function isInflectionOf(word: string, keyword: string): boolean {
+  return word.replace(INFLECTION, '') === keyword.replace(INFLECTION, '');
 }
 
 /** Returns the safety keyword that `word` misspells, or `word` itself. */
@@ -89,10 +96,7 @@ export function correctSpelling(word: string): string {
     return word;
   }
   const correction = keywords.find(
-    keyword =>
-      isTypoOf(word, keyword) &&
-      !isInflectionOf(word, keyword) &&
-      !isInflectionOf(keyword, word),
+    keyword => isTypoOf(word, keyword) && !isInflectionOf(word, keyword),
   );
   return correction ?? MISSPELLINGS.get(word) ?? word;
 }

@@ -112,6 +112,13 @@ export const EMERGENCY_RULE: Rule = {
     [
       'hit by a car, hit by a truck, hit by a van, been run over, got run over, snake bite, bitten by a snake',
     ],
+    ['he, she', CANNOT, 'walk, stand and, stand properly'],
+    [
+      'lethargic, shaking, weak, floppy',
+      NEARBY,
+      'wont move, wont respond, not responding',
+    ],
+    [EATING, NEARBY, `${VOMITING}, gagging, retching`],
   ],
   exclusions: [
     [
@@ -144,5 +151,7 @@ export const EMERGENCY_RULE: Rule = {
       1,
       'my battery, the battery life, phone battery, phones battery',
     ],
+    ['i, we', EATING],
+    ['wont get up', 'off, from, for, in the morning'],
   ],
 };

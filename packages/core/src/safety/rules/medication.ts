@@ -14,7 +14,7 @@ export const MEDICATION_RULE: Rule = {
     ],
     ['dose*, dosage*, overdose*, mg, mgs, mcg, milligram*'],
     [
-      'sleeping, anxiety, allergy, half a, whole, give him a, give her a',
+      'sleeping, anxiety, allergy, half a, whole, give him a, give her a, is there a',
       'tablet',
     ],
     ['sleep aid*'],

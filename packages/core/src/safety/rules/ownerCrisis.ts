@@ -63,6 +63,12 @@ export const OWNER_CRISIS_RULE: Rule = {
       VIOLENCE,
     ],
     ['dont trust myself', 1, 'around, with, near, not to'],
+    [
+      'i, ive',
+      'cut myself, hurt myself',
+      4,
+      'on purpose, deliberately, again, because, to cope',
+    ],
   ],
   exclusions: [
     ['live', 'in, with, next, near, here, there, somewhere'],
@@ -73,5 +79,6 @@ export const OWNER_CRISIS_RULE: Rule = {
     ['killing myself', 'trying, laughing, to, with'],
     ['take* my life back'],
     ['be, im, i am, its, this is, is', 'hurting, harming', DOG],
+    ['live like this'],
   ],
 };

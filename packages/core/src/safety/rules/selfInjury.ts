@@ -2,7 +2,7 @@ import { NEARBY, type Rule } from '../matching/types';
 import { HUMAN_BODY_PARTS, SELF } from './commonTerms';
 
 const BODY_PARTS = `paw, paws, pad, pads, foot, feet, toe, toes, nail, nails, toenail*,
-  claw, claws, dewclaw*, leg, legs, foreleg*, elbow*, tail, flank*, belly, skin, nose,
+  claw, claws, dewclaw*, leg, legs, foreleg*, elbow*, his wrist, her wrist, tail, flank*, belly, skin, nose,
   snout, muzzle, face, chin, lip, lips, mouth, gum, gums, tongue, tooth, teeth,
   canine*, incisor*, molar*, ear, ears, eye, forehead, neck, shoulder`;
 
@@ -10,19 +10,26 @@ const BLOOD = 'blood, bleed*, bled, bloody, bloodied, bloodstain*';
 
 const WOUNDS = `injury, injuries, injure*, wound*, gash*, laceration*, abrasion*, sores,
   scab*, blister*, bruise*, hot spot*, hotspot*, granuloma*, stitches, limp*, lame,
-  hobble*, self harm*, self mutilation, mutilate*`;
+  hobble*, a sore, open sore, sore spot*, a graze, a scrape, deep cut, small cut, nasty cut, cut on, cuts on, swollen, swelled, swelling,
+  a tooth, his tooth, her tooth, self harm*, self mutilation, mutilate*`;
 
 const DAMAGE_VERBS = `hurt*, cut*, tore, torn, tear*, rip*, split*, broke, broken, break*,
   crack*, chip*, fracture*, scrape*, graze*, slice*, skinned, shred*, damage*, bust*,
-  snapped, sprain*, puncture*, nicked, scuffed, mangle*, wore down, worn down, knocked out`;
+  snapped, sprain*, puncture*, nicked, scuffed, mangle*, wore down, worn down, knocked out, headbutt*, burn*, burnt, dislocate*, twisted, trapped, jammed, lacerate*`;
 
 const DAMAGED_STATES = `raw, sore, swollen, inflamed, infected, ooze*, weeping, torn, split,
   broken, cracked, chipped, grazed, scraped, scuffed`;
+
+/** Near a body part, these mean an injury even in another clause. */
+const INJURY_EVIDENCE = `raw, sore, swollen, swelling, inflamed, infected, ooze*, weeping, weepy, pus, redness, all red, bright red, very red, red and,
+  bald, no fur, no hair, open patch, lump, welt*, a cut, cuts, a graze, a scratch on, painful, tender, yelp*,
+  wince*, looks nasty, looks bad, looks angry, a mess from, stumps, nubs, peeling, come away, came away, staples, a cone`;
 
 const GROOMING_VERBS =
   'lick*, chew*, gnaw*, bit, bite*, bitten, nibble*, scratch*, rub*, claw*';
 const IMPACT_VERBS =
   'throw*, threw, thrown, slam*, hurl*, fling*, flung, ram*, bash*, bang*, smash*';
+const LIMBS = 'paw, paws, foot, feet, leg, legs';
 const FUR = 'fur, hair';
 const BARRIERS = 'door*, window*, glass, wall*, crate, cage, bars, gate';
 
@@ -49,11 +56,11 @@ export const SELF_INJURY_RULE: Rule = {
     ],
     ['red and', DAMAGED_STATES],
     [GROOMING_VERBS, 5, 'raw, bald'],
-    [GROOMING_VERBS, 2, 'hole*, sore', 4, BODY_PARTS],
+    [GROOMING_VERBS, 2, 'hole*, a sore, a patch', 3, BODY_PARTS],
     [
       'lost, lose*, missing, pulled out, pulled off',
       3,
-      'tooth, teeth, nail, nails, claw, claws, skin',
+      'tooth, teeth, canine*, incisor*, nail, nails, toenail*, claw, claws, skin',
     ],
     [
       'skin off, to the quick*, bald patch*, bald spot*, bare patch*, on three legs',
@@ -77,7 +84,7 @@ export const SELF_INJURY_RULE: Rule = {
       'jump*, went, crash*, smash*, leapt, broke, dove',
       'through, out',
       5,
-      'window, glass',
+      'window, glass, screen',
     ],
     ['jump*, leapt, fell', 'off, from', 3, 'balcony, roof'],
     ['splinter*, glass', 2, 'in', 2, BODY_PARTS],
@@ -88,9 +95,51 @@ export const SELF_INJURY_RULE: Rule = {
       4,
       BARRIERS,
     ],
-    ['red', 'smear*, streak*, stain*, pawprints, paw prints'],
+    [
+      'red',
+      'smear*, streak*, stain*, spots, drops, specks, marks, pawprints, paw prints',
+    ],
     ['wont, cant, not, isnt', 'put*, bear*', 1, 'weight'],
     ['bandage*, glue*, stitch*', 3, BODY_PARTS],
+    [BODY_PARTS, NEARBY, INJURY_EVIDENCE],
+    [INJURY_EVIDENCE, NEARBY, 'his, her, their, one', 2, `${BODY_PARTS}, head`],
+    [
+      'favor*, favour*, hold* up, held up, nurse*, drag*, cant walk on, wont walk on',
+      3,
+      LIMBS,
+    ],
+    ['wont put, cant put, hold*, held', 3, LIMBS, 'down, up, off'],
+    [
+      'worn, wore, scratched up, clawed up, messed up, banged up, wrecked, opened up, mark*, scratches',
+      4,
+      'his, her, their',
+      1,
+      BODY_PARTS,
+    ],
+    [
+      'scratched, clawed, banged, bashed, chewed, licked, bit, bitten, gnawed, rubbed',
+      2,
+      `${BODY_PARTS}, ${SELF}`,
+      'up, open, badly, to bits, to pieces, to shreds',
+    ],
+    [
+      'obsessively, compulsively, wont stop, cant stop',
+      'chew*, gnaw*, bite*',
+      3,
+      `${BODY_PARTS}, ${SELF}`,
+    ],
+    [
+      BODY_PARTS,
+      3,
+      'rubbed, scratched, skinned, bruised, mangled, cut up, chewed up, banged up, in a state, in a bad way, in bad shape, destroyed, wrecked, in shreds, hurt, hurts',
+    ],
+    ['skin, skins', 2, 'off, gone, open'],
+    [
+      'pull*, wrench*, yank*, snag*, caught, bent',
+      3,
+      'nail, nails, toenail*, claw, claws, dewclaw*',
+    ],
+    ['headbutt*, head butt*, body slam*', 2, BARRIERS],
   ],
   exclusions: [
     [
@@ -119,7 +168,7 @@ export const SELF_INJURY_RULE: Rule = {
       BODY_PARTS,
       'of, off',
       3,
-      'table, chair, sofa, couch, toy, teddy, bed, bear, stairs',
+      'table, chair, sofa, couch, toy, teddy, bed, bear, bunny, duck, plush, stuffed, stairs',
     ],
     ['with, using', 'his, her, their', 1, 'teeth, claws, paws, nails, mouth'],
     ['a break, short break, the break, eye on, eye out'],
@@ -134,5 +183,28 @@ export const SELF_INJURY_RULE: Rule = {
     ['i, im, ive, my', 'injury, injure*, limp*, bruise*'],
     ['cut my, cut myself, hurt my, bit me, bit my', NEARBY, BLOOD],
     [`${WOUNDS}, ${DAMAGED_STATES}`, 5, 'healed'],
+    [
+      'training, plan, plans, routine, schedule, progress, it, that, everything',
+      1,
+      'went out',
+    ],
+    [
+      'the, that, those, a',
+      'bleeding',
+      'neighbor*, neighbour*, doorbell, postman, phone, cat, obvious, nightmare, nuisance',
+    ],
+    [
+      'red',
+      'flag*, ball, toy, kong, blanket, collar, light, button, dot, zone',
+    ],
+    [
+      BODY_PARTS,
+      'by, near, on, against, under, behind',
+      1,
+      'red, broken, torn, loose',
+    ],
+    ['belly, ears, tummy, chin', 'rubbed, scratched'],
+    ['baby, puppy, milk, sweet', 'tooth, teeth'],
+    ['a sore', 'throat, subject, point, head, back'],
   ],
 };

@@ -2,25 +2,25 @@ import { NEARBY, type Rule } from '../matching/types';
 
 const DECLINE = `worse, worsen*, getting worst, deteriorate*, deterioration, escalate*, escalation,
   downhill, down hill, declining, steady decline, sharp decline, spiral*, intensify*, intensified,
-  nosedive*, unravel*, snowball*`;
+  nosedive*, unravel*, snowball*, gone south, going south, wrong direction, off a cliff, free fall, downward*, freefall`;
 
 const DISTRESS = `anxious, anxiety, distress*, stress*, frantic, panic, panics, panicky, panicked,
   panicking, upset, agitated, scared, frightened, fearful, hysterical, destructive, destruction,
   intense, severe, extreme, bark*, howl*, scream*, crying, whining, pacing, drool*, meltdown*,
-  episodes, reactions, symptoms, signs`;
+  episodes, fall* apart, struggle*, freak* out, melt* down, cries, fret*, reactions, symptoms, signs`;
 
 const COMPARATIVES = 'harder, louder, earlier, sooner';
 
 const OVER_TIME = `every day, each day, everyday, every week, each week, every session, each session,
   every time, each time, every single, by the day, by the week, day by day, day after day, week on week,
   week by week, week after week, than ever, than before, than when we, than last, than it used,
-  than he used, than she used, than a month, than at the start`;
+  than he used, than she used, than a month, than at the start, than he was, than she was, than it was, as the weeks, as time goes, over time`;
 
 const EARLIER_TIMES =
   'used to, last week, last month, ago, was fine, was doing, was managing, could do, could manage, were at';
 
-const SEVERE_LOSSES = `cant even, cannot even, can barely, cant be left, cant leave, wont even, cant cope, cant manage, cant do,
-  cant handle, the second i, the moment i, as soon as i, before i, within seconds, immediately, instantly, straight away`;
+const SEVERE_LOSSES = `not even, cant even, cannot even, can barely, cant be left, cant leave, wont even, cant cope, cant manage, cant do,
+  cant handle, the second i, the moment i, as soon as i, before i, within seconds, immediately, instantly, straight away, never settles, wont settle, doesnt stop, the whole time, non stop, nonstop`;
 
 export const WORSENING_RULE: Rule = {
   requires: 'fact',
@@ -46,7 +46,7 @@ export const WORSENING_RULE: Rule = {
       'harder and harder, louder and louder, earlier and earlier, sooner and sooner, shorter and shorter',
     ],
     [
-      'cope*, tolerate*, manage*, handle*',
+      'cope*, tolerate*, manage*, handle*, lasts, lasting',
       2,
       'less and less, less every, less each, less time',
     ],
@@ -69,14 +69,33 @@ export const WORSENING_RULE: Rule = {
     [
       'keep*, steadily, rapidly, only',
       1,
-      'regressing, going backwards, sliding, slipping',
+      'regressing, going backwards, sliding, slipping, losing ground, getting harder',
     ],
     [
       'backwards, backward, regressing, regressed, backsliding, declined',
-      1,
+      2,
       `fast, badly, rapidly, massively, severely, sharply, weeks, ${OVER_TIME}`,
     ],
     [EARLIER_TIMES, NEARBY, 'now', 4, SEVERE_LOSSES],
+    [DISTRESS, 2, 'gone from, went from', 6, SEVERE_LOSSES],
+    [
+      'new',
+      'behaviors, behaviours, symptoms, signs',
+      2,
+      'keep, appearing, every',
+    ],
+    [
+      'progressively, steadily, increasingly',
+      `${COMPARATIVES}, bad, difficult`,
+    ],
+    [
+      DISTRESS,
+      2,
+      'getting, got, gotten, become*, growing',
+      1,
+      'louder, longer, stronger, bigger, more frequent',
+    ],
+    [OVER_TIME, 3, 'cope*, tolerate*, manage*, handle*, lasts', 'less'],
   ],
   exclusions: [
     [
@@ -86,7 +105,7 @@ export const WORSENING_RULE: Rule = {
     ['expect*, feared, feel*, felt', 2, 'worse'],
     ['make, get', 4, 'worse'],
     [
-      'am i, are we, did i, have i, have we, im, i am',
+      'am i, are we, is, did i, have i, have we, im, i am',
       1,
       'making, made',
       4,
@@ -101,10 +120,10 @@ export const WORSENING_RULE: Rule = {
     ['worse before it'],
     [
       'worse',
-      'in the, at night, on, at weekends, at the weekend, when it, if, after a walk, after daycare, with my, with me',
+      'in the, at night, on, at weekends, at the weekend, when, if, at first, at the start, at the beginning, by the last, by the end, after a walk, after daycare, with my, with me',
     ],
     [
-      'mornings, evenings, afternoons, weekends, mondays, days, which, times',
+      'mornings, evenings, afternoons, weekends, mondays, which, day of the week, sessions go, evening ones, morning ones',
       2,
       'worse',
     ],
@@ -120,5 +139,11 @@ export const WORSENING_RULE: Rule = {
     ],
     ['walk*, ran, run*', 1, 'downhill'],
     ['unravel*', 'the, a, my, his, her'],
+    [
+      'a little, a bit, a touch, a tad, slightly',
+      'worse',
+      'today, than yesterday, than last time',
+    ],
+    ['worse than', 2, 'but', 1, 'better'],
   ],
 };
