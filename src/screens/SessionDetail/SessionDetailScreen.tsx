@@ -1,4 +1,100 @@
-// PLACEHOLDER
-export function SessionDetailScreen(): null {
-  return null;
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { ClipCard } from '../../components/Clips/ClipCard';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
+import { formatDate } from '../../format/dates';
+import { useIsSessionSynced } from '../../hooks/progress/useIsSessionSynced';
+import { useDog, useSession } from '../../hooks/useRecords';
+import type { StackScreenProps } from '../../navigators/routes';
+import { CueList } from './CueList';
+import { DeleteSessionButton } from './DeleteSessionButton';
+import { LogRows } from './LogRows';
+import { ResultCard } from './ResultCard';
+
+const COACH_QUESTION = 'What happened in this session?';
+
+export function SessionDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SessionDetail'>): ReactElement {
+  const { sessionId } = route.params;
+  const session = useSession(sessionId);
+  const dog = useDog(session.dogId);
+  const isSynced = useIsSessionSynced(sessionId);
+  const title = formatDate(session.date, 'full');
+  const isLogged = session.outcome !== undefined;
+  const isRemoved =
+    session.deletedAt !== undefined ||
+    session.status === 'abandoned' ||
+    dog.deletedAt !== undefined;
+
+  function openLogForm(): void {
+    navigation.navigate('LogResult', { sessionId });
+  }
+
+  function askCoach(): void {
+    navigation.popTo('Home', {
+      screen: 'Coach',
+      params: { question: COACH_QUESTION, sessionId },
+    });
+  }
+
+  if (isRemoved) {
+    return (
+      <Screen header={<ScreenHeader title={title} />}>
+        <EmptyState
+          pose="sleeping"
+          title="This session was deleted"
+          description={`It’s no longer part of ${dog.name}’s history or plan, on any of your phones.`}
+        >
+          <Button label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const editButton = (
+    <Button label="Edit" variant="plain" size="small" onPress={openLogForm} />
+  );
+  const footer = (
+    <>
+      {isLogged ? (
+        <Button
+          label="Ask the coach about this"
+          variant="secondary"
+          icon={Sparkles}
+          onPress={askCoach}
+        />
+      ) : (
+        <Button label="Log how it went" onPress={openLogForm} />
+      )}
+      <DeleteSessionButton dog={dog} session={session} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} trailing={isLogged && editButton} />}
+      footer={footer}
+    >
+      <ClipCard session={session} />
+      <ResultCard session={session} />
+      <LogRows dog={dog} session={session} />
+      {session.type === 'predeparture' && <CueList session={session} />}
+      {!isSynced && (
+        <Banner
+          tone="neutral"
+          icon={CloudOff}
+          message="Saved on this phone, and not synced yet."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -3,7 +3,8 @@ import {
   type ChartPoint,
   type LocalDate,
 } from '@doorstep/core';
-import { buildDurationAxis, getChartMetric, LEVEL_AXIS } from './valueAxis';
+import { getChartMetric, getLinePoints } from './chartMetric';
+import { buildDurationAxis, LEVEL_AXIS } from './valueAxis';
 
 /** Keeps a selected marker at the edge of the plot inside the viewport. */
 export const PLOT_INSET = 11;
@@ -74,13 +75,10 @@ export function computeChartGeometry(
   { width, height }: ChartSize,
 ): ChartGeometry {
   const isLevelChart = getChartMetric(points) === 'level';
+  const linePoints = getLinePoints(points);
   const axis = isLevelChart
     ? LEVEL_AXIS
-    : buildDurationAxis(
-        points
-          .filter(({ type }) => type === 'absence')
-          .map(({ valueSec }) => valueSec),
-      );
+    : buildDurationAxis(linePoints.map(point => point.valueSec));
   const baselineY = height - PLOT_INSET;
   const lastDayIndex = countDaysBetween(firstDate, lastDate);
   const dayWidth = (width - 2 * PLOT_INSET) / Math.max(1, lastDayIndex);
@@ -96,7 +94,7 @@ export function computeChartGeometry(
       dayIndex,
       x: lastDayIndex === 0 ? width / 2 : PLOT_INSET + dayIndex * dayWidth,
       y: getY(isLevelChart ? point.level : point.valueSec),
-      isOnLine: isLevelChart || point.type === 'absence',
+      isOnLine: linePoints.includes(point),
     };
   });
   const lineMarkers = markers.filter(marker => marker.isOnLine);

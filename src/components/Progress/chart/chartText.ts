@@ -5,20 +5,17 @@ import {
   type ChartPoint,
 } from '@doorstep/core';
 import { formatDate } from '../../../format/dates';
-import { getChartMetric, type ChartMetric } from './valueAxis';
+import { getChartMetric, getLinePoints, type ChartMetric } from './chartMetric';
 
 export const METRIC_LABELS: Record<ChartMetric, string> = {
   calmTime: 'Calm time alone',
   level: 'Door practice',
 };
 
-/** The value of an absence that was not calm is an estimate of the calm part. */
 export function formatPointValue(point: ChartPoint): string {
-  if (point.type === 'predeparture') {
-    return `Level ${point.level}`;
-  }
-  const duration = formatDuration(point.valueSec);
-  return point.outcome === 'calm' ? duration : `About ${duration}`;
+  return point.type === 'absence'
+    ? formatDuration(point.valueSec)
+    : `Level ${point.level}`;
 }
 
 function describePoint(point: ChartPoint): string {
@@ -27,13 +24,10 @@ function describePoint(point: ChartPoint): string {
 
 /** Returns the summary that a screen reader speaks in place of the chart. */
 export function describeChart(points: readonly ChartPoint[]): string {
-  const metric = getChartMetric(points);
-  const linePoints = points.filter(
-    ({ type }) => metric === 'level' || type === 'absence',
-  );
+  const linePoints = getLinePoints(points);
   const first = linePoints[0];
   const last = linePoints[linePoints.length - 1];
-  const title = `${METRIC_LABELS[metric]} chart`;
+  const title = `${METRIC_LABELS[getChartMetric(points)]} chart`;
   if (!first || !last) {
     return `${title}: no sessions.`;
   }

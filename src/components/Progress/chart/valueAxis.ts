@@ -2,7 +2,6 @@ import {
   MAX_PREDEPARTURE_LEVEL,
   MAX_TARGET_SEC,
   MIN_TARGET_SEC,
-  type ChartPoint,
 } from '@doorstep/core';
 
 const MINUTE_SEC = 60;
@@ -18,19 +17,11 @@ const MIN_LOG_RANGE_SEC = 600;
 const NEAR_BASELINE_FRACTION = 0.04;
 const MAX_NEAR_BASELINE_SHARE = 0.25;
 
-export type ChartMetric = 'calmTime' | 'level';
-
 export interface ValueAxis {
   /** Lowest first. */
   ticks: { value: number; label: string }[];
   /** Maps `value` to 0 at the baseline and 1 at the top. */
   getFraction(value: number): number;
-}
-
-export function getChartMetric(points: readonly ChartPoint[]): ChartMetric {
-  const isPredepartureOnly =
-    points.length > 0 && points.every(({ type }) => type === 'predeparture');
-  return isPredepartureOnly ? 'level' : 'calmTime';
 }
 
 /** Formats `valueSec` in the unit of `stepSec`, so that one axis does not mix units. */

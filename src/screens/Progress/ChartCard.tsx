@@ -1,0 +1,55 @@
+import type { LocalDate } from '@doorstep/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressChart } from '../../components/Progress/ProgressChart';
+import { Card } from '../../components/ui';
+import { useServices } from '../../services/Services';
+import { ChartHeadline } from './ChartHeadline';
+import { PointReadout } from './PointReadout';
+import type { PeriodSummary } from './progressData';
+
+interface Props {
+  period: PeriodSummary;
+  currentCalmSec: number | undefined;
+  currentDate: LocalDate;
+}
+
+export function ChartCard({
+  period,
+  currentCalmSec,
+  currentDate,
+}: Props): ReactElement {
+  const { haptics } = useServices();
+  const [selectedSessionId, setSelectedSessionId] = useState<string>();
+  const selectedPoint = period.points.find(
+    point => point.sessionId === selectedSessionId,
+  );
+
+  function selectSession(sessionId: string): void {
+    haptics.playPattern('selection');
+    setSelectedSessionId(sessionId);
+  }
+
+  return (
+    <Card>
+      <View>
+        <View aria-hidden={selectedPoint !== undefined}>
+          <ChartHeadline period={period} currentCalmSec={currentCalmSec} />
+        </View>
+        {selectedPoint && (
+          <PointReadout
+            point={selectedPoint}
+            onDismiss={() => setSelectedSessionId(undefined)}
+          />
+        )}
+      </View>
+      <ProgressChart
+        points={period.points}
+        dateRange={period.dateRange}
+        currentDate={currentDate}
+        selectedSessionId={selectedSessionId}
+        onSelect={selectSession}
+      />
+    </Card>
+  );
+}

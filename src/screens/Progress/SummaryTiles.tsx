@@ -1,0 +1,77 @@
+import {
+  formatDuration,
+  formatForecast,
+  MAX_PREDEPARTURE_LEVEL,
+  type Insights,
+  type Totals,
+} from '@doorstep/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Text } from '../../components/ui';
+import { spacing } from '../../theme';
+
+interface Figure {
+  value: string;
+  label: string;
+}
+
+/** Returns the most forward-looking figure that the history supports. */
+function getOutlookFigure({
+  goal,
+  bestTime,
+  levelTrend,
+}: Insights): Figure | undefined {
+  if (goal?.forecast) {
+    return {
+      value: formatForecast(goal.forecast),
+      label: `to ${formatDuration(goal.goalSec)} goal`,
+    };
+  }
+  if (bestTime) {
+    return { value: formatDuration(bestTime.durationSec), label: 'best ever' };
+  }
+  if (levelTrend && levelTrend.toLevel < MAX_PREDEPARTURE_LEVEL) {
+    const levelCount = MAX_PREDEPARTURE_LEVEL - levelTrend.toLevel;
+    return {
+      value: String(levelCount),
+      label: levelCount === 1 ? 'level to go' : 'levels to go',
+    };
+  }
+  return undefined;
+}
+
+function SummaryTile({ value, label }: Figure): ReactElement {
+  return (
+    <Card accessible aria-label={`${value} ${label}`} style={styles.tile}>
+      <Text variant="cardTitle">{value}</Text>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function SummaryTiles({
+  totals,
+  insights,
+}: {
+  /** For the selected period. */
+  totals: Totals;
+  insights: Insights;
+}): ReactElement {
+  const outlookFigure = getOutlookFigure(insights);
+  return (
+    <Row align="stretch" isWrapping>
+      <SummaryTile
+        value={String(totals.sessionCount)}
+        label={totals.sessionCount === 1 ? 'session' : 'sessions'}
+      />
+      <SummaryTile value={`${totals.calmPercent}%`} label="calm" />
+      {outlookFigure && <SummaryTile {...outlookFigure} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: '24%', gap: 0, padding: spacing.md },
+});
