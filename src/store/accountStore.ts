@@ -37,7 +37,12 @@ export interface AccountStore {
   setCursor(revision: number): void;
 }
 
-const openStores = new WeakMap<KeyValueStore, AccountStore>();
+interface SharedStore {
+  store: AccountStore;
+  disableWrites(): void;
+}
+
+const sharedStores = new WeakMap<KeyValueStore, SharedStore>();
 
 function getKeyPrefix(uid: string): string {
   return `accounts/${uid}/`;
@@ -92,30 +97,55 @@ export function openAccountStore(
   };
 }
 
+function openSharedStore(
+  keyValueStore: KeyValueStore,
+  uid: string,
+): SharedStore {
+  let isWritable = true;
+  const guardedStore: KeyValueStore = {
+    getString: key => keyValueStore.getString(key),
+    getAllKeys: () => keyValueStore.getAllKeys(),
+    remove: key => keyValueStore.remove(key),
+    set(key, value) {
+      if (isWritable) {
+        keyValueStore.set(key, value);
+      }
+    },
+  };
+  return {
+    store: openAccountStore(guardedStore, uid),
+    disableWrites() {
+      isWritable = false;
+    },
+  };
+}
+
 /** Returns the one shared instance, so that every caller observes the same rows. */
 export function getAccountStore(
   keyValueStore: KeyValueStore,
   uid: string,
 ): AccountStore {
-  const openStore = openStores.get(keyValueStore);
-  if (openStore?.uid === uid) {
-    return openStore;
+  let shared = sharedStores.get(keyValueStore);
+  if (shared?.store.uid !== uid) {
+    shared = openSharedStore(keyValueStore, uid);
+    sharedStores.set(keyValueStore, shared);
   }
-  const store = openAccountStore(keyValueStore, uid);
-  openStores.set(keyValueStore, store);
-  return store;
+  return shared.store;
 }
 
 export function eraseAccountStore(
   keyValueStore: KeyValueStore,
   uid: string,
 ): void {
+  const shared = sharedStores.get(keyValueStore);
+  if (shared?.store.uid === uid) {
+    // A request in flight still holds the store, and its response must not persist anything.
+    shared.disableWrites();
+    sharedStores.delete(keyValueStore);
+  }
   const keyPrefix = getKeyPrefix(uid);
   keyValueStore
     .getAllKeys()
     .filter(key => key.startsWith(keyPrefix))
     .forEach(key => keyValueStore.remove(key));
-  if (openStores.get(keyValueStore)?.uid === uid) {
-    openStores.delete(keyValueStore);
-  }
 }
