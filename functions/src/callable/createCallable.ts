@@ -1,3 +1,4 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   HttpsError,
   onCall,
@@ -14,7 +15,11 @@ interface CallableDefinition<Request, Response> {
   options?: CallableOptions;
   /** Only for the function that resumes an interrupted deletion. */
   allowsDeletedAccount?: boolean;
-  handleRequest(request: Request, uid: string): Promise<Response>;
+  handleRequest(
+    request: Request,
+    uid: string,
+    token: DecodedIdToken,
+  ): Promise<Response>;
 }
 
 function validateRequest<Request>(
@@ -58,6 +63,6 @@ export function createCallable<Request, Response>(
     if (isAccountDeleted && !allowsDeletedAccount) {
       throw new HttpsError('unauthenticated', `user ${auth.uid} is deleted`);
     }
-    return handleRequest(request, auth.uid);
+    return handleRequest(request, auth.uid, auth.token);
   });
 }
