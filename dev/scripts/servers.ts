@@ -28,7 +28,7 @@ export const EMULATORS: ServerDefinition = {
 export const DEV_SERVER: ServerDefinition = {
   name: 'dev-server',
   command: 'node_modules/.bin/tsx',
-  args: ['watch', '--clear-screen=false', 'dev/server/index.ts'],
+  args: ['dev/server/index.ts'],
   ports: [DEV_PORTS.devServer],
   environment: { DEV_MEDIA_DIRECTORY, STACK_INSTANCE_ID: randomUUID() },
 };

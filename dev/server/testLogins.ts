@@ -129,6 +129,20 @@ export const TEST_LOGINS: readonly TestLogin[] = [
     ],
   },
   {
+    id: 'spreadsheet',
+    title: 'Spreadsheet keeper',
+    description: 'A dog with no sessions, ready for an import',
+    subscription: 'none',
+    dogs: [
+      {
+        name: 'Scout',
+        symptoms: ['pace', 'whine'],
+        baselineCalmSec: 60,
+        outcomes: '',
+      },
+    ],
+  },
+  {
     id: 'twoDogs',
     title: 'Two dogs',
     description: 'Each with a plan of their own',

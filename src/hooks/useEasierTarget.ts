@@ -1,4 +1,5 @@
 import {
+  describeLevelSuggestion,
   describePaceSuggestion,
   suggestPredepartureLevel,
   suggestTargetDuration,
@@ -31,7 +32,7 @@ function findEasierTarget(
   if (predepartureLevel !== null) {
     return {
       target: { type: 'predeparture', plannedSec: 0, predepartureLevel },
-      reason: `${dog.name} has shown mild signs three times in a row. An easier day builds confidence.`,
+      reason: describeLevelSuggestion(predepartureLevel, dog.name),
     };
   }
   return undefined;

@@ -24,13 +24,13 @@ export function createDog(
   return dog;
 }
 
-export function acknowledgePause(
+export function acknowledgeVetAdvice(
   store: AccountStore,
   plan: Plan,
   now: number,
 ): void {
   const { vetAdviceAcknowledgedAt } = store.dogs.getRecord(plan.dogId);
-  // The pausing session's `startedAt` can be ahead of this device's clock.
+  // The last session's `startedAt` can be ahead of this device's clock.
   const acknowledgedAt = Math.max(now, plan.updatedAt);
   store.dogs.updateRecord(plan.dogId, {
     vetAdviceAcknowledgedAt: [...vetAdviceAcknowledgedAt, acknowledgedAt],

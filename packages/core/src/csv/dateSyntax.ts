@@ -1,5 +1,10 @@
 import type { LocalDate } from '../model/records';
-import { addDays, isLocalDate, toLocalDate } from '../time/localDate';
+import {
+  addDays,
+  isLocalDate,
+  padNumber,
+  toLocalDate,
+} from '../time/localDate';
 import { normalizeValue } from './cellText';
 import { parseDecimal } from './durationSyntax';
 
@@ -34,10 +39,6 @@ const TIME_SUFFIX_PATTERN =
   /(?:t| at | )(\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)(?:\.\d+)? ?(z|utc|[+-]\d\d:?\d\d)?$/;
 const TIME_PATTERN =
   /^(\d\d?)(?:[:.h]([0-5]\d)(?::[0-5]\d)?)? ?(?:([ap])\.?m\.?)?$/;
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 /** Returns the `HH:mm` time of `timestamp` in the runtime's time zone. */
 export function formatStartTime(timestamp: number): string {

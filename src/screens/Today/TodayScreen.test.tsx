@@ -1,0 +1,85 @@
+import { addDays, MS_PER_DAY } from '@doorstep/core';
+import { buildDog, buildHistory, buildSession } from '@doorstep/core/testing';
+import { act, screen } from '@testing-library/react-native';
+import { beginSession } from '../../store/sessionActions';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../testing/renderApp';
+import { TEST_DATE } from '../../testing/testServices';
+
+it('states the reason for the target', async () => {
+  await renderApp({ sessions: buildHistory(['mild'], addDays(TEST_DATE, -1)) });
+  expect(
+    screen.getByText(/^Maple showed mild signs, so we repeat/),
+  ).toBeOnTheScreen();
+});
+
+it('offers the next session when midnight passes', async () => {
+  const { services } = await renderApp({
+    sessions: buildHistory(['calm'], TEST_DATE),
+  });
+  services.clock.advanceBy(MS_PER_DAY);
+  await advanceTimers();
+  expect(screen.getByTestId('planned-target')).toHaveTextContent('69 s');
+});
+
+it('completes a session at its target when the timer ends outside the runner', async () => {
+  const { services, store } = await renderApp({
+    dogs: [buildDog({ baselineCalmSec: 1800 })],
+  });
+  const { id } = await act(async () =>
+    beginSession(
+      store,
+      'dog-1',
+      { type: 'absence', plannedSec: 1800 },
+      services.clock.getNow(),
+    ),
+  );
+  services.clock.advanceBy(MS_PER_DAY);
+  await advanceTimers();
+  expect(store.sessions.getRecord(id)).toMatchObject({
+    status: 'completed',
+    actualSec: 1800,
+  });
+});
+
+describe('with a session from yesterday that has no log', () => {
+  const sessions = [
+    buildSession({ date: addDays(TEST_DATE, -1), outcome: undefined }),
+  ];
+
+  it('asks for the log without blocking Start', async () => {
+    await renderApp({ sessions });
+    expect(screen.getByText('A session is missing its log')).toBeOnTheScreen();
+    await pressControl('Start session');
+    expect(screen.getByLabelText('Begin session')).toBeOnTheScreen();
+  });
+
+  it('leaves the plan unchanged after "I don’t remember"', async () => {
+    await renderApp({ sessions });
+    await pressControl('I don’t remember');
+    await pressControl('Skip the log');
+    expect(screen.queryByText('A session is missing its log')).toBeNull();
+    expect(screen.getByTestId('planned-target')).toHaveTextContent('60 s');
+  });
+});
+
+it.each([
+  ['The plan is paused for vet advice', [3, 2, 1]],
+  ['Worth a word with your vet', [5, 3, 1]],
+])('shows "%s" until it is acknowledged', async (title, daysAgo) => {
+  await renderApp({
+    sessions: daysAgo.map(dayCount =>
+      buildSession({
+        date: addDays(TEST_DATE, -dayCount),
+        outcome: 'distressed',
+      }),
+    ),
+  });
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  await pressControl('See vet advice');
+  await pressControl('I understand');
+  expect(screen.queryByLabelText('See vet advice')).toBeNull();
+});
