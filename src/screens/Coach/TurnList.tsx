@@ -1,0 +1,152 @@
+import { toLocalDate, type Dog, type LocalDate } from '@doorstep/core';
+import { useRef, type ReactElement } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+} from 'react-native';
+import { describeApiError } from '../../api/ApiError';
+import { Button, Column, FieldError, Text } from '../../components/ui';
+import { formatRelativeDate } from '../../format/dates';
+import type { Conversation } from '../../hooks/coach/useConversation';
+import type { SendQuestion } from '../../hooks/coach/useSendQuestion';
+import { useAccount } from '../../hooks/useAccount';
+import { useCurrentDate } from '../../hooks/useClockValue';
+import { moveQuestionToDraft } from '../../store/coachOutbox';
+import type { CoachTurn } from '../../store/coachTurns';
+import { spacing } from '../../theme';
+import { Bubble } from './Bubble';
+import { FailureNotice } from './FailureNotice';
+import { TurnResponse } from './TurnResponse';
+
+/** Keeps the end of the question visible above a response that is taller than the list. */
+const RESPONSE_SCROLL_MARGIN = 84;
+const INITIAL_TURN_COUNT = 4;
+
+interface Props {
+  dog: Dog;
+  conversation: Conversation;
+  onRetry: SendQuestion;
+}
+
+function EarlierPageButton({
+  conversation,
+}: Pick<Props, 'conversation'>): ReactElement {
+  const { isLoadingEarlierPage, earlierPageError, loadEarlierPage } =
+    conversation;
+  return (
+    <Column gap="xs" align="center">
+      <Button
+        label="Show earlier messages"
+        variant="secondary"
+        size="small"
+        isLoading={isLoadingEarlierPage}
+        onPress={loadEarlierPage}
+      />
+      {earlierPageError && (
+        <FieldError message={describeApiError(earlierPageError)} />
+      )}
+    </Column>
+  );
+}
+
+function getTurnDate({ question }: CoachTurn): LocalDate {
+  return toLocalDate(question.createdAt);
+}
+
+/** Inverted, so that the newest turn stays above the composer while the keyboard moves. */
+export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
+  const { store } = useAccount();
+  const currentDate = useCurrentDate();
+  const listRef = useRef<FlatList<CoachTurn>>(null);
+  const listHeightRef = useRef(Infinity);
+  const { turns, hasEarlierPage } = conversation;
+
+  function scrollToResponseStart({ nativeEvent }: LayoutChangeEvent): void {
+    const visibleHeight = nativeEvent.layout.height + RESPONSE_SCROLL_MARGIN;
+    // The same layout pass can resize the list.
+    requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({
+        offset: Math.max(0, visibleHeight - listHeightRef.current),
+        animated: false,
+      }),
+    );
+  }
+
+  function renderTurn({
+    item: turn,
+    index,
+  }: ListRenderItemInfo<CoachTurn>): ReactElement {
+    const { question } = turn;
+    const date = getTurnDate(turn);
+    const previousTurn = turns[index + 1];
+    const previousDate = previousTurn ? getTurnDate(previousTurn) : currentDate;
+    return (
+      <Column gap="md" style={styles.turn}>
+        {date !== previousDate && (
+          <Text variant="label" color="textSecondary" align="center">
+            {formatRelativeDate(date, currentDate)}
+          </Text>
+        )}
+        <Bubble author="owner">
+          <Text
+            selectable
+            color="onHero"
+            aria-label={`You asked: ${question.text}`}
+          >
+            {question.text}
+          </Text>
+        </Bubble>
+        <Column
+          gap="md"
+          onLayout={event => index === 0 && scrollToResponseStart(event)}
+        >
+          {question.errorCode && (
+            <FailureNotice
+              errorCode={question.errorCode}
+              onRetry={() => onRetry(question)}
+              onEdit={() => moveQuestionToDraft(store, question)}
+            />
+          )}
+          <TurnResponse dog={dog} turn={turn} />
+        </Column>
+      </Column>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={turns}
+      keyExtractor={({ question }) => question.id}
+      renderItem={renderTurn}
+      initialNumToRender={INITIAL_TURN_COUNT}
+      // Android's default of true breaks selectable text inside list rows.
+      removeClippedSubviews={false}
+      ListFooterComponent={
+        hasEarlierPage ? (
+          <EarlierPageButton conversation={conversation} />
+        ) : null
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => {
+        listHeightRef.current = nativeEvent.layout.height;
+      }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // In an inverted list, `flex-end` aligns a short conversation to the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  turn: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import {
+  assessSafety,
+  describeEmergency,
+  describeRedFlag,
+  OWNER_CRISIS_TEXT,
+  type Dog,
+  type SafetyAssessment,
+  type VetAdvice,
+} from '@doorstep/core';
+import { useMemo, type ReactElement } from 'react';
+import { Text } from '../../components/ui';
+import { VetAdviceCard } from '../../components/Vet/VetAdviceCard';
+import { isPendingTurn, type CoachTurn } from '../../store/coachTurns';
+import { Bubble } from './Bubble';
+import { PendingBubble } from './PendingBubble';
+import { ReplyBubble } from './ReplyBubble';
+
+interface Props {
+  dog: Dog;
+  turn: CoachTurn;
+}
+
+function getVetAdvice(
+  { isEmergency, redFlags }: SafetyAssessment,
+  dogName: string,
+): VetAdvice | undefined {
+  const reason = isEmergency
+    ? describeEmergency(dogName)
+    : redFlags.map(redFlag => describeRedFlag(redFlag, dogName)).join(' ');
+  return reason ? { reason, isEmergency } : undefined;
+}
+
+/** The reply, or until it arrives the safety advice that needs no server. */
+export function TurnResponse({ dog, turn }: Props): ReactElement {
+  const { question, reply } = turn;
+  const safety = useMemo(
+    () => (reply ? undefined : assessSafety(question.text)),
+    [reply, question.text],
+  );
+  const vetAdvice = safety ? getVetAdvice(safety, dog.name) : reply?.vetAdvice;
+  const vetCard = vetAdvice && (
+    <VetAdviceCard
+      dog={dog}
+      title={
+        vetAdvice.isEmergency ? 'Call a vet now' : 'Please talk to your vet'
+      }
+      {...vetAdvice}
+    />
+  );
+
+  return (
+    <>
+      {vetAdvice?.isEmergency && vetCard}
+      {safety?.isOwnerInCrisis && (
+        <Bubble author="coach">
+          <Text selectable>{OWNER_CRISIS_TEXT}</Text>
+        </Bubble>
+      )}
+      {isPendingTurn(turn) && <PendingBubble dogName={dog.name} />}
+      {reply && <ReplyBubble dog={dog} reply={reply} />}
+      {!vetAdvice?.isEmergency && vetCard}
+    </>
+  );
+}
