@@ -1,1 +1,4 @@
+export * from './accessStatus';
+export * from './deletionStatus';
 export * from './entitlement';
+export * from './products';

@@ -1,0 +1,58 @@
+import {
+  getObjectKeyPrefix,
+  getTombstonePath,
+  getUserPath,
+  type DeletionStatus,
+} from '@doorstep/core';
+import { getClaimsQuery } from '../billing/receiptClaims';
+import type { Dependencies } from '../dependencies';
+
+export async function readDeletionStatus(
+  { firestore }: Dependencies,
+  uid: string,
+): Promise<DeletionStatus> {
+  const tombstone = await firestore.doc(getTombstonePath(uid)).get();
+  if (!tombstone.exists) {
+    return 'none';
+  }
+  return tombstone.get('completedAt') === undefined ? 'started' : 'completed';
+}
+
+async function deleteAuthUser(
+  { auth }: Dependencies,
+  uid: string,
+): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'auth/user-not-found') {
+      throw error;
+    }
+  }
+}
+
+/**
+ * Every step is idempotent. The Auth user is deleted last, so that the owner
+ * can still sign in to resume an interrupted deletion.
+ */
+export async function deleteAccount(
+  dependencies: Dependencies,
+  uid: string,
+): Promise<void> {
+  const { clipStorage, firestore, getNow } = dependencies;
+  const status = await readDeletionStatus(dependencies, uid);
+  if (status === 'completed') {
+    return;
+  }
+  const tombstoneReference = firestore.doc(getTombstonePath(uid));
+  if (status === 'none') {
+    await tombstoneReference.set({ deletedAt: getNow() });
+  }
+
+  await clipStorage?.removeObjectsWithPrefix(getObjectKeyPrefix(uid));
+  await firestore.recursiveDelete(firestore.doc(getUserPath(uid)));
+  const claims = await getClaimsQuery(firestore, uid).get();
+  await Promise.all(claims.docs.map(claim => claim.ref.delete()));
+  await deleteAuthUser(dependencies, uid);
+  await tombstoneReference.update({ completedAt: getNow() });
+}

@@ -1,0 +1,35 @@
+import type { Session } from '../model/records';
+import {
+  isSubscriptionActive,
+  usesFreeSession,
+  type Entitlement,
+} from './entitlement';
+
+export type AccessStatus =
+  | 'subscribed'
+  | 'freeSessionUnused'
+  /** A session has started, and uses the free one if it is completed. */
+  | 'freeSessionRunning'
+  | 'freeSessionUsed'
+  | 'expired';
+
+export function isRunningSession({ status, deletedAt }: Session): boolean {
+  return status === 'running' && deletedAt === undefined;
+}
+
+/** `sessions` are those of all the account's dogs, deleted ones included. */
+export function getAccessStatus(
+  entitlement: Entitlement,
+  sessions: readonly Session[],
+  now: number,
+): AccessStatus {
+  if (isSubscriptionActive(entitlement, now)) {
+    return 'subscribed';
+  }
+  if (entitlement.freeSessionUsed || sessions.some(usesFreeSession)) {
+    return entitlement.productId ? 'expired' : 'freeSessionUsed';
+  }
+  return sessions.some(isRunningSession)
+    ? 'freeSessionRunning'
+    : 'freeSessionUnused';
+}
