@@ -1,0 +1,92 @@
+import type { Device } from '../support/device';
+import { test } from '../support/fixtures';
+import { completeDogSetup, completeSession } from '../support/flows';
+
+async function scrollToText(device: Device, text: string | RegExp) {
+  await device
+    .getText(text)
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
+test('captures the Paywall', async ({ device, captureScreen, dogName }) => {
+  async function subscribeWith(behavior: string) {
+    await device.runDevControl('billing', behavior);
+    await device.tapControl(/^Subscribe for/);
+  }
+
+  await device.signIn('new');
+  await completeDogSetup(device, { name: dogName });
+  await completeSession(device);
+  await scrollToText(device, 'See subscriptions');
+  await captureScreen('billing-gate');
+  await device.runDevControl('billing', 'unavailable');
+  await device.tapControl('See subscriptions');
+  await scrollToText(device, 'Try again');
+  await captureScreen('paywall-unavailable');
+  await device.runDevControl('billing', 'slow');
+  await device.tapControl('Try again');
+  await captureScreen('paywall-loading');
+  await device.getControl(/^Subscribe for/).waitFor();
+  await scrollToText(device, /^Your subscription is billed/);
+  await captureScreen('paywall-offer-end');
+  await device.tapControl('Close');
+  await device.tapControl('See subscriptions');
+  await captureScreen('paywall-offer');
+  await subscribeWith('cancel');
+  await captureScreen('paywall-cancelled');
+  await device.tapControl('Restore');
+  await captureScreen('paywall-nothing-to-restore');
+  await subscribeWith('fail');
+  await captureScreen('paywall-failed');
+  await device.page.route('**/syncEntitlement', route => route.abort());
+  await subscribeWith('slow');
+  await device.getText(/^Still waiting/).waitFor();
+  await captureScreen('paywall-slow');
+  await device.getText('Almost there').waitFor();
+  await captureScreen('paywall-verifying');
+  await device.page.unrouteAll();
+  await device.getText('You’re all set').waitFor();
+  await captureScreen('paywall-success');
+});
+
+test('captures the subscription and account deletion', async ({
+  device,
+  captureScreen,
+}) => {
+  await device.signIn('twoDogs');
+  await device.tapControl('Settings');
+  await device.tapControl('Restore purchases');
+  await scrollToText(device, 'Restore purchases');
+  await captureScreen('billing-settings');
+  await device.tapControl(/^Three months/);
+  await captureScreen('billing-active');
+  await device.runDevControl('expireSubscription');
+  await device.getControl('See subscriptions').waitFor();
+  await captureScreen('billing-expired');
+  await device.tapControl('Back');
+  await device.tapControl('Delete account');
+  await captureScreen('delete-account');
+  await device.runDevControl('network', 'offline');
+  await device.tapControl('Delete my account');
+  await captureScreen('delete-account-confirm');
+  await device.tapControl('Delete everything');
+  await scrollToText(device, /^Manage in/);
+  await captureScreen('delete-account-offline');
+  await device.runDevControl('network', 'online');
+  await device.tapControl('Delete my account');
+  await device.tapControl('Delete everything');
+  await device.chooseLogin('twoDogs');
+  await device.getControl('Sign in with Apple').waitFor();
+  await captureScreen('delete-account-done');
+});
+
+test('captures Terms and Privacy', async ({ device, captureScreen }) => {
+  await device.launchApp();
+  await device.tapControl('Terms');
+  await captureScreen('legal-terms');
+  await device.tapControl('Back');
+  await device.tapControl('Privacy Policy');
+  await captureScreen('legal-privacy');
+  await scrollToText(device, /^Delete account, in Settings/);
+  await captureScreen('legal-privacy-end');
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import {
+  Card,
+  HeroCard,
+  IconTile,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+  type IconComponent,
+} from '../../components/ui';
+
+export interface LegalSection {
+  icon: IconComponent;
+  title: string;
+  paragraphs: string[];
+}
+
+interface Props {
+  title: string;
+  summary: string;
+  sections: LegalSection[];
+}
+
+export function LegalDocument({
+  title,
+  summary,
+  sections,
+}: Props): ReactElement {
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <HeroCard>
+        <Text role="heading" variant="heading" color="onHero">
+          In short
+        </Text>
+        <Text color="onHeroSecondary">{summary}</Text>
+      </HeroCard>
+      {sections.map(section => (
+        <Card key={section.title}>
+          <Row gap="md">
+            <IconTile icon={section.icon} />
+            <Text role="heading" variant="cardTitle">
+              {section.title}
+            </Text>
+          </Row>
+          {section.paragraphs.map(paragraph => (
+            <Text key={paragraph} color="textSecondary" selectable>
+              {paragraph}
+            </Text>
+          ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}
