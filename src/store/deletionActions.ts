@@ -34,7 +34,7 @@ export function deleteSession(
   deleteSessions(store, [store.sessions.getRecord(sessionId)], now);
 }
 
-/** Soft-deletes the dog and its sessions. The oldest remaining dog replaces a deleted active dog. */
+/** Soft-deletes the dog and its sessions. Without `activeDogId`, the oldest remaining dog is active. */
 export function deleteDog(
   store: AccountStore,
   dogId: string,

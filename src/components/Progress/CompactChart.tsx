@@ -2,6 +2,7 @@ import type { ChartPoint } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
+import { ChartCursor } from './chart/ChartCursor';
 import type { DateRange } from './chart/chartGeometry';
 import { ChartPlot } from './chart/ChartPlot';
 import { describeChart } from './chart/chartText';
@@ -12,10 +13,12 @@ const PLOT_HEIGHT = 92;
 interface Props {
   /** Oldest first. */
   points: readonly ChartPoint[];
+  selectedSessionId?: string;
 }
 
 function CompactPlot({
   points,
+  selectedSessionId,
   dateRange,
 }: Props & { dateRange: DateRange }): ReactElement {
   const { geometry, handleLayout } = useChartGeometry(
@@ -25,13 +28,21 @@ function CompactPlot({
   );
   return (
     <View onLayout={handleLayout} style={styles.plot}>
-      {geometry.width > 0 && <ChartPlot geometry={geometry} isCompact />}
+      {geometry.width > 0 && (
+        <>
+          <ChartPlot geometry={geometry} isCompact />
+          <ChartCursor geometry={geometry} sessionId={selectedSessionId} />
+        </>
+      )}
     </View>
   );
 }
 
 /** The progress chart without axes or gestures. It fills its parent's width. */
-export function CompactChart({ points }: Props): ReactElement | null {
+export function CompactChart({
+  points,
+  selectedSessionId,
+}: Props): ReactElement | null {
   const firstDate = points[0]?.date;
   const lastDate = points[points.length - 1]?.date;
   if (!firstDate || !lastDate) {
@@ -44,7 +55,11 @@ export function CompactChart({ points }: Props): ReactElement | null {
       aria-label={describeChart(points)}
       style={styles.frame}
     >
-      <CompactPlot points={points} dateRange={{ firstDate, lastDate }} />
+      <CompactPlot
+        points={points}
+        selectedSessionId={selectedSessionId}
+        dateRange={{ firstDate, lastDate }}
+      />
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function MilestoneSheet({
     <Sheet
       controller={controller}
       title="Milestones"
-      description={`What ${dogName}’s longest calm time means in everyday life.`}
+      description={`${dogName}’s best calm time, in everyday terms.`}
     >
       <ListGroup>
         {MILESTONES.map(milestone => (

@@ -9,7 +9,7 @@ interface Props {
   nextPlan: Plan;
 }
 
-export function describePlanChange(currentPlan: Plan, nextPlan: Plan): string {
+function describePlanChange(currentPlan: Plan, nextPlan: Plan): string {
   const currentTarget = describePlanTarget(currentPlan);
   const nextTarget = describePlanTarget(nextPlan);
   return nextTarget === currentTarget

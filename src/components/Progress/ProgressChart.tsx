@@ -15,6 +15,7 @@ import { useChartGeometry } from './chart/useChartGeometry';
 const PLOT_HEIGHT = 184;
 /** Below Android's 8 dp scroll threshold, so the direction is decided before the list scrolls. */
 const DRAG_THRESHOLD = 7;
+const LONG_PRESS_MS = 300;
 
 interface Props {
   points: readonly ChartPoint[];
@@ -37,25 +38,27 @@ export function ProgressChart({
     PLOT_HEIGHT,
   );
   const { markers } = geometry;
-  const selectedMarker = markers.find(
-    ({ point }) => point.sessionId === selectedSessionId,
-  );
 
   function selectNearestPoint({ x }: { x: number }): void {
     const marker = findNearestMarker(markers, x);
-    if (marker && marker !== selectedMarker) {
+    if (marker && marker.point.sessionId !== selectedSessionId) {
       onSelect(marker.point.sessionId);
     }
   }
 
-  // A vertical drag fails both gestures, which leaves it to the enclosing list.
+  // A vertical drag fails every gesture, which leaves it to the enclosing list.
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(selectNearestPoint)
-      .withTestId('chart-pan'),
+      .onUpdate(selectNearestPoint),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activateAfterLongPress(LONG_PRESS_MS)
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onStart(selectNearestPoint)
+      .onUpdate(selectNearestPoint),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(DRAG_THRESHOLD)
@@ -83,10 +86,11 @@ export function ProgressChart({
                   style={StyleSheet.absoluteFill}
                 >
                   <ChartPlot geometry={geometry} />
+                  <ChartCursor
+                    geometry={geometry}
+                    sessionId={selectedSessionId}
+                  />
                 </FadeIn>
-              )}
-              {selectedMarker && (
-                <ChartCursor marker={selectedMarker} size={geometry} />
               )}
             </View>
           </GestureDetector>

@@ -33,7 +33,7 @@ export function DeleteSessionButton({ dog, session }: Props): ReactElement {
   const { store } = useAccount();
   const showToast = useToast();
   const sheet = useSheet();
-  const subject = session.clipId ? 'It and its clip leave' : 'It leaves';
+  const subject = session.clipId ? 'the session and its clip' : 'the session';
 
   function confirmDeletion(): void {
     navigation.goBack();
@@ -52,7 +52,7 @@ export function DeleteSessionButton({ dog, session }: Props): ReactElement {
       <ConfirmSheet
         controller={sheet}
         title="Delete this session?"
-        description={`${subject} ${dog.name}’s history, and the plan is worked out again without it. This can’t be undone.`}
+        description={`This removes ${subject} from ${dog.name}’s history, and the plan is worked out again without it. It can’t be undone.`}
         confirmLabel="Yes, delete it"
         cancelLabel="Keep it"
         isDestructive

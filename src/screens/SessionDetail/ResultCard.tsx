@@ -12,6 +12,7 @@ import { OUTCOME_FACES } from '../../components/Session/outcomeIcons';
 import { Card, Column, Pill, Row, Text } from '../../components/ui';
 import { formatTime } from '../../format/dates';
 import { spacing } from '../../theme';
+import { AbsenceTimeline } from './AbsenceTimeline';
 
 function Figure({
   label,
@@ -91,6 +92,9 @@ export function ResultCard({ session }: { session: Session }): ReactElement {
         <AbsenceFigures session={session} />
       ) : (
         <PredepartureFigures session={session} />
+      )}
+      {type === 'absence' && outcome && (
+        <AbsenceTimeline session={session} outcome={outcome} />
       )}
     </Card>
   );

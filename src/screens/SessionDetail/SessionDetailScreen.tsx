@@ -11,11 +11,15 @@ import {
 } from '../../components/ui';
 import { formatDate } from '../../format/dates';
 import { useIsSessionSynced } from '../../hooks/progress/useIsSessionSynced';
+import { useAccount } from '../../hooks/useAccount';
+import { useCurrentDate } from '../../hooks/useClockValue';
 import { useDog, useSession } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigators/routes';
+import { setActiveDog } from '../../store/dogActions';
 import { CueList } from './CueList';
 import { DeleteSessionButton } from './DeleteSessionButton';
 import { LogRows } from './LogRows';
+import { NearbySessionsCard } from './NearbySessionsCard';
 import { ResultCard } from './ResultCard';
 
 const COACH_QUESTION = 'What happened in this session?';
@@ -25,10 +29,15 @@ export function SessionDetailScreen({
   route,
 }: StackScreenProps<'SessionDetail'>): ReactElement {
   const { sessionId } = route.params;
+  const { store } = useAccount();
   const session = useSession(sessionId);
   const dog = useDog(session.dogId);
   const isSynced = useIsSessionSynced(sessionId);
-  const title = formatDate(session.date, 'full');
+  const currentYear = useCurrentDate().slice(0, 4);
+  const title = formatDate(
+    session.date,
+    session.date.startsWith(currentYear) ? 'full' : 'withYear',
+  );
   const isLogged = session.outcome !== undefined;
   const isRemoved =
     session.deletedAt !== undefined ||
@@ -40,6 +49,8 @@ export function SessionDetailScreen({
   }
 
   function askCoach(): void {
+    // The coach answers for the active dog, which another device can have changed.
+    setActiveDog(store, dog.id);
     navigation.popTo('Home', {
       screen: 'Coach',
       params: { question: COACH_QUESTION, sessionId },
@@ -88,6 +99,7 @@ export function SessionDetailScreen({
       <ResultCard session={session} />
       <LogRows dog={dog} session={session} />
       {session.type === 'predeparture' && <CueList session={session} />}
+      <NearbySessionsCard dog={dog} sessionId={sessionId} />
       {!isSynced && (
         <Banner
           tone="neutral"

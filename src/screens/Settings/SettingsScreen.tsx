@@ -41,12 +41,12 @@ export function SettingsScreen(): ReactElement {
       <ListGroup title="About Doorstep">
         <ListRow
           icon={FileText}
-          title="Terms of use"
+          title="Terms of Use"
           onPress={() => navigation.navigate('Terms')}
         />
         <ListRow
           icon={ShieldCheck}
-          title="Privacy policy"
+          title="Privacy Policy"
           onPress={() => navigation.navigate('Privacy')}
         />
       </ListGroup>

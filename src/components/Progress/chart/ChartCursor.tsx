@@ -2,19 +2,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { PLOT_INSET, type ChartSize, type Marker } from './chartGeometry';
+import { PLOT_INSET, type ChartGeometry } from './chartGeometry';
 import { MARKER_COLORS, OutcomeMarker } from './OutcomeMarker';
 
 const RING_RADIUS = PLOT_INSET - 1;
 const SELECTED_MARKER_RADIUS = 4.5;
 
 export function ChartCursor({
-  marker: { point, x, y, isOnLine },
-  size: { width, height },
+  geometry: { width, height, markers },
+  sessionId,
 }: {
-  marker: Marker;
-  size: ChartSize;
-}): ReactElement {
+  geometry: ChartGeometry;
+  sessionId: string | undefined;
+}): ReactElement | null {
+  const marker = markers.find(({ point }) => point.sessionId === sessionId);
+  if (!marker) {
+    return null;
+  }
+  const { point, x, y, isOnLine } = marker;
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Line
