@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Every path without a match is denied. The limits mirror packages/core/src/model.
+// Every path without a match is denied. The limits mirror packages/core/src.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedInAs(uid) {
@@ -131,6 +131,70 @@ service cloud.firestore {
         && (!('deletedAt' in data) || isTimestamp(data.deletedAt));
     }
 
+    function isDeparture(value) {
+      return value.keys().hasOnly(['startSec', 'endSec'])
+        && value.startSec is int && value.endSec is int
+        && 0 <= value.startSec && value.startSec <= value.endSec && value.endSec <= 86400;
+    }
+
+    // Rules cannot iterate, so each of the eight items has its own check.
+    function isDepartureList(value) {
+      let size = value.size();
+      return value is list && size <= 8
+        && (size < 1 || isDeparture(value[0])) && (size < 2 || isDeparture(value[1]))
+        && (size < 3 || isDeparture(value[2])) && (size < 4 || isDeparture(value[3]))
+        && (size < 5 || isDeparture(value[4])) && (size < 6 || isDeparture(value[5]))
+        && (size < 7 || isDeparture(value[6])) && (size < 8 || isDeparture(value[7]));
+    }
+
+    function isValidClip(uid, clipId, data) {
+      return isSyncedWrite(uid, clipId, [
+          'sessionId', 'objectKey', 'source', 'durationSec', 'uploadState', 'startOffsetSec', 'departures',
+          'reading', 'readingFailedAt', 'deletedAt'
+        ])
+        && preservesServerFields(['reading', 'readingFailedAt'])
+        && isId(data.sessionId)
+        && (resource == null || data.sessionId == resource.data.sessionId)
+        && data.objectKey == 'users/' + uid + '/clips/' + clipId
+        && data.source in ['monitor', 'file']
+        && isDuration(data.durationSec)
+        && data.uploadState in ['pending', 'uploading', 'done', 'failed']
+        && (!('startOffsetSec' in data) || isDuration(data.startOffsetSec))
+        && (!('departures' in data) || isDepartureList(data.departures))
+        && (!('deletedAt' in data) || isTimestamp(data.deletedAt));
+    }
+
+    function isValidCommand(command) {
+      return command.keys().hasOnly(['clipId', 'sessionId', 'sessionElapsedSec', 'maxDurationSec', 'issuedAt'])
+        && isId(command.clipId)
+        && isId(command.sessionId)
+        && isDuration(command.sessionElapsedSec)
+        && isDuration(command.maxDurationSec)
+        && command.issuedAt == request.time;
+    }
+
+    // A heartbeat keeps `command`, and a command keeps `lastSeenAt`. Both times are the server's.
+    function isValidMonitorLink(uid, linkId, data) {
+      let changedFields = data.diff(resource == null ? {} : resource.data).affectedKeys();
+      return data.keys().hasOnly(['id', 'userId', 'deviceName', 'lastSeenAt', 'recordingClipId', 'command'])
+        && data.id == linkId
+        && isId(linkId)
+        && data.userId == uid
+        && isText(data.deviceName, 1, 30)
+        && data.lastSeenAt is timestamp
+        && (!('lastSeenAt' in changedFields) || data.lastSeenAt == request.time)
+        && (!('recordingClipId' in data) || isId(data.recordingClipId))
+        && (!('command' in changedFields) || isValidCommand(data.command));
+    }
+
+    function isValidMonitorStill(clipId, data) {
+      return data.keys().hasOnly(['jpegBase64', 'capturedAt'])
+        && isId(clipId)
+        && isText(data.jpegBase64, 1, 100000)
+        && data.jpegBase64.matches('[A-Za-z0-9+/]+={0,2}')
+        && data.capturedAt == request.time;
+    }
+
     // Readable so that the owner's other devices learn of the deletion.
     match /deletedAccounts/{uid} {
       allow get: if isSignedInAs(uid);
@@ -161,6 +225,17 @@ service cloud.firestore {
 
       match /clips/{clipId} {
         allow read: if isOwner(uid);
+        allow create, update: if isOwner(uid) && isValidClip(uid, clipId, request.resource.data);
+      }
+
+      match /monitorLinks/{linkId} {
+        allow read, delete: if isOwner(uid);
+        allow create, update: if isOwner(uid) && isValidMonitorLink(uid, linkId, request.resource.data);
+      }
+
+      match /monitorStills/{clipId} {
+        allow get, delete: if isOwner(uid);
+        allow create, update: if isOwner(uid) && isValidMonitorStill(clipId, request.resource.data);
       }
 
       match /coachMessages/{messageId} {

@@ -1,6 +1,40 @@
-// PLACEHOLDER
 import type { Session } from '@doorstep/core';
+import Film from 'lucide-react-native/icons/film';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAttachVideo } from '../../hooks/clips/useAttachVideo';
+import { useSessionClip } from '../../hooks/clips/useClip';
+import { colors } from '../../theme';
+import { Column, FieldError, ListGroup, ListRow } from '../ui';
+import { AttachedVideoRow } from './AttachedVideoRow';
 
-export function AttachVideoRow(_props: { session: Session }): null {
-  return null;
+export function AttachVideoRow({
+  session,
+}: {
+  session: Session;
+}): ReactElement | null {
+  const clip = useSessionClip(session);
+  const { pickVideo, isAttaching, errorMessage } = useAttachVideo(session.id);
+
+  if (clip) {
+    return clip.source === 'file' ? <AttachedVideoRow clip={clip} /> : null;
+  }
+  return (
+    <Column gap="xs">
+      <ListGroup>
+        <ListRow
+          icon={Film}
+          title="Attach a video"
+          subtitle={
+            session.type === 'absence'
+              ? 'From any camera, trimmed to your time out'
+              : 'From any camera'
+          }
+          trailing={isAttaching && <ActivityIndicator color={colors.info} />}
+          onPress={isAttaching ? undefined : pickVideo}
+        />
+      </ListGroup>
+      <FieldError message={errorMessage} />
+    </Column>
+  );
 }

@@ -1,4 +1,53 @@
-// PLACEHOLDER
-export function MonitorLinkRow(): null {
-  return null;
+import type { MonitorLink } from '@doorstep/core';
+import Video from 'lucide-react-native/icons/video';
+import { useEffect, type ReactElement } from 'react';
+import { useLiveMonitors } from '../../hooks/monitor/useLiveMonitors';
+import { useAccount } from '../../hooks/useAccount';
+import {
+  findSelectedLink,
+  getLiveMonitors,
+} from '../../monitor/owner/liveMonitors';
+import { ListGroup, ListRow, useSheet } from '../ui';
+import { MonitorPickerSheet } from './MonitorPickerSheet';
+
+function describeSelection(
+  selectedLink: MonitorLink | undefined,
+  linkCount: number,
+): string {
+  if (selectedLink) {
+    return `${selectedLink.deviceName} will record`;
+  }
+  return linkCount === 0
+    ? 'Optional: use a spare phone as a camera'
+    : 'Not recording. Tap to choose a monitor.';
+}
+
+export function MonitorLinkRow(): ReactElement {
+  const { setState } = getLiveMonitors(useAccount().store);
+  const monitors = useLiveMonitors();
+  const sheet = useSheet();
+  const selectedLink = findSelectedLink(monitors);
+
+  // A choice applies to one session.
+  useEffect(() => setState({ chosenLinkId: undefined }), [setState]);
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={Video}
+          tone={selectedLink ? 'calm' : 'info'}
+          title="Link monitor device"
+          subtitle={describeSelection(selectedLink, monitors.links.length)}
+          onPress={sheet.open}
+        />
+      </ListGroup>
+      <MonitorPickerSheet
+        controller={sheet}
+        links={monitors.links}
+        selectedLinkId={selectedLink?.id}
+        onSelect={link => setState({ chosenLinkId: link?.id ?? null })}
+      />
+    </>
+  );
 }

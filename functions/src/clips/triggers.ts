@@ -1,0 +1,75 @@
+import {
+  canHaveClip,
+  getClipObjectKey,
+  getCollectionPath,
+  getMonitorStillPath,
+  isClipReadable,
+  type Clip,
+  type Session,
+} from '@doorstep/core';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { Dependencies } from '../dependencies';
+import { updateClipRecords, type RecordUpdates } from './clipRecords';
+import { createReading } from './readClip';
+
+export interface RecordChange<T> {
+  before: T | undefined;
+  after: T | undefined;
+}
+
+function getDetachUpdates(clip: Clip, session: Session): RecordUpdates {
+  const isAttached = session.clipId === clip.id;
+  const hasOrphanedSuggestion = !session.clipId && session.aiSuggestion;
+  if (!isAttached && !hasOrphanedSuggestion) {
+    return {};
+  }
+  return {
+    session: { clipId: FieldValue.delete(), aiSuggestion: FieldValue.delete() },
+  };
+}
+
+export async function handleClipChange(
+  dependencies: Dependencies,
+  uid: string,
+  { before, after: clip }: RecordChange<Clip>,
+): Promise<void> {
+  // Only account deletion removes the document, and it removes the objects itself.
+  if (!clip) {
+    return;
+  }
+  const { firestore, clipStorage } = dependencies;
+  const isDeleted = clip.deletedAt !== undefined;
+  if (isDeleted || clip.departures) {
+    await firestore.doc(getMonitorStillPath(uid, clip.id)).delete();
+  }
+  if (isDeleted) {
+    await clipStorage?.removeObject(getClipObjectKey(uid, clip.id));
+    await updateClipRecords(dependencies, uid, clip, getDetachUpdates);
+    return;
+  }
+  const wasReadable = before !== undefined && isClipReadable(before);
+  if (!wasReadable && isClipReadable(clip) && !clip.reading) {
+    await createReading(dependencies, uid, clip);
+  }
+}
+
+/** Marks the clips of a deleted or discarded session, which `handleClipChange` then removes. */
+export async function handleSessionChange(
+  dependencies: Dependencies,
+  uid: string,
+  { after: session }: RecordChange<Session>,
+): Promise<void> {
+  if (!session || canHaveClip(session)) {
+    return;
+  }
+  const { docs } = await dependencies.firestore
+    .collection(getCollectionPath(uid, 'clips'))
+    .where('sessionId', '==', session.id)
+    .get();
+  const clips = docs.map(snapshot => snapshot.data() as Clip);
+  for (const clip of clips.filter(({ deletedAt }) => deletedAt === undefined)) {
+    await updateClipRecords(dependencies, uid, clip, () => ({
+      clip: { deletedAt: dependencies.getNow() },
+    }));
+  }
+}

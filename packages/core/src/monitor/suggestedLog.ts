@@ -1,0 +1,49 @@
+import type { ClipReading } from '../clips/types';
+import type { Session, SessionLog } from '../model/records';
+
+export type SuggestedLog = Pick<
+  SessionLog,
+  'outcome' | 'signs' | 'firstSignSec'
+>;
+
+/** Returns `undefined` when the clip could not be judged. */
+export function getSuggestedLog(
+  { outcome, signs, firstSignSec }: ClipReading,
+  { type, actualSec }: Session,
+): SuggestedLog | undefined {
+  if (outcome === null) {
+    return undefined;
+  }
+  // An attached video can be longer than the absence, and door practice has no timing.
+  const isWithinAbsence =
+    type === 'absence' && firstSignSec !== null && firstSignSec <= actualSec;
+  return {
+    outcome,
+    signs,
+    firstSignSec: isWithinAbsence ? firstSignSec : undefined,
+  };
+}
+
+/** Keeps the signs that the owner logged, since most signs have no detector. */
+export function applySuggestedLog(
+  session: Session,
+  suggestion: SuggestedLog,
+): SessionLog {
+  return {
+    outcome: suggestion.outcome,
+    signs: [...new Set([...session.signs, ...suggestion.signs])],
+    firstSignSec: suggestion.firstSignSec ?? session.firstSignSec,
+    actualSec: session.actualSec,
+    note: session.note,
+  };
+}
+
+export function matchesSuggestedLog(
+  session: Session,
+  suggestion: SuggestedLog,
+): boolean {
+  return (
+    session.outcome === suggestion.outcome &&
+    suggestion.signs.every(sign => session.signs.includes(sign))
+  );
+}

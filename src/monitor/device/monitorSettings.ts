@@ -1,0 +1,54 @@
+import { idSchema, MAX_DEVICE_NAME_LENGTH } from '@doorstep/core';
+import { object, string, type ObjectSchema } from 'yup';
+import { CAMERA_POSITIONS, type CameraPosition } from '../../services/media';
+import type { AccountStore } from '../../store/accountStore';
+import { createId } from '../../store/createId';
+import type { Table } from '../../store/table';
+
+export interface MonitorSettings {
+  /** The id of this device's `MonitorLink`. */
+  id: string;
+  deviceName: string;
+  cameraPosition: CameraPosition;
+}
+
+export const deviceNameSchema = string()
+  .trim()
+  .required('Please give this phone a name.')
+  .max(
+    MAX_DEVICE_NAME_LENGTH,
+    `Please keep the name to ${MAX_DEVICE_NAME_LENGTH} characters.`,
+  );
+
+const settingsSchema: ObjectSchema<MonitorSettings> = object({
+  id: idSchema.required(),
+  deviceName: deviceNameSchema,
+  cameraPosition: string().oneOf(CAMERA_POSITIONS).required(),
+});
+
+function getSettingsTable(store: AccountStore): Table<MonitorSettings> {
+  return store.getLocalTable<MonitorSettings>({
+    name: 'monitorSettings',
+    schema: settingsSchema,
+  });
+}
+
+export function saveMonitorSettings(
+  store: AccountStore,
+  settings: MonitorSettings,
+): MonitorSettings {
+  getSettingsTable(store).putRows([settings]);
+  return settings;
+}
+
+/** Stores the defaults on first use, so that the link id stays the same. */
+export function loadMonitorSettings(store: AccountStore): MonitorSettings {
+  return (
+    getSettingsTable(store).getAllRows()[0] ??
+    saveMonitorSettings(store, {
+      id: createId(),
+      deviceName: 'Spare phone',
+      cameraPosition: 'back',
+    })
+  );
+}
