@@ -1,1 +1,11 @@
-export {};
+export { hasStartedSession, selectTodayGuideId } from './guideSelection';
+export * from './neighborNote';
+export * from './noteRedFlags';
+export * from './runnerAdvice';
+export * from './vetSummary/buildVetSummary';
+export * from './vetSummary/formatVetSummary';
+export type {
+  VetSummary,
+  VetSummaryEntry,
+  VetSummarySection,
+} from './vetSummary/types';

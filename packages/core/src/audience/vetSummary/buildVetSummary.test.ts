@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import {
+  dogArbitrary,
+  historyArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../testing/arbitraries';
+import { buildDog, buildHistory, FIRST_DATE } from '../../testing/builders';
+import { addDays } from '../../time/localDate';
+import { buildVetSummary } from './buildVetSummary';
+import { formatVetSummary } from './formatVetSummary';
+
+function buildSummary(overrides = {}) {
+  return buildVetSummary({
+    profile: buildDog(),
+    sessions: [],
+    currentDate: addDays(FIRST_DATE, 20),
+    formatDate: date => date,
+    ...overrides,
+  });
+}
+
+/** Returns the shared text, with no-break spaces replaced. */
+function buildText(history, dogFields = {}) {
+  return formatVetSummary(
+    buildSummary({
+      profile: buildDog(dogFields),
+      sessions: buildHistory(history),
+    }),
+  ).replace(/\u00A0/g, ' ');
+}
+
+it('states the adoption date of a rescue', () => {
+  expect(buildText([], { isRescue: true, adoptedOn: '2026-01-05' })).toContain(
+    '• Background: Rescue, adopted 2026-01-05',
+  );
+});
+
+it('omits the session list when no session is logged', () => {
+  expect(buildSummary().sections.map(({ heading }) => heading)).toEqual([
+    'Red flags',
+    'Profile',
+    'Training and trend',
+  ]);
+});
+
+describe('red flags', () => {
+  it('says so when there are none', () => {
+    expect(buildText(['calm'])).toContain('RED FLAGS\n• None found');
+  });
+
+  it('lists those of the profile', () => {
+    expect(buildText([], { redFlags: ['aggression'] })).toContain(
+      '• Shows aggression: Reported in the profile',
+    );
+  });
+
+  it('quotes the latest note that reports one', () => {
+    const session = { note: 'She refuses to eat her meals.' };
+    expect(buildText([session, session])).toContain(
+      'RED FLAGS\n• Refuses food or water: From a note on 2026-03-03: “She refuses to eat her meals.”\n\n',
+    );
+  });
+
+  it('lists repeated distress', () => {
+    expect(buildText(['distressed', 'distressed', 'distressed'])).toContain(
+      '• Repeated distress: In 3 of the last 3 sessions',
+    );
+  });
+});
+
+describe('trend', () => {
+  it('states a decline in calm time', () => {
+    expect(
+      buildText([300, 200, 100].map(plannedSec => ({ plannedSec }))),
+    ).toContain('Declining, from 5 min to 100 s');
+  });
+
+  it('states the levels of a dog with only door practice', () => {
+    expect(
+      buildText([{ predepartureLevel: 1 }, { predepartureLevel: 2 }]),
+    ).toContain('Began at level 1, now at level 2 of 6');
+  });
+});
+
+describe('recent sessions', () => {
+  it('lists the latest ten, newest first', () => {
+    const sessions = buildHistory(Array(12).fill('calm'));
+    const { entries } = buildSummary({ sessions }).sections.at(-1);
+    expect(entries.map(({ label }) => label)).toEqual(
+      sessions
+        .slice(2)
+        .reverse()
+        .map(({ date }) => `${date} · Calm`),
+    );
+  });
+
+  it('includes the durations, signs and note', () => {
+    const session = {
+      outcome: 'mild',
+      actualSec: 40,
+      firstSignSec: 30,
+      signs: ['pace'],
+      note: 'Thunder',
+    };
+    expect(buildText([session])).toContain(
+      'Alone for 40 s (planned 60 s). Pacing. First sign at 30 s. “Thunder”',
+    );
+  });
+
+  it('excludes a deleted session', () => {
+    expect(buildText([{ note: 'Thunder', deletedAt: 1 }])).not.toContain(
+      'Thunder',
+    );
+  });
+});
+
+it('formats no missing value for any history', () => {
+  fc.assert(
+    fc.property(dogArbitrary, historyArbitrary, (profile, sessions) => {
+      expect(formatVetSummary(buildSummary({ profile, sessions }))).not.toMatch(
+        /undefined|NaN|false/,
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
