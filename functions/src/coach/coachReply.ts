@@ -65,7 +65,7 @@ export function createCoachReply(
       currentDate: request.currentDate,
       timeZone: request.timeZone,
     });
-    const content = await writeReply(context, request, languageModel);
+    const content = await writeReply(context, request, { languageModel });
     // Server clocks can differ, and the conversation is ordered by `createdAt`.
     const createdAt = Math.max(
       getNow(),
@@ -85,7 +85,8 @@ export function createCoachReply(
         `requestId ${request.requestId} was used for a different message`,
       );
     }
-    return turn;
+    // The callable protocol would encode each undefined field as null.
+    return JSON.parse(JSON.stringify(turn));
   }
 
   return createCallable(dependencies, {

@@ -29,7 +29,7 @@ export interface CoachContextInput {
   timeZone: string;
 }
 
-export interface CoachContext extends Omit<CoachContextInput, 'sessions'> {
+export interface CoachContext extends CoachContextInput {
   /** Oldest first. */
   countedSessions: LoggedSession[];
   /** The last `RECENT_SESSION_COUNT` of `countedSessions`. */
@@ -43,11 +43,8 @@ export interface CoachContext extends Omit<CoachContextInput, 'sessions'> {
   insights: Insights;
 }
 
-export function buildCoachContext({
-  sessions,
-  ...input
-}: CoachContextInput): CoachContext {
-  const { dog, currentDate, timeZone } = input;
+export function buildCoachContext(input: CoachContextInput): CoachContext {
+  const { dog, sessions, currentDate, timeZone } = input;
   const countedSessions = getCountedSessions(sessions);
   const nextSessionDate = findCompletedSession(sessions, currentDate)
     ? addDays(currentDate, 1)

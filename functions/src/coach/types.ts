@@ -3,18 +3,21 @@ import type {
   CoachReply,
   CoachRequest,
   LocalDate,
+  SafetyAssessment,
 } from '@doorstep/core';
+import type { Query } from './query/types';
 
 export type OwnerMessage = Pick<CoachRequest, 'message' | 'sessionId'>;
 
 /** Server-only state that lets a later reply continue from this one. */
 export interface ReplyState {
-  /** The ids of the guidance answers that the reply used, in order. */
+  /** The owner's local date. Only replies of the same date count as repetition. */
+  date: LocalDate;
   answerIds: string[];
-  /** The date that the reply discussed. */
-  date?: LocalDate;
-  /** The duration that the owner asked about. */
-  durationSec?: number;
+  /** What a follow-up such as "why?" refers to. */
+  query?: Query;
+  /** Set when the message raised a safety concern, which its follow-ups inherit. */
+  safety?: SafetyAssessment;
 }
 
 export interface ReplyContent extends Pick<

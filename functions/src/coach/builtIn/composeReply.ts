@@ -1,39 +1,124 @@
-import {
-  buildChartPoints,
-  describeEmergency,
-  describePlanReason,
-  describePlanTarget,
-  describeRedFlag,
-  describeWeeklySummary,
-  type CoachAttachment,
-} from '@doorstep/core';
 import type { CoachContext } from '../context';
-import { routeMessage } from '../routing';
-import type { OwnerMessage, ReplyContent } from '../types';
+import { buildFacts } from '../facts';
+import { findAskedSession } from '../facts/sessionFacts';
+import { UNCLEAR_TEXTS } from '../guidance/commonText';
+import {
+  hasSafetyConcern,
+  type Interpretation,
+} from '../query/interpretMessage';
+import { toSingleDay } from '../query/periods';
+import type { Query } from '../query/types';
+import type { ReplyContent, StoredReply } from '../types';
+import { answerQuery, type Section } from './answerQuery';
+import { selectAttachments } from './attachments';
+import { listTopicQuestions, selectFollowUps } from './followUps';
+import { formatReplyText } from './replyText';
+import { renderTemplates } from './templates';
+import { selectVetAdvice } from './vetAdvice';
 
-export function composeReply(
-  { dog, plan, insights, recentSessions }: CoachContext,
-  { message }: OwnerMessage,
-): ReplyContent {
-  const { safety, questions } = routeMessage(message, { dogName: dog.name });
-  const [redFlag] = safety.redFlags;
-  const reason = safety.isEmergency
-    ? describeEmergency(dog.name)
-    : redFlag && describeRedFlag(redFlag, dog.name);
-  const attachments: CoachAttachment[] = [{ kind: 'guide', guideId: 'method' }];
-  if (insights.latestSession) {
-    const { id, date } = insights.latestSession;
-    attachments.unshift(
-      { kind: 'chart', points: buildChartPoints(dog, recentSessions) },
-      { kind: 'session', sessionId: id, date },
+function listSameDayReplies({
+  recentMessages,
+  currentDate,
+}: CoachContext): StoredReply[] {
+  return recentMessages
+    .filter(message => message.role === 'coach')
+    .filter(reply => reply.state.date === currentDate);
+}
+
+function answerQueries(
+  context: CoachContext,
+  { queries, safety }: Interpretation,
+  sameDayReplies: readonly StoredReply[],
+): Section[] {
+  const sections: Section[] = [];
+  let previousText = sameDayReplies.map(reply => reply.text).join(' ');
+  for (const query of queries) {
+    const section = answerQuery(
+      query,
+      buildFacts(context, query, safety),
+      previousText,
     );
+    if (section.answerId !== sections[0]?.answerId) {
+      sections.push(section);
+      previousText = [previousText, section.lead, section.detail].join(' ');
+    }
   }
+  return sections;
+}
+
+/** Records which day a session answer covered, so that "and the day before?" can follow it. */
+function pinQueryDate(context: CoachContext, query: Query): Query {
+  const session =
+    query.topic === 'last-session'
+      ? findAskedSession(context, query)
+      : undefined;
+  return session ? { ...query, period: toSingleDay(session.date) } : query;
+}
+
+function composeClarification(
+  context: CoachContext,
+  { safety, nearestTopics }: Interpretation,
+  sameDayReplies: readonly StoredReply[],
+): ReplyContent {
+  const facts = buildFacts(context, { topic: 'off-topic', text: '' }, safety);
+  const texts = renderTemplates(UNCLEAR_TEXTS, facts);
+  const unclearCount = sameDayReplies.filter(
+    ({ topics }) => topics.length === 0,
+  ).length;
   return {
-    text: `${describeWeeklySummary(insights.weeklySummary, dog.name)}\n\nNext up is ${describePlanTarget(plan)}. ${describePlanReason(plan.reasonCode, dog.name)}`,
-    topics: questions.map(({ topic }) => topic),
-    ...(reason && { vetAdvice: { reason, isEmergency: safety.isEmergency } }),
-    followUps: ['What’s the next session?', 'Which signs should I watch for?'],
-    attachments,
-    state: { answerIds: [] },
+    text: texts[unclearCount % texts.length] ?? '',
+    topics: [],
+    followUps: listTopicQuestions(nearestTopics, facts),
+    attachments: [],
+    state: { date: context.currentDate, answerIds: [] },
+  };
+}
+
+function composeAnswer(
+  context: CoachContext,
+  sections: readonly [Section, ...Section[]],
+  sameDayReplies: readonly StoredReply[],
+): ReplyContent {
+  const [{ facts }] = sections;
+  // Nothing may distract from a call for help.
+  const isUrgent = facts.reportsEmergency || facts.reportsCrisis;
+  const { query } = (isUrgent ? undefined : sections[1]) ?? sections[0];
+  return {
+    text: formatReplyText(sections),
+    topics: sections.map(section => section.query.topic),
+    followUps: isUrgent ? [] : selectFollowUps(sections, sameDayReplies),
+    attachments: isUrgent
+      ? []
+      : selectAttachments(context, sections, sameDayReplies),
+    state: {
+      date: context.currentDate,
+      answerIds: sections.map(section => section.answerId),
+      query: pinQueryDate(context, query),
+    },
+  };
+}
+
+/** Writes the built-in reply from the guidance and the dog's facts. */
+export function composeReply(
+  context: CoachContext,
+  interpretation: Interpretation,
+): ReplyContent {
+  const { safety } = interpretation;
+  const sameDayReplies = listSameDayReplies(context);
+  const [firstSection, ...otherSections] = answerQueries(
+    context,
+    interpretation,
+    sameDayReplies,
+  );
+  const reply = firstSection
+    ? composeAnswer(context, [firstSection, ...otherSections], sameDayReplies)
+    : composeClarification(context, interpretation, sameDayReplies);
+  return {
+    ...reply,
+    state: {
+      ...reply.state,
+      safety: hasSafetyConcern(safety) ? safety : undefined,
+    },
+    vetAdvice: selectVetAdvice(context, interpretation, sameDayReplies),
   };
 }

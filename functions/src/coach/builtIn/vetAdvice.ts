@@ -1,0 +1,87 @@
+import {
+  describeEmergency,
+  describeRedFlag,
+  describeSustainedDecline,
+  filterRecentDays,
+  findNoteRedFlags,
+  type CoachTopic,
+  type VetAdvice,
+} from '@doorstep/core';
+import type { CoachContext } from '../context';
+import { formatDay } from '../facts/wording';
+import type { Interpretation } from '../query/interpretMessage';
+import type { StoredReply } from '../types';
+
+const NOTE_DAY_COUNT = 7;
+/** A referral from the records is shown again only after this many replies without it. */
+const REFERRAL_INTERVAL = 3;
+
+const REFERRAL_TOPICS: readonly CoachTopic[] = [
+  'progress-summary',
+  'plan-reason',
+  'next-session',
+  'forecast',
+  'regression',
+  'plateau',
+  'go-faster',
+  'senior',
+  'professional-help',
+];
+
+function describeNoteRedFlag({
+  dog,
+  recentSessions,
+  currentDate,
+}: CoachContext): string | undefined {
+  const [match] = findNoteRedFlags(
+    filterRecentDays(recentSessions, currentDate, NOTE_DAY_COUNT),
+  );
+  return (
+    match &&
+    `Your note ${formatDay(match.session.date, currentDate)} is worth raising with a vet. ${describeRedFlag(match.redFlag, dog.name)}`
+  );
+}
+
+function describeRecordedConcern(context: CoachContext): string | undefined {
+  const { dog, plan, insights } = context;
+  if (insights.sustainedDecline) {
+    return describeSustainedDecline(insights.sustainedDecline, dog.name);
+  }
+  return plan.isPaused
+    ? `The plan is paused after three distressed days in a row. ${describeRedFlag('worsening', dog.name)}`
+    : describeNoteRedFlag(context);
+}
+
+/** Returns the Vet Advice card for a red flag in the message, or else for one in the dog's records. */
+export function selectVetAdvice(
+  context: CoachContext,
+  { safety, queries }: Interpretation,
+  sameDayReplies: readonly StoredReply[],
+): VetAdvice | undefined {
+  const { name, redFlags: profileRedFlags } = context.dog;
+  if (safety.isEmergency) {
+    return { reason: describeEmergency(name), isEmergency: true };
+  }
+  const topics = queries.map(({ topic }) => topic);
+  const [redFlag] = [
+    ...safety.redFlags,
+    ...(topics.includes('professional-help') ? profileRedFlags : []),
+  ];
+  if (redFlag) {
+    return { reason: describeRedFlag(redFlag, name), isEmergency: false };
+  }
+  if (topics.includes('urgent-safety')) {
+    return {
+      reason: `If ${name} seems hurt, unwell or unlike themselves, a vet should take a look today.`,
+      isEmergency: false,
+    };
+  }
+  const precedingReplies = topics.some(topic => REFERRAL_TOPICS.includes(topic))
+    ? sameDayReplies.slice(-REFERRAL_INTERVAL)
+    : sameDayReplies;
+  const reason =
+    safety.isOwnerInCrisis || precedingReplies.some(reply => reply.vetAdvice)
+      ? undefined
+      : describeRecordedConcern(context);
+  return reason ? { reason, isEmergency: false } : undefined;
+}

@@ -1,0 +1,84 @@
+import {
+  assessGoal,
+  computeForecast,
+  describeGoalAssessment,
+  formatForecast,
+  MAX_PUPPY_TARGET_SEC,
+  MAX_TARGET_SEC,
+} from '@doorstep/core';
+import type { CoachContext } from '../context';
+import type { Query } from '../query/types';
+import { getRecommendedTarget } from './planFacts';
+import { getComfortableSec, needsVetReferral } from './progressFacts';
+import type { Facts } from './types';
+import { formatCalendarDate, formatOptionalDuration } from './wording';
+
+/** An absence up to this multiple of the comfortable time is within a few steps. */
+const NEAR_DURATION_RATIO = 1.6;
+
+function describeForecast(
+  context: CoachContext,
+  targetSec?: number,
+): string | undefined {
+  const forecast =
+    targetSec && !needsVetReferral(context)
+      ? computeForecast(context.insights.growth, targetSec)
+      : undefined;
+  return forecast && formatForecast(forecast);
+}
+
+function buildGoalFacts(context: CoachContext): Facts {
+  const { dog, insights, currentDate } = context;
+  const { goal } = insights;
+  return {
+    goal: formatOptionalDuration(goal?.goalSec),
+    goalDate:
+      goal?.goalDate !== undefined &&
+      goal.goalDate >= currentDate &&
+      formatCalendarDate(goal.goalDate, currentDate),
+    goalAssessment: goal && describeGoalAssessment(goal, dog.name),
+    goalForecast: describeForecast(context, goal?.goalSec),
+    isGoalOutOfReach: goal?.status === 'outOfReach',
+    isGoalOverLimit: goal?.status === 'overFourHours',
+  };
+}
+
+export function buildDurationFacts(context: CoachContext, query: Query): Facts {
+  const { dog, plan, insights, currentDate } = context;
+  const { durationSec: askedSec, deadline } = query;
+  const comfortableSec = getComfortableSec(context);
+  const targetSec = getRecommendedTarget(context).plannedSec;
+  const isPuppy = dog.ageBand === 'puppy';
+  const isAskedWithin = (limitSec: number): boolean =>
+    askedSec !== undefined && askedSec <= limitSec;
+  const deadlineStatus =
+    deadline &&
+    assessGoal(
+      { ...dog, goalSec: askedSec, goalDate: deadline },
+      insights,
+      currentDate,
+    )?.status;
+  const asked = formatOptionalDuration(askedSec);
+  return {
+    ...buildGoalFacts(context),
+    limit: isPuppy ? 'two hours' : 'four hours',
+    milestoneForecast: describeForecast(
+      context,
+      insights.milestones.next?.durationSec,
+    ),
+    asked,
+    isAskedEstimated: query.isDurationEstimated,
+    isAskedComfortable: isAskedWithin(comfortableSec),
+    isAskedNear: isAskedWithin(comfortableSec * NEAR_DURATION_RATIO),
+    isAskedWithinTarget: isAskedWithin(targetSec),
+    isAskedWithinBest: isAskedWithin(insights.bestTime?.durationSec ?? 0),
+    isAskedWithinBaseline: isAskedWithin(dog.baselineCalmSec),
+    isAskedOverLimit:
+      asked && !isAskedWithin(isPuppy ? MAX_PUPPY_TARGET_SEC : MAX_TARGET_SEC),
+    isAskedPlanTarget: asked === formatOptionalDuration(plan.currentAbsenceSec),
+    askedForecast: describeForecast(context, askedSec),
+    deadline: deadline && formatCalendarDate(deadline, currentDate),
+    isDeadlineLikely: deadlineStatus === 'onTrack',
+    isDeadlineUnlikely: deadlineStatus === 'outOfReach',
+  };
+}

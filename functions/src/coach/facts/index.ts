@@ -1,0 +1,40 @@
+import type { SafetyAssessment } from '@doorstep/core';
+import type { CoachContext } from '../context';
+import { detectPolarity, extractYesNoQuestions } from '../query/polarity';
+import type { Query } from '../query/types';
+import { buildDurationFacts } from './durationFacts';
+import { buildPatternFacts } from './patternFacts';
+import { buildPlanFacts } from './planFacts';
+import { buildProfileFacts } from './profileFacts';
+import { buildProgressFacts } from './progressFacts';
+import { buildSessionFacts } from './sessionFacts';
+import type { Facts } from './types';
+
+export type { Facts } from './types';
+
+/** Returns every fact that a guidance template can name. */
+export function buildFacts(
+  context: CoachContext,
+  query: Query,
+  safety: SafetyAssessment,
+): Facts {
+  const polarity = detectPolarity(query.text);
+  return {
+    ...buildProfileFacts(context),
+    ...buildPlanFacts(context),
+    ...buildProgressFacts(context),
+    ...buildPatternFacts(context, query.text),
+    ...buildSessionFacts(context, query),
+    ...buildDurationFacts(context, query),
+    asksYesOrNo: extractYesNoQuestions(query.text) !== '',
+    asksIfImproving: polarity === 'improving',
+    asksIfDeclining: polarity === 'declining',
+    asksIfFlat: polarity === 'flat',
+    reportsEmergency: safety.isEmergency,
+    reportsCrisis: safety.isOwnerInCrisis,
+    reportsInjury: safety.redFlags.includes('selfInjury'),
+    reportsNotEating: safety.redFlags.includes('refusesFoodOrWater'),
+    reportsAggression: safety.redFlags.includes('aggression'),
+    reportsWorsening: safety.redFlags.includes('worsening'),
+  };
+}

@@ -1,0 +1,46 @@
+export const REPEAT_PREFIX = 'My answer still stands.';
+
+export const NOTHING_TO_ADD_TEXT =
+  'That’s everything I can tell you about that from {name}’s log. Try it over the next few sessions and note what you see, and we’ll have more to go on. A certified separation anxiety trainer can go further by watching your videos.';
+
+export const UNCLEAR_TEXTS = [
+  'I want to get this right for {name}, and I’m not sure I understood. Is one of these close? You can also say it another way.',
+  'Sorry, I didn’t quite follow. Tell me what {name} did, or what you’re trying to decide, or tap the closest question below.',
+];
+
+export const VET_STEPS = [
+  '[needsVet] Please book a vet check before you ask for more time alone.',
+  '[needsVet] Until a vet has had a look, keep any practice very easy, or rest.',
+];
+
+/** For answers whose next step is the next session. */
+export const SESSION_STEPS = [
+  ...VET_STEPS,
+  '[!hasSessions] Start with {target} {when}, and log what you see.',
+  '[hasSessions !needsVet] Aim for {target} {when}, and stop early if you see any worry.',
+  '[!needsVet !isDoorPractice] All you need {when} is one calm absence of {target}.',
+  '[!needsVet isDoorPractice] All you need {when} is one calm, boring session at level {level}.',
+];
+
+export const CURRENT_ABILITY = [
+  '[needsVet] Right now even practice is hard for {name}, so real time alone is too much.',
+  '[isDoorPractice !needsVet] {name} is still on door practice, so any real time alone is too much for now.',
+  '{name} is comfortable for about {comfortableTime} at the moment.',
+  '[!hasSessions !isDoorPractice] You told me {name} manages about {baseline} at the moment.',
+];
+
+/** Answers a yes/no question about the direction of progress. */
+export const TREND_VERDICTS = [
+  '[isTooEarly asksIfImproving] It’s too early to say.',
+  '[isTooEarly asksIfDeclining] It’s too early to say.',
+  '[isImproving asksIfImproving wasLastCalm] Yes.',
+  '[isImproving asksIfImproving] Overall, yes.',
+  '[isImproving asksIfDeclining wasLastCalm] No.',
+  '[isImproving asksIfDeclining] Overall, no.',
+  '[isImproving asksIfFlat] No.',
+  '[isFlat asksIfImproving] Not lately.',
+  '[isFlat asksIfDeclining] No, you’re holding steady.',
+  '[isFlat asksIfFlat] For now, yes.',
+  '[isDeclining asksIfImproving] Not right now.',
+  '[isDeclining asksIfDeclining] Lately, yes.',
+];

@@ -1,0 +1,208 @@
+import { SESSION_STEPS, TREND_VERDICTS, VET_STEPS } from './commonText';
+import type { GuidanceByTopic } from './types';
+
+const DIP_DETAILS = [
+  '[!needsVet] Dips are part of this training. {recoveries}',
+  '[!needsVet !recoveries] Nearly every dog has dips, and what they’ve learned comes back faster the second time.',
+];
+
+export const PACE_GUIDANCE = {
+  regression: {
+    question: 'Are we going backwards?',
+    relatedTopics: ['pattern', 'next-session', 'reading-signs'],
+    guideId: 'setbacks',
+    answers: {
+      sustained: {
+        verdict: TREND_VERDICTS,
+        lead: [
+          '[needsVet] {name} managed {best} {bestDay}, but has shown signs in {latestSignShare}. That’s more than an ordinary dip, and it isn’t something you did wrong.',
+          '[needsVet] {name} has shown signs in {latestSignShare}. That’s more than an ordinary dip, and it isn’t something you did wrong.',
+        ],
+        detail: [
+          '[isSenior] In an older dog, a change like this often has a medical cause, such as pain or fading senses.',
+          '[!isSenior] Pain, illness, a fright or a change at home can all do this.',
+        ],
+        step: VET_STEPS,
+        attachments: ['chart'],
+      },
+      askedDay: {
+        verdict: TREND_VERDICTS,
+        lead: [
+          '[askedDay wasSessionHard] {session} {laterSessions}',
+          '[askedDay wasSessionHard] {session}',
+        ],
+        detail: DIP_DETAILS,
+        step: SESSION_STEPS,
+        attachments: ['chart', 'askedSession'],
+      },
+      unloggedToday: {
+        lead: '[asksAboutToday !session hasSessions] I don’t see today’s result yet, but one hard day doesn’t undo what {name} has learned.',
+        detail: DIP_DETAILS,
+        step: 'If it was a session, log it as it happened so the plan steps back. Then take the rest of the day off.',
+        attachments: ['chart'],
+      },
+      general: {
+        verdict: TREND_VERDICTS,
+        lead: [
+          '[!hasSessions] I have no sessions for {name} to compare yet. When a dog loses time they used to manage, look for a fright, a change at home or pain, and see your vet if it was sudden.',
+          '[isDeclining] {trend} That usually means the steps got ahead of them, or something changed at home.',
+          '[!wasLastCalm] {lastSession} That’s one session, and {calmShare} have been calm.',
+          '[isImproving] The log still points upward. {trend}',
+          'The log doesn’t show a slide. {lastSession}',
+        ],
+        detail: DIP_DETAILS,
+        step: SESSION_STEPS,
+        attachments: ['chart'],
+      },
+    },
+    reason: [
+      'What {name} can handle shifts from day to day, and your notes hint at why. {hardNotes} Things like that use up a dog’s reserves.',
+      'What {name} can handle shifts with sleep, noise, health and routine. The usual causes of a dip are a real absence that ran too long, a change at home, or pain. Think back over the days before it began.',
+    ],
+    more: 'After a dip, resist testing whether {name} can still do the old time. A few sessions that feel too easy rebuild trust fastest, and a rest day lets the stress wear off.',
+    fallback:
+      'If {name} is still struggling at easier steps after a week, or is distressed three sessions in a row, see your vet. Settings has a summary you can bring along.',
+  },
+
+  plateau: {
+    question: 'What if we’re stuck at the same time?',
+    relatedTopics: ['pattern', 'professional-help', 'must-leave'],
+    guideId: 'plateau',
+    answers: {
+      general: {
+        verdict: TREND_VERDICTS,
+        lead: [
+          '[needsVet] This looks like more than a plateau. {name} has shown signs in {latestSignShare}.',
+          '{plateau} That’s a real plateau, and it usually means the step sits right at the edge of what they can handle.',
+          '[isImproving] It can feel that way when the steps are so small, but the log is moving. {trend}',
+          '{trend} Flat stretches are common, and pushing harder rarely ends them.',
+          'It’s too early to call it a plateau for {name}. The first stretch is the slowest, and I’d want two weeks without movement before changing anything.',
+        ],
+        detail: [
+          '{pattern}',
+          '[isImproving] At this pace, {nextMilestone} is roughly {milestoneForecast} away.',
+          '[isFlat] {hardNotes}',
+        ],
+        step: [
+          ...VET_STEPS,
+          '[isFlat isDoorPractice] Split the hard step in half, such as touching the keys without lifting them, and rest longer in between.',
+          '[isFlat !isDoorPractice] Take two days off, then come back well before the usual trouble point for three sessions.',
+          ...SESSION_STEPS,
+        ],
+        attachments: ['chart'],
+      },
+    },
+    reason:
+      'Dogs usually stall for one of three reasons: sessions end with a little worry, real absences undo the practice, or something hurts. Rewatch a session you logged as calm, and check that {name} really was loose and settled.',
+    more: 'Change one thing at a time for {name}: the time of day, the room, who leaves, or a sniffy walk first. Give each change three sessions, and note it in the log.',
+    fallback:
+      'If {name} hasn’t moved after a month of easy, regular sessions, bring in your vet. Hidden pain is common, and some dogs need medical help with anxiety before training can take hold.',
+  },
+
+  'go-faster': {
+    question: 'Can we go faster?',
+    relatedTopics: ['forecast', 'sitters-and-daycare', 'reading-signs'],
+    guideId: 'method',
+    answers: {
+      overtime: {
+        pattern: /asleep|sleeping|past the timer|stay out|timer (ends|goes)/,
+        lead: '[!isDoorPractice !needsVet] Come back on time, even if {name} is asleep. Waking up alone well past anything they’ve practiced is how a good session turns into a setback.',
+        detail: '[isImproving] The small steps are adding up. {trend}',
+        step: SESSION_STEPS,
+      },
+      general: {
+        lead: [
+          '[needsVet] This isn’t the moment to speed up. {name} has shown signs in {latestSignShare}.',
+          '[isDoorPractice] I wouldn’t skip levels. If {name} is tense before the door closes, every absence starts badly. You’re on level {level} of 6, and a level takes at most two calm sessions.',
+          '[isAskedWithinTarget !isAskedEstimated] {Asked} is already within {name}’s next step, which is {target}. I wouldn’t go past that.',
+          '[!isAskedEstimated] I wouldn’t jump to {asked}. {name} is comfortable for about {comfortableTime}, and one scare can cost more days than the jump would save.',
+          '[isAlwaysCalm] {name} has been calm in {calmShare}, so I see the temptation. Looking easy is the point, though, and one scare can cost more days than a jump would save.',
+          'I’d keep to small steps with {name}. A session that looks too easy is doing its job, and one scare can cost more days than a jump would save.',
+        ],
+        detail: [
+          '[!needsVet] The limit may be closer than it looks. {lastHardSession}',
+          'The steps grow as the time does, and {nextMilestone} is roughly {milestoneForecast} away.',
+        ],
+        step: [
+          ...VET_STEPS,
+          '[wasLastCalm suggestionReason !hardSessionCount !breakLength !isPuppy] If the warm-ups have looked effortless, choose the plan’s {planTarget} over my {target}, and stop there.',
+          ...SESSION_STEPS,
+        ],
+      },
+    },
+    reason:
+      'Fear is learned much faster than calm. If {name} panics once, leaving becomes unpredictable again, and they start watching for it. Small steps also compound, so they get you further than they seem to.',
+    more: 'The safe ways to speed up are outside the session: train five days a week, make sure {name} is never left longer than they can handle, and ask your vet whether anything medical is in the way.',
+    fallback:
+      'If you already went longer and {name} was calm, no harm done. If it went badly, log it, take a day off and restart easier. For a deadline, arrange cover and let the training take its time.',
+  },
+
+  'missed-days': {
+    question: 'What if we miss a few days?',
+    relatedTopics: ['next-session', 'session-frequency', 'progress-summary'],
+    answers: {
+      general: {
+        lead: [
+          '[!hasSessions] Nothing is lost, because {name} hasn’t started yet. Any day is a good day for the first session.',
+          'You don’t need to start over. It’s been {breakLength} since {name}’s last session, so expect a little rust and ease back in.',
+          'A few missed days won’t undo {name}’s progress, and the last session was only {lastDay}. After a week or more away, I’ll suggest an easier way back in.',
+        ],
+        detail: [
+          '[breakLength] {lastSession}',
+          'What matters during a break is that they aren’t left alone longer than they can handle.',
+        ],
+        step: SESSION_STEPS,
+        attachments: ['easierTarget'],
+      },
+    },
+    reason:
+      'Time off doesn’t teach {name} anything bad. Only frightening absences do that. Confidence fades a little without practice, which is why the first session back should be an easy one.',
+    more: 'Don’t make up for lost days with extra or longer sessions. One easy win gets {name} going again. The Daily reminder in Settings helps the habit stick.',
+    fallback:
+      'If the first session back is hard for {name}, end it early and log it. The plan will step back, and lost ground usually returns faster than it was first won.',
+  },
+
+  'session-frequency': {
+    question: 'How often should we train?',
+    relatedTopics: ['missed-days', 'next-session', 'exercise'],
+    answers: {
+      twiceDaily: {
+        pattern:
+          /twice|(two|2|three|3|multiple|several|more|extra) (sessions|times)|second session|another|more than on|only one|split|again today/,
+        lead: 'One session a day is right for {name}. Even calm practice takes effort, and a second round tends to start with a more watchful dog.',
+        detail: '[isImproving] One a day is working. {trend}',
+        step: 'Put the spare time into a sniffy walk or a nap, and save the next session for a new day.',
+      },
+      timeOfDay: {
+        pattern:
+          /what time|time of day|same time|best time|morning|evening|night|vary|shift/,
+        question: 'What time of day should we train?',
+        lead: 'Start with the time when {name} is naturally sleepiest, often after a walk and a meal. Once that goes well, vary it, because dogs treat a morning exit and an evening one as different things.',
+        detail: [
+          '[hardTimeOfDay] {pattern}',
+          '[hardSessionCount !hardTimeOfDay] So far the log shows no time of day that is clearly harder.',
+        ],
+        step: 'Each week, include one session at the hour you’ll really need to leave.',
+      },
+      restDay: {
+        pattern: /off\b|rest|skip|break/,
+        lead: 'Rest days are good for {name}, and for you. Take about two a week. They don’t set the plan back, and one or two in a row keep your streak.',
+        detail: [
+          '[wasLastDistressed] After the hard session {lastDay}, a day off is just what I’d choose.',
+          'You’ve put in {streak} on this run, so you’ve earned one.',
+        ],
+        step: [...VET_STEPS, 'Pick up with {target} when you’re both ready.'],
+      },
+      general: {
+        lead: 'Aim for one session a day with {name}, about five days a week. The two days off are part of the training, and they won’t break your streak.',
+        detail: 'You’re on a run of {streak}.',
+        step: 'Choose this week’s rest days now, ideally your busiest ones.',
+      },
+    },
+    reason:
+      'Learning settles during rest, and stress takes time to wear off. Short, regular practice gives {name} a fresh start each time, and it’s a pace you can keep up for months.',
+    more: 'Skip the session when {name} is unwell, has had a fright, or has had a big day such as a vet visit. The same goes for days when you’re rushed.',
+    fallback:
+      'If five days is too many, three calm sessions a week will still move {name} forward, only more slowly. Tie them to something you already do, like your lunch break.',
+  },
+} satisfies GuidanceByTopic;

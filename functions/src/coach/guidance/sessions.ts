@@ -1,0 +1,219 @@
+import { VET_STEPS } from './commonText';
+import type { GuidanceByTopic } from './types';
+
+export const SESSION_GUIDANCE = {
+  'distress-during-session': {
+    question: 'What if my dog gets upset mid-session?',
+    relatedTopics: ['reading-signs', 'greetings-and-goodbyes', 'next-session'],
+    guideId: 'readingSigns',
+    answers: {
+      rewarding: {
+        pattern:
+          /reward|reinforc|teach|brings me back|wait (for|until|till)|still (bark|cry|whin)|giving in/,
+        question: 'Does going back in reward the barking?',
+        lead: 'Going back won’t teach {name} to make a fuss. The noise comes from fear, and waiting for silence only lets the fear grow. Once the fear is gone, there’s nothing to make noise about.',
+        step: 'Walk in calmly as soon as it starts, and aim to be back before that point next time.',
+      },
+      afterward: {
+        pattern: /came back|went back|ended|stopped|had to|now what|afterward/,
+        lead: 'Ending a session early is the right call when {name} is upset. Be warm and low-key, let them settle, and don’t try again today.',
+        detail: [
+          '[!needsVet] {recoveries}',
+          '[!needsVet] One hard session won’t undo your work.',
+        ],
+        step: 'Log it as it happened, with the time of the first sign, and the plan will ease off.',
+      },
+      general: {
+        lead: [
+          '[isDoorPractice] Stop the step, put everything down and sit somewhere ordinary until {name} relaxes. If it was only a flicker, try a smaller version. If the worry builds, finish for the day.',
+          'Go back in right away, calmly, without waiting for the timer or for quiet. Staying out only gives {name} more practice at being afraid.',
+        ],
+        detail: 'For {name}, the thing to watch for is {mainSign}.',
+        step: 'If they can’t settle, tap “Dog distressed” and log it. The next session will be easier.',
+      },
+    },
+    reason:
+      'The training works only while {name} feels safe. Past that point, each extra second teaches that being alone really is frightening. Stopping early protects what you’ve built.',
+    more: 'Once you’re back, be ordinary: a quiet hello, then sit down. It’s fine to comfort {name}. If it takes more than a few minutes for them to settle, make tomorrow a rest day.',
+    fallback:
+      'If {name} is upset by even the easiest step for several sessions, stop and call your vet. Some dogs are too anxious to learn until they get medical help.',
+  },
+
+  'warm-ups-and-rests': {
+    question: 'What are the warm-ups for?',
+    relatedTopics: ['next-session', 'greetings-and-goodbyes', 'reading-signs'],
+    answers: {
+      escalating: {
+        pattern: /more (anxious|worked|wound|stress|agitat)|worse|wind|wound/,
+        lead: 'If {name} gets more watchful with each repetition, the rests are too short or there are too many repetitions for that day. Some dogs do better with fewer.',
+        step: 'Double the rests next time. If the tension still builds, finish early and log mild signs.',
+      },
+      skipping: {
+        pattern: /skip|leave out|have to|need to do|necessary|matter/,
+        lead: 'I’d keep them. The easy repetitions show you how {name} is feeling before the hardest step, and they make most departures uneventful.',
+        detail:
+          'You have {warmUps} {when}, and they drop away as the target grows.',
+        step: 'If you’re short of time, take a rest day instead of rushing.',
+      },
+      rests: {
+        pattern: /between|rests?\b|breaks?\b|wait/,
+        question: 'What should I do between the reps?',
+        lead: [
+          'Rest about {rest} between steps, or longer if {name} hasn’t settled. Do something dull, like tidying or reading, and skip play and treats.',
+          '{name}’s next session is a single absence, so it has no rests. When there are several steps, wait until they’ve settled and do something dull in between.',
+        ],
+        step: 'Go again only when they’ve stopped watching you.',
+      },
+      general: {
+        lead: [
+          '[isDoorPractice] In door practice, the earlier steps are {name}’s warm-up. You do each one {repetitions}, easiest first, so they’re already bored when the newest step comes.',
+          'Warm-ups are very short exits that show {name} most departures are nothing. Their lengths vary so the long one can’t be predicted.',
+        ],
+        detail: '{When} you have {warmUps} before the {target} absence.',
+        step: 'If an easy step brings worry, stop there for the day and log it.',
+      },
+    },
+    reason:
+      'Dogs spot patterns quickly. If every exit were longer than the last, {name} would learn to brace for the next. Mixed lengths and real rests keep tension from building.',
+    more: 'The rest timer is only a guide, and {name} is the real clock. A sigh, lying down or losing interest in you all mean it’s fine to go on.',
+    fallback:
+      'If {name} can’t settle between steps even with long rests, end the session and try a sleepier time of day tomorrow.',
+  },
+
+  'departure-cues': {
+    question: 'What if keys and shoes set my dog off?',
+    relatedTopics: ['next-session', 'reading-signs', 'greetings-and-goodbyes'],
+    guideId: 'departureCues',
+    answers: {
+      levels: {
+        pattern: /levels|what is door practice|whats door practice/,
+        question: '[isDoorPractice] What are the six levels?',
+        lead: 'The six levels are keys, shoes, touching the handle, opening the door, stepping out, and closing the door behind you. Two calm sessions move {name} up, and one calm session at the last level starts timed absences.',
+        step: 'You’re on level {level} {when}: “{cue}.”',
+      },
+      repetitions: {
+        pattern: /all day|how (many|often)|throughout|random/,
+        lead: 'Keep it to the one daily session. Jingling keys all day can leave {name} on alert all day, which is the opposite of what we want.',
+        detail:
+          '[isDoorPractice] {When}, that means each step {repetitions}, with about {rest} of rest in between.',
+        step: 'Repeat a cue only after they’ve fully relaxed from the last.',
+      },
+      otherCues: {
+        pattern:
+          /coat|jacket|bag|purse|garage|car\b|clothes|uniform|makeup|hair|laptop|lock|alarm|shower/,
+        lead: '{name} has learned that this predicts being left. Keep it out of your sessions for now, then add it back by itself: do it, stay home, and carry on as usual until it gets no more than a glance.',
+        detail:
+          '[isDoorPractice] I’d finish the six door levels first. You’re on level {level}.',
+        step: 'Add only one new cue at a time, on an otherwise easy day.',
+      },
+      general: {
+        lead: '{name} has learned that those little routines predict being left. We undo that by doing one, going nowhere, and repeating until it’s boring. If even that causes worry, shrink it: touch the keys or shoes without picking them up.',
+        detail: [
+          '[isDoorPractice isImproving !best] It’s working. {trend}',
+          '[isDoorPractice] That’s what door practice is for, and you’re on level {level} of 6.',
+        ],
+        step: [
+          '[isDoorPractice] Outside sessions, keep keys and shoes out of sight and earshot where you can.',
+          '[!isDoorPractice] Leave that cue out of timed absences for now, and bring it back during the short warm-ups first.',
+          ...VET_STEPS,
+        ],
+      },
+    },
+    reason:
+      'If {name} is already anxious when you reach the door, no absence is short enough to feel safe. When a cue keeps leading to nothing, it stops being a warning.',
+    more: 'You’re aiming for indifference. It’s fine if {name} looks up or wanders over, while panting, whining or blocking the door means it was too much. Skip treats, which can make the cue more interesting.',
+    fallback:
+      'If {name} still reacts, go smaller: look at the keys, or just walk toward them. If even that is too much after two weeks, ask your vet about extra help.',
+  },
+
+  'greetings-and-goodbyes': {
+    question: 'Should I say goodbye when I leave?',
+    relatedTopics: ['departure-cues', 'warm-ups-and-rests', 'next-session'],
+    answers: {
+      sneaking: {
+        pattern:
+          /sneak|slip (out|away)|disappear|distract|asleep|without (him|her) (see|notic|know)/,
+        lead: 'Let {name} see you go. Sneaking out may work once, but discovering you’ve vanished teaches a dog to keep watch all the time.',
+        step: 'Say one quiet phrase, like “back soon,” and walk out normally.',
+      },
+      greeting: {
+        pattern:
+          /ignore|home|greet|hello|hi\b|(get|come|walk|coming|im) back|return|excited|jump|afterward/,
+        question: 'How should I greet my dog when I get home?',
+        lead: 'You don’t need to ignore {name}. Say a warm, quiet hello, then get on with something ordinary, so that coming home is pleasant and unremarkable.',
+        detail:
+          'A frantic greeting that takes minutes to fade can mean the absence was too long.',
+        step: 'Save games and treats until they’ve settled, and note how long that took.',
+      },
+      general: {
+        lead: 'A short, calm goodbye is fine for {name}. Long hugs and apologies make leaving into an event, so act as if you’re stepping into the next room.',
+        detail:
+          '[hasCueOnset] Since the worry starts while you get ready, the less ceremony the better.',
+        step: 'Pick one phrase, like “back soon,” and use it only for absences you know they can handle.',
+      },
+    },
+    reason:
+      'Affection doesn’t cause anxiety. We keep things low-key so there’s little contrast between you being here and being gone, and nothing for {name} to wait up for.',
+    more: 'Ask everyone at home to come and go the same quiet way. If {name} is bouncy at the door, keep your hands low and your voice soft, and walk on into the room.',
+    fallback:
+      'If your goodbye phrase starts to worry {name}, drop it. If greetings stay frantic, make the absences shorter, since the greeting is only a symptom.',
+  },
+
+  punishment: {
+    question: 'Should I tell my dog off for barking?',
+    relatedTopics: ['distress-during-session', 'neighbours', 'how-it-works'],
+    guideId: 'method',
+    answers: {
+      regret: {
+        pattern:
+          /i (just |have |already )?(yelled|shouted|screamed|scolded|snapped|lost|told|smacked|hit|punished)/,
+        lead: 'Scolding doesn’t help, so let that be the last time, but one bad moment won’t ruin things with {name}. It’s a sign of how much strain you’re under.',
+        step: 'Do something you both enjoy today and skip the session. Next time, take a breath outside the door before you go in.',
+      },
+      devices: {
+        pattern:
+          /collar|shock|citronella|ultrasonic|spray|squirt|debark|muzzle|device|zap/,
+        lead: 'Please don’t use that on {name}. Anything that hurts, startles or silences adds a new fear to being alone. A dog may go quiet while the panic gets worse.',
+        detail: '{askedSign}',
+        step: 'Stop the noise by arranging company for real absences. If neighbors are the worry, Settings has a note you can send them.',
+      },
+      general: {
+        lead: 'Please don’t scold or correct {name}. The behavior comes from fear, and punishment adds a reason to dread both your leaving and your return.',
+        detail: 'Treat the {mainSign} as a message that the step was too big.',
+        step: 'Come back calmly, log what happened, and let the plan make it easier.',
+      },
+    },
+    reason:
+      '{name} isn’t choosing to panic, so there’s no choice to correct. Punishment can hide the signs you rely on while the fear grows. Veterinary behaviorists and welfare groups advise against it.',
+    more: 'If a trainer suggests corrections, or says {name} needs to be shown who’s boss, find another. Look for someone who uses reward-based methods and specializes in separation anxiety.',
+    fallback:
+      'If gentle training feels too slow, the next step for {name} is your vet, who has humane ways to help. Harsher methods would set you both back.',
+  },
+
+  'cry-it-out': {
+    question: 'Can I just let my dog cry it out?',
+    relatedTopics: ['how-it-works', 'must-leave', 'distress-during-session'],
+    guideId: 'method',
+    answers: {
+      eventuallyStops: {
+        pattern: /eventually|stops? (after|on)|tire|gives? up|wear/,
+        lead: 'Going quiet after a long cry is usually exhaustion. {name} would still have spent that time afraid, and would start the next absence expecting the same.',
+        detail: '[isImproving] Staying under the limit is working. {trend}',
+        step: 'Come back at the first sign, and build from there.',
+      },
+      general: {
+        lead: 'Leaving {name} to cry is likely to make it worse. Dogs get used to things that are mildly odd, but they grow more sensitive to things that terrify them.',
+        detail: [
+          '[isPuppy] That goes for puppies too, whose early experiences of being alone tend to stick.',
+          '[isImproving] Staying under the limit is working. {trend}',
+        ],
+        step: 'Keep every absence short enough that the crying never starts.',
+      },
+    },
+    reason:
+      'Ignoring works on behavior that’s meant to get something. {name}’s crying is fear, and fear doesn’t need an audience. Each long, frightening absence confirms that being alone is dangerous.',
+    more: 'If people tell you you’re being soft on {name}, compare it to a fear of water: you’d start in the shallow end. Welfare groups give the same advice.',
+    fallback:
+      'If {name} has been left to cry before, don’t dwell on it. It’s very common advice. Start from a step that’s easy now, and trust can be rebuilt.',
+  },
+} satisfies GuidanceByTopic;

@@ -1,0 +1,107 @@
+import { addDays, countDaysBetween, type CoachTopic } from '@doorstep/core';
+import type { Elaboration } from '../guidance/types';
+import { MONTH_SOURCE, WEEKDAY_SOURCE } from './calendar';
+import type { Period } from './periods';
+import { NUMBER_SOURCE } from './text';
+import type { Query } from './types';
+
+const LEADING_FILLER =
+  /^((ok(ay)?|and|but|so|hm+|well|oh|yes|yeah|right|thanks|please|then|sorry) )+/;
+const TRAILING_FILLER =
+  /( (then|though|tho|please|exactly|instead|now|either))+$/;
+
+const ELABORATION_PATTERNS: readonly [Elaboration, RegExp][] = [
+  [
+    'reason',
+    /^(why( not| so| is that| does (that|it) (matter|help|work)| do you (say|think) (that|so)| would that help)?|whys that|how come|really|are you sure|how do you know( that)?|(can you )?explain( that| why)?|what do you mean|i dont (understand|get it))$/,
+  ],
+  [
+    'fallback',
+    /^((what )?if (that|it|this) (still )?(doesnt|does not|wont|fails|goes (badly|wrong))( work| help)?|(what )?if (not|i cant( do that)?|s?he cant( do (it|that))?)|(i|we|ive|weve) (have |already )*tried (that|it|this)( already)?.{0,30}|(that|it) (didnt|doesnt|did not|wont) (work|help)|i cant do that|thats not (possible|an option))$/,
+  ],
+  [
+    'more',
+    /^((can you )?(tell me|say) more( about (that|it|this))?|more( details?| info)?|go on|what else( can (i|we) (do|try))?|anything else( (i|we) (can|should) (do|try|know))?|any (other|more) (tips|ideas|advice)|(can you )?elaborate|how( do (i|we) do (that|it))?|like what|for example|such as|and|what (should|do|can) (i|we) do( about (it|that|this))?|now what|what)$/,
+  ],
+];
+
+/** Matches a message that consists only of a date or a duration, such as "what about an hour". */
+const BARE_REFERENCE = new RegExp(
+  `^((what|how) about )?((${NUMBER_SOURCE}|${MONTH_SOURCE}|${WEEKDAY_SOURCE}|(yester|to)days?|tomorrows?|(day|week|month|hour|hr|minute|min|second|sec)s?|weekend|night|morning|the|on|in|by|for|of|just|only|maybe|even|last|next|this|that|one|half|and|ago|before|after|st|nd|rd|th|[hms])( |$|(?<=\\d)))+$`,
+);
+const MAX_FOLLOW_UP_LENGTH = 60;
+
+const DURATION_TOPICS: readonly CoachTopic[] = [
+  'forecast',
+  'best-duration',
+  'max-time-alone',
+  'go-faster',
+];
+
+function shiftPeriod(
+  { firstDate, lastDate }: Period,
+  direction: number,
+): Period {
+  const dayCount = (countDaysBetween(firstDate, lastDate) + 1) * direction;
+  return {
+    firstDate: addDays(firstDate, dayCount),
+    lastDate: addDays(lastDate, dayCount),
+  };
+}
+
+function resolveBareReference(
+  query: Query,
+  previous?: Query,
+): Query | undefined {
+  const direction = /\b(before|after)\b/.exec(query.text)?.[1];
+  if (query.text.includes('tomorrow')) {
+    return { ...query, topic: 'next-session' };
+  }
+  if (query.deadline && previous?.topic === 'forecast') {
+    const durationSec = query.durationSec ?? previous.durationSec;
+    return { ...query, topic: 'forecast', durationSec };
+  }
+  if (query.durationSec) {
+    const topic = DURATION_TOPICS.find(
+      candidate => candidate === previous?.topic,
+    );
+    return { ...query, topic: topic ?? 'must-leave' };
+  }
+  if (query.period) {
+    const isAboutPlan =
+      previous?.topic === 'next-session' && query.text.includes('today');
+    return { ...query, topic: isAboutPlan ? 'next-session' : 'last-session' };
+  }
+  if (direction && previous?.period) {
+    const period = shiftPeriod(
+      previous.period,
+      direction === 'before' ? -1 : 1,
+    );
+    return { ...query, topic: 'last-session', period };
+  }
+  return undefined;
+}
+
+/** Completes a message that depends on `previous`, such as "why?" or "and yesterday?". */
+export function resolveFollowUp(
+  query: Query,
+  previous?: Query,
+): Query | undefined {
+  if (query.text.length > MAX_FOLLOW_UP_LENGTH) {
+    return undefined;
+  }
+  const phrase = query.text
+    .replace(/\d+(\.\d+)?/g, '0')
+    .replace(/[^a-z0]+/g, ' ')
+    .trim()
+    .replace(LEADING_FILLER, '')
+    .replace(TRAILING_FILLER, '');
+  const [elaboration] =
+    ELABORATION_PATTERNS.find(([, pattern]) => pattern.test(phrase)) ?? [];
+  if (elaboration && previous) {
+    return { ...previous, elaboration };
+  }
+  return BARE_REFERENCE.test(phrase)
+    ? resolveBareReference(query, previous)
+    : undefined;
+}
