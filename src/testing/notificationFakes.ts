@@ -1,4 +1,13 @@
-// PLACEHOLDER
+import { createMemoryNotifier } from '../../dev/fakes/memoryNotifier';
+
 export function createNotificationFakes() {
-  return { services: {}, backend: {} };
+  const notifier = createMemoryNotifier({
+    getSettings: jest.fn(async () => ({
+      isAllowed: true,
+      allowsExactAlarms: true,
+    })),
+    requestPermission: jest.fn(async () => {}),
+    openExactAlarmSettings: jest.fn(async () => {}),
+  });
+  return { services: { notifier } };
 }

@@ -1,2 +1,45 @@
-// PLACEHOLDER
-export function useNotifications(): void {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { startScheduling } from '../../notifications/startScheduling';
+import type { NotificationTarget } from '../../services/notifier';
+import { useServices } from '../../services/Services';
+import { setActiveDog } from '../../store/dogActions';
+import { useAccount } from '../useAccount';
+import { useNotificationStatus } from './useNotificationStatus';
+
+/** Schedules the account's notifications, and opens the screen that a pressed one is about. */
+export function useNotifications(): void {
+  const navigation = useNavigation();
+  const { clock, notifier } = useServices();
+  const { store } = useAccount();
+  const isAllowed = useNotificationStatus().permission === 'granted';
+
+  useEffect(
+    () => (isAllowed ? startScheduling(store, { clock, notifier }) : undefined),
+    [clock, isAllowed, notifier, store],
+  );
+
+  const openTarget = useEffectEvent(
+    ({ dogId, sessionId }: NotificationTarget) => {
+      const dog = store.dogs.findRecord(dogId);
+      // The notification can predate a deletion or a change of account.
+      if (!dog || dog.deletedAt !== undefined) {
+        return;
+      }
+      setActiveDog(store, dogId);
+      if (
+        sessionId !== undefined &&
+        store.sessions.findRecord(sessionId)?.status === 'running'
+      ) {
+        navigation.navigate('SessionRunner', { sessionId }, { pop: true });
+      } else {
+        navigation.navigate('Home', { screen: 'Today' }, { pop: true });
+      }
+    },
+  );
+
+  useEffect(
+    () => notifier.subscribeToPresses(target => openTarget(target)),
+    [notifier],
+  );
+}

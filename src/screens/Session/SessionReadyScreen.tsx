@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { FirstSessionNotice } from '../../components/Audience/FirstSessionNotice';
 import { RunnerAdvice } from '../../components/Audience/RunnerAdvice';
 import { MonitorLinkRow } from '../../components/Monitor/MonitorLinkRow';
+import { TimerAlertHint } from '../../components/Reminders/TimerAlertHint';
 import { formatTarget } from '../../components/Session/formatTarget';
 import {
   Button,
@@ -107,6 +108,7 @@ export function SessionReadyScreen({
       <FirstSessionNotice dog={dog} />
       <ReadyChecklist dogName={dog.name} sessionType={target.type} />
       {isAbsence && <MonitorLinkRow />}
+      {isAbsence && <TimerAlertHint />}
       <RunnerAdvice dog={dog} target={target} />
     </Screen>
   );
