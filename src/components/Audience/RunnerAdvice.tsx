@@ -1,9 +1,29 @@
-// PLACEHOLDER
-import type { Dog, SessionTarget } from '@doorstep/core';
+import { getRunnerTips, type Dog, type SessionTarget } from '@doorstep/core';
+import type { ReactElement } from 'react';
+import { useCurrentDate } from '../../hooks/useClockValue';
+import { GUIDE_ICONS } from '../Coach/guideIcons';
+import { ListGroup, ListRow } from '../ui';
 
-export function RunnerAdvice(_props: {
+interface Props {
   dog: Dog;
   target: SessionTarget;
-}): null {
-  return null;
+}
+
+export function RunnerAdvice({ dog, target }: Props): ReactElement | null {
+  const tips = getRunnerTips(dog, target, useCurrentDate());
+  if (tips.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup title={`Just for ${dog.name}`}>
+      {tips.map(({ guideId, title, text }) => (
+        <ListRow
+          key={guideId}
+          icon={GUIDE_ICONS[guideId]}
+          title={title}
+          subtitle={text}
+        />
+      ))}
+    </ListGroup>
+  );
 }

@@ -1,6 +1,6 @@
 export { hasStartedSession, selectTodayGuideId } from './guideSelection';
 export * from './neighborNote';
-export * from './noteRedFlags';
+export { findNoteRedFlags } from './reportedRedFlags';
 export * from './runnerAdvice';
 export * from './vetSummary/buildVetSummary';
 export * from './vetSummary/formatVetSummary';

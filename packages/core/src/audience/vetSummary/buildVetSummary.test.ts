@@ -5,7 +5,7 @@ import {
   PROPERTY_OPTIONS,
 } from '../../testing/arbitraries';
 import { buildDog, buildHistory, FIRST_DATE } from '../../testing/builders';
-import { addDays } from '../../time/localDate';
+import { addDays, toTimestamp } from '../../time/localDate';
 import { buildVetSummary } from './buildVetSummary';
 import { formatVetSummary } from './formatVetSummary';
 
@@ -13,6 +13,7 @@ function buildSummary(overrides = {}) {
   return buildVetSummary({
     profile: buildDog(),
     sessions: [],
+    coachQuestions: [],
     currentDate: addDays(FIRST_DATE, 20),
     formatDate: date => date,
     ...overrides,
@@ -59,6 +60,22 @@ describe('red flags', () => {
     expect(buildText([session, session])).toContain(
       'RED FLAGS\n• Refuses food or water: From a note on 2026-03-03: “She refuses to eat her meals.”\n\n',
     );
+  });
+
+  it('lists one from a coach question without quoting it', () => {
+    const coachQuestions = [
+      {
+        text: 'She refuses to eat her meals.',
+        createdAt: toTimestamp(FIRST_DATE),
+      },
+    ];
+    expect(buildSummary({ coachQuestions }).sections[0].entries).toEqual([
+      {
+        label: 'Refuses food or water',
+        value: 'Came up in a message to the app’s coach on 2026-03-02',
+        isRedFlag: true,
+      },
+    ]);
   });
 
   it('lists repeated distress', () => {

@@ -2,7 +2,7 @@ import type { SustainedDecline } from '../../insights/decline';
 import { RED_FLAG_LABELS } from '../../model/labels';
 import type { LoggedSession } from '../../model/records';
 import { formatDuration } from '../../time/duration';
-import { findNoteRedFlags } from '../noteRedFlags';
+import { findNoteRedFlags, findQuestionRedFlags } from '../reportedRedFlags';
 import type { VetSummaryEntry, VetSummaryRequest } from './types';
 
 const NO_RED_FLAGS_ENTRY: VetSummaryEntry = {
@@ -25,16 +25,20 @@ function buildDeclineEntry(decline: SustainedDecline): VetSummaryEntry {
 export function buildRedFlagEntries(
   loggedSessions: readonly LoggedSession[],
   decline: SustainedDecline | undefined,
-  { profile, formatDate }: VetSummaryRequest,
+  { profile, coachQuestions, formatDate }: VetSummaryRequest,
 ): VetSummaryEntry[] {
   const entries = [
     ...profile.redFlags.map(redFlag => ({
       label: RED_FLAG_LABELS[redFlag],
       value: 'Reported in the profile',
     })),
-    ...findNoteRedFlags(loggedSessions).map(({ redFlag, session }) => ({
+    ...findNoteRedFlags(loggedSessions).map(({ redFlag, date, text }) => ({
       label: RED_FLAG_LABELS[redFlag],
-      value: `From a note on ${formatDate(session.date)}: “${session.note}”`,
+      value: `From a note on ${formatDate(date)}: “${text}”`,
+    })),
+    ...findQuestionRedFlags(coachQuestions).map(({ redFlag, date }) => ({
+      label: RED_FLAG_LABELS[redFlag],
+      value: `Came up in a message to the app’s coach on ${formatDate(date)}`,
     })),
     ...(decline ? [buildDeclineEntry(decline)] : []),
   ];

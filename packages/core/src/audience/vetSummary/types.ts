@@ -1,3 +1,4 @@
+import type { CoachQuestion } from '../../coach/messages';
 import type { Outcome } from '../../model/enums';
 import type { DogProfile, LocalDate, Session } from '../../model/records';
 
@@ -5,6 +6,8 @@ export interface VetSummaryRequest {
   profile: DogProfile;
   /** This dog's sessions, in any order. */
   sessions: readonly Session[];
+  /** Scanned for red flags. They can be personal, so they are never quoted. */
+  coachQuestions: readonly CoachQuestion[];
   currentDate: LocalDate;
   formatDate(date: LocalDate): string;
 }
