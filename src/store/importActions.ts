@@ -1,0 +1,24 @@
+import type { Session } from '@doorstep/core';
+import type { AccountStore } from './accountStore';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+const IMPORT_CHUNK_SIZE = 50;
+
+/**
+ * Saves `sessions` in chunks. A stored id is skipped, so a retry resumes, and a
+ * session that another device has since imported and edited is not overwritten.
+ */
+export async function saveImportedSessions(
+  store: AccountStore,
+  sessions: readonly Session[],
+  onProgress: (savedCount: number) => void,
+): Promise<void> {
+  for (let offset = 0; offset < sessions.length; offset += IMPORT_CHUNK_SIZE) {
+    await yieldToEventLoop();
+    const chunk = sessions.slice(offset, offset + IMPORT_CHUNK_SIZE);
+    store.sessions.saveRecords(
+      chunk.filter(session => !store.sessions.findRecord(session.id)),
+    );
+    onProgress(offset + chunk.length);
+  }
+}
