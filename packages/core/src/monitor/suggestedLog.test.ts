@@ -1,0 +1,23 @@
+import { buildSession } from '../testing';
+import { applySuggestedLog, getSuggestedLog } from './suggestedLog';
+import { buildClipReading } from './testing/clipBuilders';
+
+it('suggests nothing for a reading without an outcome', () => {
+  const reading = buildClipReading({ outcome: null });
+  expect(getSuggestedLog(reading, buildSession())).toBeUndefined();
+});
+
+it('omits a first sign that is later than the time away', () => {
+  const reading = buildClipReading({ firstSignSec: 61 });
+  expect(getSuggestedLog(reading, buildSession({ actualSec: 60 }))).toEqual({
+    outcome: 'mild',
+    signs: ['bark'],
+  });
+});
+
+it('keeps the owner’s signs and note when a suggestion is applied', () => {
+  const session = buildSession({ signs: ['pant'], note: 'Doorbell' });
+  expect(
+    applySuggestedLog(session, { outcome: 'mild', signs: ['bark'] }),
+  ).toMatchObject({ signs: ['pant', 'bark'], note: 'Doorbell' });
+});

@@ -1,0 +1,74 @@
+import { act, screen } from '@testing-library/react-native';
+import { startRemoteMonitor } from '../../monitor/testing/monitorFixtures';
+import { STILL_BASE64 } from '../../testing/mediaFakes';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../testing/renderApp';
+import { TEST_UID } from '../../testing/testServices';
+
+async function renderReadyScreen(deviceNames = ['Hallway phone']) {
+  const { services } = await renderApp();
+  const api = services.backend.monitor;
+  const monitors = deviceNames.map(name => startRemoteMonitor(api, name));
+  await pressControl('Start session');
+  return {
+    api,
+    monitors,
+    clock: services.clock,
+    getCommandedLinkIds: () => api.sendCommand.mock.calls.map(call => call[1]),
+  };
+}
+
+it('explains the setup when no monitor is live', async () => {
+  await renderReadyScreen([]);
+  await pressControl(/^Link monitor device/);
+  expect(screen.getByText('Sign in on a spare phone')).toBeOnTheScreen();
+});
+
+it('selects a single live monitor', async () => {
+  await renderReadyScreen();
+  expect(screen.getByText('Hallway phone will record')).toBeOnTheScreen();
+});
+
+it('commands the monitor that the owner chose', async () => {
+  const { monitors, getCommandedLinkIds } = await renderReadyScreen([
+    'Hallway phone',
+    'Kitchen phone',
+  ]);
+  await pressControl(/^Link monitor device/);
+  await pressControl(/^Kitchen phone/);
+  await pressControl('Begin session');
+  expect(getCommandedLinkIds()).toEqual([monitors[1].id]);
+});
+
+it('records a declined session only after a link from the runner', async () => {
+  const { monitors, getCommandedLinkIds } = await renderReadyScreen();
+  await pressControl(/^Link monitor device/);
+  await pressControl('Don’t record this time');
+  await pressControl('Begin session');
+  expect(getCommandedLinkIds()).toEqual([]);
+  await pressControl('Link monitor device');
+  expect(getCommandedLinkIds()).toEqual([monitors[0].id]);
+});
+
+it('shows the age of the latest still', async () => {
+  const { api, clock } = await renderReadyScreen();
+  await pressControl('Begin session');
+  const { clipId } = api.getLinks()[0].command;
+  await act(() => api.putStill(TEST_UID, clipId, STILL_BASE64));
+  clock.advanceBy(2_000);
+  await advanceTimers();
+  expect(screen.getByText('Recording · 2 s ago')).toBeOnTheScreen();
+});
+
+it('offers a new clip when the monitor is live but stopped recording', async () => {
+  const { monitors, getCommandedLinkIds } = await renderReadyScreen();
+  await pressControl('Begin session');
+  monitors[0].obeysCommands = false;
+  await advanceTimers(15_000);
+  expect(screen.getByText(/^We lost the link/)).toBeOnTheScreen();
+  await pressControl('Start the clip over');
+  expect(getCommandedLinkIds()).toHaveLength(2);
+});

@@ -1,0 +1,95 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FREE_SESSION_USED } from '../../testing/billingFakes';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../testing/renderApp';
+import { createTestServices, TEST_UID } from '../../testing/testServices';
+
+async function renderMonitorMode(permissions = {}) {
+  const services = createTestServices();
+  services.camera.setPermissions(permissions);
+  await renderApp({ services });
+  await pressControl('Settings');
+  await pressControl(/^Use this phone as a monitor/);
+  return services;
+}
+
+async function sendCommand({ monitor }) {
+  await act(() =>
+    monitor.sendCommand(TEST_UID, monitor.getLinks()[0].id, {
+      clipId: 'clip-1',
+      sessionId: 'session-1',
+      sessionElapsedSec: 0,
+      maxDurationSec: 600,
+    }),
+  );
+}
+
+it('waits for a session with the screen kept awake', async () => {
+  const { wakeLock } = await renderMonitorMode();
+  expect(screen.getByText('Waiting for session')).toBeOnTheScreen();
+  expect(wakeLock.acquireLock).toHaveBeenCalledTimes(1);
+});
+
+it('requests both permissions only after explaining them', async () => {
+  const { camera } = await renderMonitorMode({ camera: 'undetermined' });
+  expect(camera.requestPermission).not.toHaveBeenCalled();
+  await pressControl('Turn on the camera');
+  expect(camera.requestPermission.mock.calls).toEqual([
+    ['camera'],
+    ['microphone'],
+  ]);
+});
+
+it('links to the system settings when the camera is denied', async () => {
+  const { systemSettings } = await renderMonitorMode({ camera: 'denied' });
+  await pressControl('Open system settings');
+  expect(systemSettings.openAppSettings).toHaveBeenCalled();
+});
+
+it('films silently and says so when the microphone is denied', async () => {
+  const { camera } = await renderMonitorMode({ microphone: 'denied' });
+  expect(camera.Preview.mock.lastCall[0].hasAudio).toBe(false);
+  expect(screen.getByText(/clips are silent/)).toBeOnTheScreen();
+});
+
+it('says that it is offline', async () => {
+  const { connectivity } = await renderMonitorMode();
+  act(() => connectivity.setOnline(false));
+  expect(screen.getByText('This phone is offline')).toBeOnTheScreen();
+});
+
+it('restarts the camera unattended after an error', async () => {
+  const { camera } = await renderMonitorMode();
+  act(() => camera.Preview.mock.lastCall[0].onError());
+  expect(screen.getByText('The camera stopped')).toBeOnTheScreen();
+  await advanceTimers(5_000);
+  expect(screen.getByText('Waiting for session')).toBeOnTheScreen();
+});
+
+it('is no live monitor without paid access', async () => {
+  const { backend } = await renderMonitorMode();
+  act(() => backend.entitlement.setEntitlement(FREE_SESSION_USED));
+  expect(screen.getByText(/comes with a subscription/)).toBeOnTheScreen();
+  expect(backend.monitor.getLinks()).toEqual([]);
+});
+
+it('announces a new name in its heartbeat', async () => {
+  const { backend } = await renderMonitorMode();
+  await pressControl(/Rename$/);
+  fireEvent.changeText(screen.getByLabelText('Monitor name'), ' Hallway ');
+  await pressControl('Save name');
+  await advanceTimers(3_000);
+  expect(backend.monitor.getLinks()[0].deviceName).toBe('Hallway');
+});
+
+it('asks before leaving during a recording', async () => {
+  const { backend } = await renderMonitorMode();
+  await sendCommand(backend);
+  await pressControl('Close');
+  expect(backend.monitor.getLinks()[0].recordingClipId).toBe('clip-1');
+  await pressControl('Stop and leave');
+  expect(backend.monitor.getLinks()).toEqual([]);
+});
