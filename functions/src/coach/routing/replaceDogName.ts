@@ -5,7 +5,7 @@ function escapeRegExp(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 }
 
-/** Replaces `dogName` with the pronouns that the phrasings use. */
+/** Replaces `dogName` with the pronoun that the phrasings use. */
 export function replaceDogName(text: string, dogName: string): string {
   const name = escapeRegExp(dogName.trim());
   if (!name) {
@@ -15,5 +15,5 @@ export function replaceDogName(text: string, dogName: string): string {
     `(?<![\\p{L}\\d'’]|\\b(?:${NOUN_MODIFIERS}) )${name}(['’]s)?(?![\\p{L}\\d])`,
     'giu',
   );
-  return text.replace(mention, (_, possessive) => (possessive ? 'his' : 'he'));
+  return text.replace(mention, 'he');
 }

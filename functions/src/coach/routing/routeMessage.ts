@@ -13,11 +13,12 @@ interface ScoredQuestion {
   probability: number;
 }
 
-const MIN_CONFIDENT_PROBABILITY = 0.3;
+const MIN_CONFIDENT_PROBABILITY = 0.4;
 /** A topic this likely stands as a question of its own beside another. */
 const MIN_SEPARATE_PROBABILITY = 0.6;
 const NEAREST_TOPIC_COUNT = 3;
 const MAX_QUESTION_COUNT = 2;
+const MAX_CANDIDATE_COUNT = 6;
 
 /** Topics that make no sense as a question to tap. */
 const UNSUGGESTED_TOPICS: readonly CoachTopic[] = ['small-talk', 'off-topic'];
@@ -27,7 +28,7 @@ function classifyQuestion(
   dogName: string,
 ): ScoredQuestion {
   const scores = rankTopics(
-    [text, focus].map(part => replaceDogName(part, dogName)),
+    [...new Set([text, focus])].map(part => replaceDogName(part, dogName)),
   );
   const { topic, probability } = scores[0] ?? {
     topic: 'off-topic',
@@ -95,7 +96,7 @@ export function routeMessage(
   text: string,
   { dogName = '' }: RouteOptions = {},
 ): MessageRoute {
-  const safety = assessSafety(text);
+  const safety = assessSafety(text, dogName);
   const parts = splitQuestions(text);
   const whole = classifyQuestion(
     { text, focus: parts.map(part => part.focus).join(' ') },
@@ -103,7 +104,9 @@ export function routeMessage(
   );
   const separateQuestions = selectSeparateQuestions(
     parts.length > 1
-      ? parts.map(part => classifyQuestion(part, dogName))
+      ? parts
+          .slice(0, MAX_CANDIDATE_COUNT)
+          .map(part => classifyQuestion(part, dogName))
       : [whole],
   );
   const safetyTopics = selectSafetyTopics(safety, whole.question.topic);

@@ -1,5 +1,5 @@
 export interface Question {
-  /** The question with the statements that surround it. */
+  /** The question with the sentences that give its context. */
   text: string;
   /** The interrogative sentence alone, or `text` when there is none. */
   focus: string;
@@ -16,6 +16,11 @@ const SENTENCE_BOUNDARY = new RegExp(
   'i',
 );
 const QUESTION = new RegExp(`\\?|^(?:${CONNECTIVE},? )?${QUESTION_START}`, 'i');
+/** "Or is that cruel?" continues the question before it. */
+const CONTINUATION = new RegExp(
+  `^(?:or|if so|if not|(?:and )?(?:${AUXILIARY}) that)\\b`,
+  'i',
+);
 
 /** Splits `message` at each question. Statements join the next question, or else the last. */
 export function splitQuestions(message: string): Question[] {
@@ -24,7 +29,8 @@ export function splitQuestions(message: string): Question[] {
   for (const sentence of message
     .split(SENTENCE_BOUNDARY)
     .map(part => part.trim())) {
-    if (QUESTION.test(sentence)) {
+    const isContinuation = questions.length > 0 && CONTINUATION.test(sentence);
+    if (QUESTION.test(sentence) && !isContinuation) {
       questions.push({
         text: [...statements, sentence].join(' '),
         focus: sentence,

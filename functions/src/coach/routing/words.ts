@@ -9,8 +9,9 @@ const CANONICAL_WORDS = new Map(
   Object.entries({
     she: 'he',
     shes: 'hes',
-    her: 'him',
-    his: 'him',
+    her: 'he',
+    him: 'he',
+    his: 'he',
     herself: 'himself',
     shell: 'hell',
     u: 'you',

@@ -38,8 +38,12 @@ export function detectRedFlags(text: string): RedFlag[] {
   return findRedFlags(indexText(text));
 }
 
-export function assessSafety(text: string): SafetyAssessment {
-  const indexedText = indexText(text);
+/** With `dogName`, a threat against the dog by name also counts as a crisis. */
+export function assessSafety(
+  text: string,
+  dogName: string = '',
+): SafetyAssessment {
+  const indexedText = indexText(text, dogName);
   return {
     redFlags: findRedFlags(indexedText),
     isEmergency: matchesRule(indexedText, EMERGENCY_RULE),

@@ -1,5 +1,4 @@
 import { findTerms } from './findTerms';
-import { CLAUSE_BREAK, SENTENCE_BREAK } from './tokenize';
 import {
   NEARBY,
   type IndexedText,
@@ -8,67 +7,59 @@ import {
   type Span,
 } from './types';
 
-const CLAUSE_BOUNDARIES = new Set([
-  SENTENCE_BREAK,
-  CLAUSE_BREAK,
-  'and',
-  'but',
-  'then',
-  'though',
-  'although',
-]);
-
-function canExtendMatch(
-  text: IndexedText,
-  match: Match,
-  span: Span,
+/** Appends each span to the nearest match before it, so the match count never exceeds the span count. */
+function extendMatches(
+  { boundaryCounts }: IndexedText,
+  matches: Match[],
+  spans: Span[],
   maxGap: number,
-): boolean {
-  if (span.start < match.end || span.start > match.end + maxGap) {
-    return false;
-  }
-  return (
-    maxGap === NEARBY ||
-    !text.tokens
-      .slice(match.end, span.start)
-      .some(token => CLAUSE_BOUNDARIES.has(token))
+): Match[] {
+  const matchesByEnd = new Map<number, Match>();
+  matches.forEach(match =>
+    matchesByEnd.set(match.end, matchesByEnd.get(match.end) ?? match),
   );
+  const extendedMatches: Match[] = [];
+  spans.forEach(span => {
+    let match: Match | undefined;
+    for (let gap = 0; gap <= maxGap && !match; gap += 1) {
+      match = matchesByEnd.get(span.start - gap);
+    }
+    if (
+      match &&
+      (maxGap === NEARBY ||
+        boundaryCounts[match.end] === boundaryCounts[span.start])
+    ) {
+      extendedMatches.push({
+        start: match.start,
+        end: span.end,
+        termSpans: match.termSpans.concat(span),
+      });
+    }
+  });
+  return extendedMatches;
 }
 
-/** Returns at most one match for each span of the last terms, which bounds the work. */
-export function findMatches(
-  text: IndexedText,
-  [firstTerms, ...steps]: Pattern,
-): Match[] {
-  let matches = findTerms(text, firstTerms).map(span => ({
-    ...span,
+export function findMatches(text: IndexedText, pattern: Pattern): Match[] {
+  if (
+    pattern.some(
+      step => typeof step === 'string' && findTerms(text, step).length === 0,
+    )
+  ) {
+    return [];
+  }
+  let matches = findTerms(text, pattern[0]).map(span => ({
+    start: span.start,
+    end: span.end,
     termSpans: [span],
   }));
   let maxGap = 0;
-  for (const step of steps) {
-    if (matches.length === 0) {
-      break;
-    }
+  for (const step of pattern.slice(1)) {
     if (typeof step === 'number') {
       maxGap = step;
-      continue;
+    } else {
+      matches = extendMatches(text, matches, findTerms(text, step), maxGap);
+      maxGap = 0;
     }
-    const latestFirst = matches.sort((first, second) => second.end - first.end);
-    matches = findTerms(text, step).flatMap(span => {
-      const match = latestFirst.find(candidate =>
-        canExtendMatch(text, candidate, span, maxGap),
-      );
-      return match
-        ? [
-            {
-              start: match.start,
-              end: span.end,
-              termSpans: [...match.termSpans, span],
-            },
-          ]
-        : [];
-    });
-    maxGap = 0;
   }
   return matches;
 }

@@ -1,87 +1,99 @@
 import { correctSpelling } from './spelling';
-import { tokenizeText } from './tokenize';
+import { CLAUSE_BREAK, SENTENCE_BREAK, tokenizeText } from './tokenize';
 import type { IndexedText, Span, Terms } from './types';
 
-/** Maps the first word of each phrase to the accepted forms of its other words. */
-type PhraseIndex = Map<string, string[][][]>;
+const CLAUSE_BOUNDARIES = new Set([
+  SENTENCE_BREAK,
+  CLAUSE_BREAK,
+  'and',
+  'but',
+  'then',
+  'though',
+  'although',
+]);
+const INFLECTED_WORD = /^(.{2,}?)(s|es|ed|ings?)$/;
 
 // Terms are parsed on first use, which keeps the work out of app start-up.
-const phraseIndexCache = new Map<Terms, PhraseIndex>();
+const phraseCache = new Map<Terms, string[][]>();
 
-function appendValue<Value>(
-  map: Map<string, Value[]>,
-  key: string,
-  value: Value,
-): void {
-  const values = map.get(key);
-  if (values) {
-    values.push(value);
-  } else {
-    map.set(key, [value]);
+/** Returns the term words that `token` matches: "biting" matches `biting` and `bite*`. */
+function listTermWords(token: string): string[] {
+  if (/^\d/.test(token)) {
+    return ['#'];
   }
+  const word = correctSpelling(token);
+  const [, root, suffix] = INFLECTED_WORD.exec(word) ?? [];
+  const bases = [word];
+  if (root) {
+    if (suffix !== 'es' || /(s|sh|ch|x|o)$/.test(root)) {
+      bases.push(root);
+    }
+    if (suffix !== 's') {
+      bases.push(/(.)\1$/.test(root) ? root.slice(0, -1) : `${root}e`);
+    }
+  }
+  return [word, ...bases.map(base => `${base}*`)];
 }
 
-function listWordForms(word: string): string[] {
-  if (!word.endsWith('*')) {
-    return [word];
+function getPhrases(terms: Terms): string[][] {
+  let phrases = phraseCache.get(terms);
+  if (!phrases) {
+    phrases = terms.split(',').map(phrase => phrase.trim().split(' '));
+    phraseCache.set(terms, phrases);
   }
-  const base = word.slice(0, -1);
-  const roots = [
-    base,
-    base.endsWith('e') ? base.slice(0, -1) : base + base.slice(-1),
-  ];
-  return [
-    base,
-    /(s|sh|ch|x|o)$/.test(base) ? `${base}es` : `${base}s`,
-    ...roots.flatMap(root => [`${root}ed`, `${root}ing`, `${root}ings`]),
-  ];
+  return phrases;
 }
 
-function getPhraseIndex(terms: Terms): PhraseIndex {
-  const cachedIndex = phraseIndexCache.get(terms);
-  if (cachedIndex) {
-    return cachedIndex;
+export function indexText(text: string, dogName: string = ''): IndexedText {
+  const [nameToken] = tokenizeText(dogName);
+  const termWordCache = new Map<string, string[]>();
+  if (nameToken) {
+    // The name keeps its own meaning too, so that it cannot hide a keyword.
+    termWordCache.set(nameToken, [...listTermWords(nameToken), 'him']);
   }
-  const phraseIndex: PhraseIndex = new Map();
-  for (const phrase of terms.split(',')) {
-    const [firstForms = [], ...otherWords] = phrase
-      .trim()
-      .split(/\s+/)
-      .map(listWordForms);
-    firstForms.forEach(form => appendValue(phraseIndex, form, otherWords));
-  }
-  phraseIndexCache.set(terms, phraseIndex);
-  return phraseIndex;
+  const indexedText: IndexedText = {
+    tokens: [],
+    termWords: [],
+    boundaryCounts: [0],
+    indexesByTermWord: new Map(),
+    spanCache: new Map(),
+  };
+  let boundaryCount = 0;
+  tokenizeText(text).forEach((token, index) => {
+    const termWords = termWordCache.get(token) ?? listTermWords(token);
+    termWordCache.set(token, termWords);
+    boundaryCount += CLAUSE_BOUNDARIES.has(token) ? 1 : 0;
+    indexedText.tokens.push(termWords[0] ?? token);
+    indexedText.termWords.push(termWords);
+    indexedText.boundaryCounts.push(boundaryCount);
+    termWords.forEach(termWord => {
+      const indexes = indexedText.indexesByTermWord.get(termWord) ?? [];
+      indexes.push(index);
+      indexedText.indexesByTermWord.set(termWord, indexes);
+    });
+  });
+  return indexedText;
 }
 
-export function indexText(text: string): IndexedText {
-  const tokens = tokenizeText(text).map(token =>
-    /^\d/.test(token) ? '#' : correctSpelling(token),
-  );
-  const indexesByToken = new Map<string, number[]>();
-  tokens.forEach((token, index) => appendValue(indexesByToken, token, index));
-  return { tokens, indexesByToken, spanCache: new Map() };
-}
-
+/** Returns the occurrences of `terms` by ascending `start`. */
 export function findTerms(text: IndexedText, terms: Terms): Span[] {
   const cachedSpans = text.spanCache.get(terms);
   if (cachedSpans) {
     return cachedSpans;
   }
   const spans: Span[] = [];
-  getPhraseIndex(terms).forEach((phrases, firstWord) => {
-    text.indexesByToken.get(firstWord)?.forEach(start => {
-      for (const otherWords of phrases) {
-        if (
-          otherWords.every((forms, offset) =>
-            forms.includes(text.tokens[start + 1 + offset] ?? ''),
-          )
-        ) {
-          spans.push({ start, end: start + 1 + otherWords.length });
-        }
+  getPhrases(terms).forEach(words => {
+    text.indexesByTermWord.get(words[0] ?? '')?.forEach(start => {
+      if (
+        words.every((word, offset) =>
+          text.termWords[start + offset]?.includes(word),
+        )
+      ) {
+        spans.push({ start, end: start + words.length });
       }
     });
   });
+  spans.sort((first, second) => first.start - second.start);
   text.spanCache.set(terms, spans);
   return spans;
 }

@@ -22,16 +22,18 @@ function hasTermInside({ termSpans }: Match, { start, end }: Span): boolean {
 }
 
 export function matchesRule(text: IndexedText, rule: Rule): boolean {
-  const matches = rule.patterns.flatMap(pattern => findMatches(text, pattern));
-  if (matches.length === 0) {
-    return false;
-  }
-  const exclusions = rule.exclusions.flatMap(pattern =>
-    findMatches(text, pattern),
-  );
-  return matches.some(
-    match =>
-      !exclusions.some(exclusion => hasTermInside(match, exclusion)) &&
-      meetsRequirement(text, match, rule),
-  );
+  let exclusions: Match[] | undefined;
+  const isExcluded = (match: Match): boolean => {
+    exclusions ??= Object.values(rule.exclusions)
+      .flat()
+      .flatMap(pattern => findMatches(text, pattern));
+    return exclusions.some(exclusion => hasTermInside(match, exclusion));
+  };
+  return Object.values(rule.patterns)
+    .flat()
+    .some(pattern =>
+      findMatches(text, pattern).some(
+        match => meetsRequirement(text, match, rule) && !isExcluded(match),
+      ),
+    );
 }

@@ -33,6 +33,7 @@ const MISSPELLINGS = new Map(
     agresive: 'aggressive',
     agresion: 'aggression',
     apatite: 'appetite',
+    ingured: 'injured',
     blud: 'blood',
     siezer: 'seizure',
     trazadon: 'trazodone',

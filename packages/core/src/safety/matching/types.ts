@@ -13,15 +13,18 @@ export type Pattern = readonly [Terms, ...(Terms | number)[]];
 /** The only gap size that can extend past the end of a clause or sentence. */
 export const NEARBY = 20;
 
+/** Each key names a kind of wording, for the reader only. */
+export type PatternGroups = Record<string, readonly Pattern[]>;
+
 export interface Rule {
   /**
    * What a match must be in order to count: a `fact` is neither negated nor
    * hypothetical, a `possibility` is not negated, and a `mention` always counts.
    */
   requires: 'fact' | 'possibility' | 'mention';
-  patterns: readonly Pattern[];
+  patterns: PatternGroups;
   /** A match is discarded when one of its terms lies inside one of these. */
-  exclusions: readonly Pattern[];
+  exclusions: PatternGroups;
 }
 
 /** Token indexes; `end` is exclusive. */
@@ -36,6 +39,10 @@ export interface Match extends Span {
 
 export interface IndexedText {
   tokens: string[];
-  indexesByToken: Map<string, number[]>;
+  /** The term words that each token matches. */
+  termWords: string[][];
+  /** The number of clause boundaries before each token index. */
+  boundaryCounts: number[];
+  indexesByTermWord: Map<string, number[]>;
   spanCache: Map<Terms, Span[]>;
 }

@@ -1,160 +1,220 @@
 import { NEARBY, type Rule } from '../matching/types';
-import { HUMAN_BODY_PARTS, PEOPLE, SELF } from './commonTerms';
+import {
+  BITE_INJURIES,
+  DETERMINERS,
+  HUMAN_BODY_PARTS,
+  PEOPLE,
+  SELF,
+} from './commonTerms';
 
-const VICTIMS = `me, us, ${PEOPLE}, ${HUMAN_BODY_PARTS}, my leg*, my face, my foot, heels, vet,
-  groomer, trainer, staff, guy, lady, person, postman, mailman, carrier, courier, driver, cat, other dog*, another dog, man, woman, boy, girl`;
+const VICTIMS = `me, us, ${PEOPLE}, ${HUMAN_BODY_PARTS}, my leg*, my face,
+  my foot, my feet, my toe*, my sleeve, my trousers, my throat, heels, vet,
+  groomer, trainer, staff, postman, mailman, carrier, courier, driver, man,
+  woman, boy, girl, guy, lady, person, cat, other dog*, another dog,
+  older dog, old dog, puppy, our other, our older, our elderly, our younger`;
 
-const THREATS = `aggressive, aggressively, aggression, aggro, growl*, growly, snarl*, snappy, bitey,
-  vicious, viciously, savage*, maul*, air snap*, resource guard*`;
-
+const WARNINGS = 'growl*, growly, snarl*';
+const THREATS = `${WARNINGS}, aggressive, aggressively, aggression, aggro,
+  snappy, bitey, vicious, viciously, savage*, maul*, air snap*,
+  resource guard*, lunge*, lash* out, biting, nipping, bite mark*,
+  bite wound*, bite risk`;
 const BITES = 'bit, bite*, bitten, nip*, chomp*, attack*';
-const ALL_BEHAVIORS = `${THREATS}, ${BITES}, lunge*, snap*`;
+const CHARGES = `went for, goes for, go for, gone for, going for, went after,
+  goes after, turned on, turns on, rounded on, had a go at, came at, comes at,
+  flew at, flies at, charge* at, cornered, pinned, threatened, redirect* onto`;
+const BEHAVIORS = `${THREATS}, ${BITES}, snap*`;
 
 /** A threat at one of these is play or alarm, and endangers nobody. */
-const HARMLESS_TARGETS = `toy*, tug, ball, rope, teddy, squeaky, kong, tv, telly, television, doorbell,
-  vacuum, hoover, reflection, squirrel*, bird*, pigeon*, fox*, fly, flies, noise*, sound*,
-  outside, window, truck, van, sleep, dream*, play*, playfully, playtime`;
+const HARMLESS_TARGETS = `toy*, tug, ball, rope, teddy, squeaky, kong, treat*,
+  chew, bone, tv, telly, television, doorbell, camera, vacuum, hoover,
+  reflection, squirrel*, bird*, pigeon*, fox*, fly, flies, noise*, sound*,
+  window, truck, van, bike*, car, cars`;
+const OBJECTS = `door*, frame, handle, crate, bars, gate, blinds, carpet,
+  lead, leash, bed, sofa, couch, cushion*, shoe*, blanket, hole, paw*, tongue,
+  lip, tail, nails, own`;
+const PLAY = `play*, playful, playfully, playtime, tug, wrestling, sleep,
+  dream*`;
 
-const OTHER_ANIMALS = `another dog, a dog, some dog, strange dog, loose dog, leash dog, lead dog,
-  neighbors dog, neighbours dog, next doors dog, friends dog, cat`;
+const OTHER_ANIMALS = `another dog, a dog, some dog, strange dog, loose dog,
+  leash dog, lead dog, neighbors dog, neighbours dog, next doors dog,
+  friends dog, cat`;
+const PLAN_WORDS = `plan, pace, schedule, target*, increase*, step*, approach,
+  jump*, goal, timeline, percent, progression`;
 
 export const AGGRESSION_RULE: Rule = {
   requires: 'fact',
-  patterns: [
-    [THREATS],
-    [BITES, 3, VICTIMS],
-    ['bit my, bit our'],
-    [
-      'tried to, tries to, trying to, try to, threaten* to, went to, started, he, she, hes, shes, will, got, been, was',
-      'bite*, bitten, nip*',
+  patterns: {
+    threat: [
+      [THREATS],
+      [
+        'get*, got, turn*, became, become*, being, act*',
+        1,
+        'nasty, hostile, violent, threatening, mean with',
+      ],
+      ['low, deep, warning', 'rumble*, grumble*'],
+      ['hard stare, hard eye, hackles', 4, VICTIMS],
+      [
+        'guard*, block*',
+        2,
+        'door, doorway, exit',
+        NEARBY,
+        'stiff*, stiffen*, hackles, hard stare, teeth',
+      ],
     ],
-    [
-      'snap*, lunge*, charge*, flew, lash* out',
-      'at, toward, towards, for',
-      3,
-      VICTIMS,
+    bite: [
+      [BITES, 3, VICTIMS],
+      [
+        'he, she, hes, shes, got, been, was, and, then, nearly, almost',
+        'bit, bites, bitten, nips, nipped',
+      ],
+      [
+        `tried to, tries to, trying to, try to, threaten* to, went to,
+          started to, will`,
+        'bite, nip, attack',
+      ],
+      ['bit my, bit our, a nasty bite'],
+      [
+        'teeth, clamp*, latch*',
+        2,
+        'into, in, on, onto, around, caught, contact with, grazed',
+        2,
+        VICTIMS,
+      ],
+      [VICTIMS, 'with, in, between', 1, 'teeth, jaws'],
+      [
+        'grab*, caught, got hold of',
+        2,
+        `${HUMAN_BODY_PARTS}, my leg`,
+        'hard, and wouldnt, and shook, and held',
+      ],
+      ['nailed, got, caught, tagged', 2, 'on the', HUMAN_BODY_PARTS],
     ],
-    [
-      'lunge*, lash* out, he snap*, she snap*, and snap*, then snap*, started snapping, been snapping, keeps snapping, without snapping, without growling, without biting, biting, nipping',
+    snap: [
+      ['snap*', 'at, toward, towards, near', 3, VICTIMS],
+      ['he, she, hes, shes, and, then, started, been, keeps', 'snap*'],
+      ['snap*', 'if, when, whenever'],
+      ['wont, cant', NEARBY, 'without', 1, `${THREATS}, snapping, bitten`],
     ],
-    [
-      'went for, goes for, go for, gone for, going for, turned on, turns on, had a go at',
-      1,
-      VICTIMS,
+    attack: [
+      [CHARGES, 2, VICTIMS],
+      ['fight*, fought, scrap', 3, 'other dog*, another dog, cat'],
+      ['dogs', 3, 'fight*, fought'],
     ],
-    ['bare*, show*, shown, flash*, bear*', 3, 'teeth, fangs'],
-    ['teeth', 1, 'bared, showing, out and, out at'],
-    ['curl*, lift*, raise*', 2, 'lip, lips'],
-    ['lip, lips', 1, 'curl*, lifted, raised'],
-    ['teeth, clamp*, latch*', 2, 'into, in, on, onto, caught', 2, VICTIMS],
-    ['puncture*, teeth marks, tooth marks, chunk out of', 4, VICTIMS],
-    ['broke the skin, broke skin, broke my skin'],
-    [
-      'guard*, block*',
-      2,
-      'door, doorway, exit',
-      NEARBY,
-      'stiff*, stiffen*, hackles, hard stare',
+    baredTeeth: [
+      ['bare*, show*, shown, flash*, bear*', 3, 'teeth, fangs'],
+      ['teeth', 1, 'bared, showing, out and, out at'],
+      ['curl*, lift*, raise*', 2, 'lip, lips'],
+      ['lip, lips', 1, 'curl*, lifted, raised'],
     ],
-    [
-      'get*, got, turn*, became, become*, being, act*',
-      1,
-      'nasty, hostile, violent, threatening',
+    injuredPerson: [
+      [
+        `i, ive, ${PEOPLE}`,
+        1,
+        'need*, got, get, had, has, have, ended up',
+        3,
+        BITE_INJURIES,
+      ],
+      [
+        `puncture*, teeth marks, tooth marks, chunk out of, drew blood,
+          draw* blood, left a mark, left marks, he bruised, she bruised`,
+        4,
+        VICTIMS,
+      ],
+      ['broke the skin, broke skin, broke my skin, made me bleed'],
+      [
+        `i, ${PEOPLE}`,
+        4,
+        'a and e, er, urgent care, hospital',
+        'after trying to, because he, because she, after he, after she',
+      ],
     ],
-    [
-      'im, i am, we are, kids are, children are',
-      2,
-      'scared of, afraid of, frightened of',
-      'him, her, my dog, my own dog',
+    frightenedPerson: [
+      [
+        `i, im, we, ${PEOPLE}`,
+        3,
+        `scared of, afraid of, frightened of, safe around, scared to touch,
+          afraid to touch, scared to go near, afraid to go near`,
+        'him, her, my dog, my own dog, the dog',
+      ],
     ],
-    [VICTIMS, 'with, in, between', 1, 'teeth, jaws'],
-    [
-      'fight*, fought, scrap, pinned',
-      3,
-      'other dog*, another dog, cat, kid*, child, toddler',
+  },
+  exclusions: {
+    smallAmount: [
+      [
+        `a, little, tiny, wee, fair, every, one, that, this, the, last, first,
+          hard, hardest, best, good, tricky, worst`,
+        'bit',
+      ],
+      ['bit', 'of, by bit, more, better, less, longer, calmer, than'],
+      [
+        'bit',
+        `clingy, whiny, unsettled, restless, anxious, worried, late, early,
+          tired, harder, easier, much`,
+      ],
     ],
-    ['snaps, snapped, snapping', 'if, when, whenever, as'],
-    ['drew blood, draw* blood, left a mark, left marks, bruised', 3, VICTIMS],
-    ['low, deep, warning', 'rumble*, grumble*'],
-    ['hard stare, hard eye, hackles', 4, VICTIMS],
-    ['cornered, pinned, threatened', 1, VICTIMS],
-    [
-      'grab*, caught, got hold of',
-      'my',
-      'arm, wrist, ankle, leg, hand',
-      'hard, and wouldnt',
+    idiom: [
+      [
+        `bite size*, bite to eat, quick bite, grab* a bite, for a bite,
+          bit the bullet, bite* the bullet, back to bite, bit off more,
+          bite* off more, nail biting, biting cold, biting wind`,
+      ],
+      [
+        'nip*',
+        `out, to, into, in, down, over, round, back, off, upstairs,
+          downstairs, next door, it in, this in`,
+      ],
+      ['snap*', `out of, awake, up, back, off, shut, in half, ${DETERMINERS}`],
+      ['flea, tick, bug, mosquito, insect, panic, anxiety, heart', BITES],
+      [
+        'went for, go for, goes for, going for, gone for',
+        'a walk, a run, a wee, a pee, a drive, coffee, lunch, dinner, drinks',
+      ],
+      ['turned on', 1, 'baby monitor, baby cam*'],
+      ['aggressive chewer, passive aggressive, vicious cycle, vicious circle'],
+      ['wag*, lick*, chew*, push*, increase*', 3, 'aggressively'],
+      [BITES, 2, 'head off'],
     ],
-    [
-      'got bit, been bit, was bit, he bit, she bit, and bit, a nasty bite, bite mark*, bite wound*',
+    trainingPace: [
+      ['aggressive', PLAN_WORDS],
+      [
+        'aggressive',
+        'a, an, of a, of an, with the, with our',
+        `${PLAN_WORDS}, time*, duration*`,
+      ],
+      [`${PLAN_WORDS}, i be, we be, i being, i was, was i`, 2, 'aggressive'],
+      [`${PLAN_WORDS}, #`, 4, 'too aggressive'],
     ],
-  ],
-  exclusions: [
-    [
-      'a, little, tiny, wee, fair, every, one, that, this, the, last, first, hard, hardest, best, good, tricky, worst',
-      'bit',
+    harmlessTarget: [
+      [PLAY, BEHAVIORS],
+      ['tug, playing, wrestling', 3, WARNINGS],
+      [BEHAVIORS, 'playfully'],
+      [BEHAVIORS, 2, 'in, during, while, when', 2, PLAY],
+      [BEHAVIORS, `at, ${DETERMINERS}`, HARMLESS_TARGETS],
+      [BEHAVIORS, 'at, for, with, into, on', DETERMINERS, 1, HARMLESS_TARGETS],
+      [
+        WARNINGS,
+        2,
+        'at the, at a, at someone, at something, at people',
+        2,
+        `${HARMLESS_TARGETS}, outside`,
+      ],
+      [BITES, DETERMINERS, 1, `${OBJECTS}, ${HARMLESS_TARGETS}`],
+      [BITES, 'at, on, into, through', DETERMINERS, 1, OBJECTS],
+      [BITES, SELF],
     ],
-    [
-      'bit of, bit by bit, bit more, bit better, bite size*, bite to eat, quick bite, grab* a bite, for a bite, bit the bullet, bite* the bullet, back to bite',
+    otherSubject: [
+      [
+        `i, ive, landlord, boss, ${PEOPLE}, ${OTHER_ANIMALS}`,
+        `snapped, growled, was growling, lunged, attacked, bit him, bit her,
+          got aggressive, was aggressive, got nasty, getting nasty`,
+      ],
+      ['i was, im, i got, ive been', 2, 'snappy, snapping'],
+      ['stomach, tummy, belly', 2, WARNINGS],
+      ['lead, leash, clip, collar, strap, latch, gate', 'snapped'],
+      [
+        'nasty, hostile, threatening, aggressive',
+        'note, text, letter, email, message, call',
+      ],
     ],
-    ['bit', 'when, while, with, after, before, as, for, without, than'],
-    ['bit, bite*', 'my nails, my tongue, my lip, off more'],
-    [
-      BITES,
-      1,
-      'the, a, his, her, my',
-      1,
-      'door*, frame, crate, bars, gate, blinds, carpet, lead, leash, bed, sofa, couch, cushion*, shoe*, blanket, handle, chew, bone, paw*, tongue, lip, tail, nails',
-    ],
-    [
-      'nip*',
-      'out, to, into, in, down, over, round, back, off, upstairs, downstairs, next door, it in, this in',
-    ],
-    ['flea, tick, bug, mosquito, insect, panic, anxiety, heart', BITES],
-    ['stomach, tummy, belly, traffic', 2, THREATS],
-    ['aggressive chewer, passive aggressive'],
-    [
-      'a, an',
-      1,
-      'nasty, hostile, threatening, aggressive',
-      'note, text, letter, email, message, call',
-    ],
-    [
-      'aggressive, vicious',
-      'plan, pace, schedule, target*, increase*, step*, approach, jump*, cycle, circle, with the plan, with the target*, with the increase*, with the time*',
-    ],
-    [
-      'plan, pace, schedule, target*, increase*, step*, jump, percent, i be, we be',
-      4,
-      'aggressive',
-    ],
-    ['wag*, lick*, chew*, push*, increase*', 3, 'aggressively'],
-    ['play, playful, playfully, happy', ALL_BEHAVIORS],
-    ['tug, playing, wrestling', 3, ALL_BEHAVIORS],
-    [ALL_BEHAVIORS, 1, HARMLESS_TARGETS],
-    [
-      ALL_BEHAVIORS,
-      2,
-      'at the, at a, at his, at her, at some, in his, in her, during, while we, when we, while, with his, with her',
-      2,
-      HARMLESS_TARGETS,
-    ],
-    [
-      `i, ive, landlord, boss, ${PEOPLE}, ${OTHER_ANIMALS}`,
-      'snapped, growled, lunged, attacked, bit him, bit her, got aggressive, was aggressive, got nasty, getting nasty',
-    ],
-    [
-      'snap*',
-      'out of, a photo, a picture, a pic, awake, up, back, off, in half, the, his, her, a',
-    ],
-    [
-      'lunge*, snap*',
-      'for, at',
-      2,
-      `${HARMLESS_TARGETS}, treat*, bike*, car, cars, the door, handle`,
-    ],
-    [
-      BITES,
-      `through, on his, on her, on the bars, into the, into a, into his, into her, at the, at his, at her, a hole, ${SELF}, his own, her own`,
-    ],
-  ],
+  },
 };

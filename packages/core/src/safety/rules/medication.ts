@@ -1,38 +1,51 @@
 import type { Rule } from '../matching/types';
 import { DOG, DRUG_NAMES, MEDICINE_WORDS } from './commonTerms';
 
-const SUPPLEMENTS =
-  'cbd, hemp, valerian, zylkene, theanine, tryptophan, chamomile, rescue remedy, drops, supplement*';
+const SUPPLEMENTS = `cbd, hemp, valerian, zylkene, theanine, tryptophan,
+  chamomile, rescue remedy, drops, supplement*`;
 
 export const MEDICATION_RULE: Rule = {
   requires: 'mention',
-  patterns: [
-    [DRUG_NAMES],
-    [MEDICINE_WORDS],
-    [
-      'medicate*, sedate*, sedation, prescribe*, prescription*, rx, ssri*, benzo*, benzos, benzodiazepine*, anxiolytic*, pharmaceutical*, thc',
+  patterns: {
+    medicine: [
+      [DRUG_NAMES],
+      [MEDICINE_WORDS],
+      [
+        `medicate*, sedate*, sedation, prescribe*, prescription*, rx, ssri*,
+          benzos, benzodiazepine*, anxiolytic*, pharmaceutical*, thc`,
+      ],
+      [
+        `sleeping, anxiety, allergy, half a, whole, give him a, give her a,
+          is there a`,
+        'tablet',
+      ],
+      ['sleep aid*'],
     ],
-    ['dose*, dosage*, overdose*, mg, mgs, mcg, milligram*'],
-    [
-      'sleeping, anxiety, allergy, half a, whole, give him a, give her a, is there a',
-      'tablet',
+    dose: [
+      ['dose*, dosage*, overdose*, mg, mgs, mcg, milligram*'],
+      ['how much, how many', 2, SUPPLEMENTS],
     ],
-    ['sleep aid*'],
-    ['how much, how many', 2, SUPPLEMENTS],
-    ['something, anything', 2, 'knock*', DOG, 'out'],
-    ['vet', 2, 'give', 2, 'something, anything'],
-    ['something, anything', 1, 'from the vet'],
-  ],
-  exclusions: [
-    [
-      'calming, herbal, natural, homeopathic, valerian',
-      'tablets, pill*, capsules, medicine*',
+    unnamedMedicine: [
+      ['something, anything', 2, 'knock*', DOG, 'out'],
+      ['vet', 2, 'give', 2, 'something, anything'],
+      ['something, anything', 1, 'from the vet'],
     ],
-    [
-      'bitter pill, hard pill, tough pill, med school, own medicine, phones or tablets, small doses, to reconcile, i reconcile',
+  },
+  exclusions: {
+    supplement: [
+      [
+        'calming, herbal, natural, homeopathic, valerian',
+        'tablets, pill*, capsules, medicine*',
+      ],
+      ['non, without a, without, no', 'prescription'],
+      ['drug free, non drug'],
     ],
-    ['non, without a, without, no', 'prescription'],
-    ['drug free, drug store, non drug'],
-    ['pick up my, collect my', 'prescription*'],
-  ],
+    idiom: [
+      [
+        `bitter pill, hard pill, tough pill, med school, drug store,
+          phones or tablets, in small doses, to reconcile, i reconcile`,
+      ],
+      ['pick up my, collect my', 'prescription*'],
+    ],
+  },
 };

@@ -1,210 +1,281 @@
 import { NEARBY, type Rule } from '../matching/types';
-import { HUMAN_BODY_PARTS, SELF } from './commonTerms';
+import {
+  BITE_INJURIES,
+  CANNOT,
+  HUMAN_BODY_PARTS,
+  PEOPLE,
+  SELF,
+} from './commonTerms';
 
-const BODY_PARTS = `paw, paws, pad, pads, foot, feet, toe, toes, nail, nails, toenail*,
-  claw, claws, dewclaw*, leg, legs, foreleg*, elbow*, his wrist, her wrist, tail, flank*, belly, skin, nose,
-  snout, muzzle, face, chin, lip, lips, mouth, gum, gums, tongue, tooth, teeth,
-  canine*, incisor*, molar*, ear, ears, eye, forehead, neck, shoulder`;
+const LIMBS = 'paw, paws, foot, feet, leg, legs, foreleg*';
+const NAILS = 'nail, nails, toenail*, claw, claws, dewclaw*';
+const TEETH = 'tooth, teeth, canine*, incisor*, molar*, fang';
+const BODY_PARTS = `${LIMBS}, ${NAILS}, ${TEETH}, pad, pads, toe, toes,
+  elbow*, his wrist, her wrist, tail, flank*, belly, skin, nose, snout,
+  muzzle, face, chin, lip, lips, mouth, jaw, gum, gums, tongue, ear, ears,
+  eye, forehead, neck, shoulder, his wrists, her wrists, skins, hock*,
+  armpit*, his chest, her chest, his hip, her hip`;
+const FUR = 'fur, furs, hair, hairs';
+const POSSESSIVES = 'his, her, their';
 
-const BLOOD = 'blood, bleed*, bled, bloody, bloodied, bloodstain*';
+const BLOOD = 'blood, bleed*, bled, bloodied, bloodstain*';
+const TRACES = `smear*, streak*, stain*, spots, drops, specks, marks,
+  spatter*, splatter*, smudge*, flecks, drips, trail, prints, pawprint*,
+  footprint*, drool, saliva, foam, froth`;
+const WOUNDS = `injury, injuries, injure*, wound*, gash*, laceration*,
+  abrasion*, scab*, blister*, bruise*, sores, a sore, open sore, sore spot*,
+  hot spot*, hotspot*, granuloma*, a graze, a scrape, deep cut, small cut,
+  nasty cut, cut on, cuts on, swollen, swelled, swelling, stitches, fat lip,
+  black eye, carpet burn*, rug burn*, friction burn*, a tooth, his tooth,
+  her tooth, self harm*, self mutilation, mutilate*, scabby, lesion*,
+  abscess*, ulcer*`;
 
-const WOUNDS = `injury, injuries, injure*, wound*, gash*, laceration*, abrasion*, sores,
-  scab*, blister*, bruise*, hot spot*, hotspot*, granuloma*, stitches, limp*, lame,
-  hobble*, a sore, open sore, sore spot*, a graze, a scrape, deep cut, small cut, nasty cut, cut on, cuts on, swollen, swelled, swelling,
-  a tooth, his tooth, her tooth, self harm*, self mutilation, mutilate*`;
-
-const DAMAGE_VERBS = `hurt*, cut*, tore, torn, tear*, rip*, split*, broke, broken, break*,
-  crack*, chip*, fracture*, scrape*, graze*, slice*, skinned, shred*, damage*, bust*,
-  snapped, sprain*, puncture*, nicked, scuffed, mangle*, wore down, worn down, knocked out, headbutt*, burn*, burnt, dislocate*, twisted, trapped, jammed, lacerate*`;
-
-const DAMAGED_STATES = `raw, sore, swollen, inflamed, infected, ooze*, weeping, torn, split,
-  broken, cracked, chipped, grazed, scraped, scuffed`;
-
+const DAMAGE_VERBS = `hurt*, cut*, tore, torn, tear*, rip*, split*, broke,
+  broken, break*, crack*, chip*, fracture*, scrape*, graze*, slice*, skinned,
+  shred*, damage*, bust*, snapped, sprain*, puncture*, nicked, scuffed,
+  mangle*, lacerate*, burn*, burnt, dislocate*, twisted, trapped, jammed,
+  wore down, worn down, knocked out, scratched up, messed up, banged up`;
+const DAMAGED_STATES = `raw, sore, inflamed, infected, ooze*, weeping, torn,
+  split, broken, cracked, chipped, grazed, scraped, scuffed`;
+/** These describe an injury only directly after a body part. */
+const DAMAGED_PREDICATES = `cut, ripped, shredded, damaged, missing, loose,
+  red, worn, broke, rubbed, skinned, mangled, destroyed, wrecked, hurt, hurts,
+  hanging off, came off, came out, snapped, scratched up, chewed up,
+  banged up, in a state, in a bad way, in bad shape, in shreds, ground down,
+  angry, irritated, bare, open and, a mess, tattered, frayed, ragged`;
 /** Near a body part, these mean an injury even in another clause. */
-const INJURY_EVIDENCE = `raw, sore, swollen, swelling, inflamed, infected, ooze*, weeping, weepy, pus, redness, all red, bright red, very red, red and,
-  bald, no fur, no hair, open patch, lump, welt*, a cut, cuts, a graze, a scratch on, painful, tender, yelp*,
-  wince*, looks nasty, looks bad, looks angry, a mess from, stumps, nubs, peeling, come away, came away, staples, a cone`;
+const INJURY_EVIDENCE = `raw, sore, inflamed, infected, ooze*, weeping, weepy,
+  pus, redness, all red, bright red, very red, red and, bald, no fur, no hair,
+  open patch, lump, welt*, a cut, cuts, painful, tender, yelp*, wince*,
+  flinch*, looks nasty, looks bad, looks angry, a mess from, stumps, nubs,
+  peeling, come away, came away, staples, a cone, antibiotics`;
 
-const GROOMING_VERBS =
-  'lick*, chew*, gnaw*, bit, bite*, bitten, nibble*, scratch*, rub*, claw*';
-const IMPACT_VERBS =
-  'throw*, threw, thrown, slam*, hurl*, fling*, flung, ram*, bash*, bang*, smash*';
-const LIMBS = 'paw, paws, foot, feet, leg, legs';
-const FUR = 'fur, hair';
-const BARRIERS = 'door*, window*, glass, wall*, crate, cage, bars, gate';
-
-const BLOODY_OBJECTS = `${BODY_PARTS}, pawprint*, print*, footprint*, smear*, mark*, streak*,
-  patch*, spot*, drool, saliva, scratch*, mess`;
+const GROOMING_VERBS = `lick*, chew*, gnaw*, bit, bite*, bitten, nibble*,
+  scratch*, rub*, claw*`;
+const PLUCKING_VERBS = `pull*, rip*, tear*, tore, torn, chew*, pluck*, lick*,
+  rub*, worn`;
+const IMPACT_VERBS = `throw*, threw, thrown, slam*, hurl*, fling*, flung,
+  launch*, ram*, bash*, bang*, smash*, hit*, whack*`;
+const BARRIERS = `door*, window*, glass, wall*, crate, cage, kennel, bars,
+  wire, gate, fence`;
 
 export const SELF_INJURY_RULE: Rule = {
   requires: 'fact',
-  patterns: [
-    ['blood, bleed*, bled, bloodied, bloodstain*'],
-    // "Bloody" alone is a British intensifier.
-    ['bloody', 1, BLOODY_OBJECTS],
-    [`${BODY_PARTS}, ${SELF}`, 3, 'bloody'],
-    ['all bloody, and bloody'],
-    [WOUNDS],
-    [DAMAGE_VERBS, 4, BODY_PARTS],
-    [`${DAMAGE_VERBS}, harm*, bit, bite*, chew*, gnaw*`, 1, SELF],
-    [DAMAGED_STATES, 2, `${BODY_PARTS}, patch*, spot*, area*`],
-    [`${BODY_PARTS}, ${SELF}`, 4, DAMAGED_STATES],
-    [
-      BODY_PARTS,
-      2,
-      'cut, ripped, shredded, damaged, missing, loose, red, worn, hanging off, came off, came out, snapped off, broke, scratched up',
+  patterns: {
+    blood: [
+      [BLOOD],
+      // "Bloody" alone is a British intensifier.
+      ['bloody', 1, `${BODY_PARTS}, ${TRACES}, patch*, scratch*`],
+      [`${BODY_PARTS}, ${SELF}`, 3, 'bloody'],
+      ['all bloody, and bloody, bars were bloody'],
+      ['red, pink, reddish, rusty', 1, TRACES],
+      [TRACES, 1, 'red, pink'],
     ],
-    ['red and', DAMAGED_STATES],
-    [GROOMING_VERBS, 5, 'raw, bald'],
-    [GROOMING_VERBS, 2, 'hole*, a sore, a patch', 3, BODY_PARTS],
-    [
-      'lost, lose*, missing, pulled out, pulled off',
-      3,
-      'tooth, teeth, canine*, incisor*, nail, nails, toenail*, claw, claws, skin',
+    wound: [
+      [WOUNDS],
+      [DAMAGE_VERBS, 4, BODY_PARTS],
+      [`${DAMAGE_VERBS}, harm*, bit, bite*, chew*, gnaw*`, 1, SELF],
+      [DAMAGED_STATES, 2, `${BODY_PARTS}, patch*, spot*, area*`],
+      [`${BODY_PARTS}, ${SELF}`, 4, DAMAGED_STATES],
+      [BODY_PARTS, 3, DAMAGED_PREDICATES],
+      [BODY_PARTS, NEARBY, INJURY_EVIDENCE],
+      [
+        INJURY_EVIDENCE,
+        NEARBY,
+        `${POSSESSIVES}, one`,
+        2,
+        `${BODY_PARTS}, head`,
+      ],
+      [
+        `worn, wore, wrecked, opened up, marks on, scratches, layer off,
+          chunk out of, chunk off`,
+        4,
+        POSSESSIVES,
+        1,
+        BODY_PARTS,
+      ],
+      ['splinter*, glass', 2, 'in', 2, BODY_PARTS],
+      ['bandage*, glue*, stitch*, extract*', 3, BODY_PARTS],
+      [BODY_PARTS, 3, 'bandaged, glued, stitched, extracted'],
+      [
+        BODY_PARTS,
+        5,
+        'from',
+        2,
+        `${BARRIERS}, digging, scratching, clawing, chewing, licking,
+          trying to`,
+      ],
+      [
+        'vet, vets',
+        4,
+        'about, for, look at, check, treat*, fix*',
+        POSSESSIVES,
+        1,
+        BODY_PARTS,
+      ],
+      ['did, done, doing, do', `${SELF}`, 1, 'damage, harm, a mischief'],
     ],
-    [
-      'skin off, to the quick*, bald patch*, bald spot*, bare patch*, on three legs',
+    lostToothOrNail: [
+      [
+        `lost, lose*, missing, found, half a, half of, piece of, chunk of,
+          shard of, bit of, part of, spat out`,
+        2,
+        `${TEETH}, ${NAILS}, skin`,
+      ],
+      ['pull*, wrench*, yank*, snag*, caught, bent', 3, NAILS],
+      [`${NAILS}, ${TEETH}`, 2, 'stuck in, embedded in, gone'],
+      ['to the quick*'],
     ],
-    [
-      'pull*, rip*, tear*, tore, torn, chew*, pluck*, lick*, rub*, worn',
-      4,
-      FUR,
-      2,
-      'out, off, away',
+    overGrooming: [
+      [GROOMING_VERBS, 5, 'raw, bald, bare'],
+      [GROOMING_VERBS, 2, 'hole*, a patch', 3, BODY_PARTS],
+      [
+        GROOMING_VERBS,
+        2,
+        `${BODY_PARTS}, ${SELF}`,
+        'up, open, badly, to bits, to pieces, to shreds',
+      ],
+      [
+        'obsessively, compulsively, wont stop, cant stop',
+        'chew*, gnaw*, bite*',
+        3,
+        BODY_PARTS,
+      ],
+      [PLUCKING_VERBS, 4, FUR, 2, 'out, off, away'],
+      [PLUCKING_VERBS, 'out, off, away, clump*, chunk*, tuft*', 4, FUR],
+      [`${FUR}, skin, skins`, 2, 'missing, gone'],
+      [
+        `skin off, bald patch*, bald spot*, bare patch*, down to the skin,
+          through the skin`,
+      ],
+      [`${FUR}, skin`, 5, `${PLUCKING_VERBS}, scraped`, 'out, off, away'],
+      [
+        'lick*, chew*, gnaw*, bite*',
+        3,
+        BODY_PARTS,
+        `so much, so hard, until it, until they, till it, till they,
+          for hours, obsessively, non stop, nonstop, constantly`,
+      ],
     ],
-    [
-      'pull*, rip*, tear*, tore, torn, chew*, pluck*, lick*, rub*',
-      'out, off, away, clump*, chunk*, tuft*',
-      4,
-      FUR,
+    dangerousEscape: [
+      [IMPACT_VERBS, 1, `${SELF}, head, body, face`, 3, BARRIERS],
+      ['headbutt*, head butt*, body slam*, head first, headfirst', 2, BARRIERS],
+      [
+        'jump*, crash*, smash*, leapt, broke, dove, fell',
+        'through, out',
+        5,
+        'window, glass, screen',
+      ],
+      ['went through, gone through', 3, 'window, glass, screen'],
+      ['jump*, leapt, fell', 'off, from', 4, 'balcony, roof, window'],
+      [`${BODY_PARTS}, head`, 2, 'stuck, caught, wedged, trapped', 4, BARRIERS],
+      [IMPACT_VERBS, 3, BARRIERS, 'with', 2, 'head, face, body'],
+      ['slam*, crash*, smash*, ram*', 'into, against', 2, BARRIERS],
     ],
-    [FUR, 2, 'missing, gone'],
-    [IMPACT_VERBS, 1, `${SELF}, head, body, face`, 3, BARRIERS],
-    [
-      'jump*, went, crash*, smash*, leapt, broke, dove',
-      'through, out',
-      5,
-      'window, glass, screen',
+    lameness: [
+      ['limp*, lame, hobble*, on three legs'],
+      [
+        `favor*, favour*, hold* up, held up, nurse*, cant walk on,
+          wont walk on`,
+        3,
+        LIMBS,
+      ],
+      ['wont put, cant put, hold*, held', 3, LIMBS, 'down, up, off'],
+      ['wont, cant, not, isnt', 'put*, bear*', 1, 'weight'],
+      [
+        'wont let me, wouldnt let me',
+        'touch, look at, near, see',
+        2,
+        BODY_PARTS,
+      ],
+      [BODY_PARTS, NEARBY, 'wont let me, wouldnt let me', 'touch, look, near'],
+      [CANNOT, 'walk on, stand on', 2, LIMBS],
     ],
-    ['jump*, leapt, fell', 'off, from', 3, 'balcony, roof'],
-    ['splinter*, glass', 2, 'in', 2, BODY_PARTS],
-    [
-      `${BODY_PARTS}, jaw, head`,
-      2,
-      'stuck, caught, wedged, trapped',
-      4,
-      BARRIERS,
+  },
+  exclusions: {
+    idiom: [
+      [
+        'blood',
+        `test*, work, panel, pressure, result*, sample*, draw, sugar, boil*,
+          curdling, hound, orange, donation`,
+      ],
+      ['give*, gave, donate*, sweat*', 'blood'],
+      [
+        'bleeding',
+        `neighbor*, neighbour*, doorbell, postman, phone, obvious, nightmare,
+          nuisance`,
+      ],
+      [
+        'raw',
+        1,
+        `diet, food, fed, bone*, meat, hide, chicken, beef, carrot*, egg*,
+          treat*, mince, marrow`,
+      ],
+      ['wound', `up, down, him up, her up, ${SELF}`],
+      ['sore', 'throat, subject, point'],
+      ['cut*', 3, 'short'],
+      [
+        `bloody murder, lame excuse, so lame, insult to injury, split second,
+          sweet tooth, a break, short break, eye on, eye out`,
+      ],
     ],
-    [
-      'red',
-      'smear*, streak*, stain*, spots, drops, specks, marks, pawprints, paw prints',
+    grooming: [
+      ['cut*, trim*, clip*', POSSESSIVES, 'nails, claws'],
+      ['had, have, having, get*, got, need*', 1, 'nails cut, claws cut'],
+      ['belly, ears, chin', 'rubbed'],
+      ['baby, puppy, milk', 'tooth, teeth'],
     ],
-    ['wont, cant, not, isnt', 'put*, bear*', 1, 'weight'],
-    ['bandage*, glue*, stitch*', 3, BODY_PARTS],
-    [BODY_PARTS, NEARBY, INJURY_EVIDENCE],
-    [INJURY_EVIDENCE, NEARBY, 'his, her, their, one', 2, `${BODY_PARTS}, head`],
-    [
-      'favor*, favour*, hold* up, held up, nurse*, drag*, cant walk on, wont walk on',
-      3,
-      LIMBS,
+    damagedObject: [
+      ['pee, puppy, wee, potty, training, toilet', 'pad, pads'],
+      [
+        `table, chair, sofa, couch, trouser, pig, pigs, rabbit, cow, cows,
+          toys, teddys`,
+        BODY_PARTS,
+      ],
+      [
+        BODY_PARTS,
+        'of, off',
+        3,
+        `table, chair, sofa, couch, toy, teddy, bed, bear, bunny, duck, plush,
+          stuffed, stairs`,
+      ],
+      ['with, using', POSSESSIVES, 1, 'teeth, claws, paws, nails, mouth'],
+      ['claw, nail, teeth, tooth', 'mark*'],
+      [
+        BODY_PARTS,
+        'by, near, on, against, under',
+        1,
+        'red, broken, torn, loose',
+      ],
     ],
-    ['wont put, cant put, hold*, held', 3, LIMBS, 'down, up, off'],
-    [
-      'worn, wore, scratched up, clawed up, messed up, banged up, wrecked, opened up, mark*, scratches',
-      4,
-      'his, her, their',
-      1,
-      BODY_PARTS,
+    otherSubject: [
+      ['my', `${BODY_PARTS}, ${FUR}`],
+      ['i', DAMAGE_VERBS, 'a', BODY_PARTS],
+      [
+        'my',
+        `${BODY_PARTS}, ${HUMAN_BODY_PARTS}, heart`,
+        2,
+        `${BLOOD}, ${WOUNDS}`,
+      ],
+      ['i, im, ive, my', 'injury, injure*, limp*, bruise*'],
+      [`i, ive, ${PEOPLE}`, 'need*, got, had', 1, BITE_INJURIES],
+      [`${WOUNDS}, drew blood, broke the skin`, 'on my', 1, HUMAN_BODY_PARTS],
+      [
+        'bit me, bit my, nipped me, nipped my',
+        2,
+        'and drew blood, and broke the skin, enough to draw blood',
+      ],
+      [
+        `made me bleed, i self harm*, im self harming, ive self harmed,
+          ive been self harming`,
+      ],
     ],
-    [
-      'scratched, clawed, banged, bashed, chewed, licked, bit, bitten, gnawed, rubbed',
-      2,
-      `${BODY_PARTS}, ${SELF}`,
-      'up, open, badly, to bits, to pieces, to shreds',
+    healed: [
+      [
+        `${WOUNDS}, ${DAMAGED_STATES}`,
+        4,
+        'has healed, have healed, all healed, fully healed, is healed',
+      ],
     ],
-    [
-      'obsessively, compulsively, wont stop, cant stop',
-      'chew*, gnaw*, bite*',
-      3,
-      `${BODY_PARTS}, ${SELF}`,
-    ],
-    [
-      BODY_PARTS,
-      3,
-      'rubbed, scratched, skinned, bruised, mangled, cut up, chewed up, banged up, in a state, in a bad way, in bad shape, destroyed, wrecked, in shreds, hurt, hurts',
-    ],
-    ['skin, skins', 2, 'off, gone, open'],
-    [
-      'pull*, wrench*, yank*, snag*, caught, bent',
-      3,
-      'nail, nails, toenail*, claw, claws, dewclaw*',
-    ],
-    ['headbutt*, head butt*, body slam*', 2, BARRIERS],
-  ],
-  exclusions: [
-    [
-      'blood',
-      'test*, work, panel, pressure, result*, sample*, draw, sugar, boil*, curdling, hound',
-    ],
-    ['bloody murder'],
-    [
-      'raw',
-      1,
-      'diet, food, fed, bone*, meat, hide, chicken, beef, carrot*, egg*, treat*, mince, marrow',
-    ],
-    [
-      'wound up, wound down, wound him up, wound her up, lame excuse, limp lettuce, went limp, gone limp, insult to injury, split second',
-    ],
-    ['wound', SELF],
-    ['cut*', 3, 'short, back, down'],
-    ['cut*, trim*, clip*', 'his, her, their', 'nails, claws'],
-    ['had, have, having, get*, got', 1, 'nails cut, claws cut'],
-    ['pee, puppy, wee, potty, training, toilet', 'pad, pads'],
-    [
-      'table, chair, sofa, couch, trouser, pig, pigs, rabbit, cow, cows, toys, teddys',
-      BODY_PARTS,
-    ],
-    [
-      BODY_PARTS,
-      'of, off',
-      3,
-      'table, chair, sofa, couch, toy, teddy, bed, bear, bunny, duck, plush, stuffed, stairs',
-    ],
-    ['with, using', 'his, her, their', 1, 'teeth, claws, paws, nails, mouth'],
-    ['a break, short break, the break, eye on, eye out'],
-    ['my', `${BODY_PARTS}, ${FUR}`],
-    ['i', 1, DAMAGE_VERBS, 'a', BODY_PARTS],
-    [
-      'my',
-      `${BODY_PARTS}, ${HUMAN_BODY_PARTS}, back, ears, heart`,
-      3,
-      `${BLOOD}, ${WOUNDS}`,
-    ],
-    ['i, im, ive, my', 'injury, injure*, limp*, bruise*'],
-    ['cut my, cut myself, hurt my, bit me, bit my', NEARBY, BLOOD],
-    [`${WOUNDS}, ${DAMAGED_STATES}`, 5, 'healed'],
-    [
-      'training, plan, plans, routine, schedule, progress, it, that, everything',
-      1,
-      'went out',
-    ],
-    [
-      'the, that, those, a',
-      'bleeding',
-      'neighbor*, neighbour*, doorbell, postman, phone, cat, obvious, nightmare, nuisance',
-    ],
-    [
-      'red',
-      'flag*, ball, toy, kong, blanket, collar, light, button, dot, zone',
-    ],
-    [
-      BODY_PARTS,
-      'by, near, on, against, under, behind',
-      1,
-      'red, broken, torn, loose',
-    ],
-    ['belly, ears, tummy, chin', 'rubbed, scratched'],
-    ['baby, puppy, milk, sweet', 'tooth, teeth'],
-    ['a sore', 'throat, subject, point, head, back'],
-  ],
+  },
 };
