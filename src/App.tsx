@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -12,13 +13,14 @@ import { ToastHost } from './components/ui';
 import { AuthSessionProvider } from './hooks/useAuthSession';
 import { RootNavigator } from './navigators/RootNavigator';
 import { ServicesContext, type Services } from './services/Services';
+import { colors } from './theme';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
+        <KeyboardProvider preload={false}>
           <ErrorBoundary>
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
@@ -34,3 +36,7 @@ export function App({ services }: { services: Services }): ReactElement {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+});

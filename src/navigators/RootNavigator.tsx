@@ -76,10 +76,18 @@ function SignedInStack(): ReactElement {
       <Stack.Screen name="VetSummary" component={VetSummaryScreen} />
       <Stack.Group screenOptions={{ animation: 'fade_from_bottom' }}>
         <Stack.Screen name="SessionReady" component={SessionReadyScreen} />
-        <Stack.Screen name="SessionRunner" component={SessionRunnerScreen} />
+        <Stack.Screen
+          name="SessionRunner"
+          component={SessionRunnerScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="LogResult" component={LogResultScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="MonitorMode" component={MonitorModeScreen} />
+        <Stack.Screen
+          name="MonitorMode"
+          component={MonitorModeScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Group>
       {legalScreens}
     </Stack.Navigator>

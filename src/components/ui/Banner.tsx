@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -20,11 +21,9 @@ export function Banner({
   action,
 }: Props): ReactElement {
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'distressed' ? message : undefined);
   return (
-    <Row
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
-    >
+    <Row style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={16} color={foreground} />
       <Text variant="caption" color={foreground} style={styles.message}>
         {message}

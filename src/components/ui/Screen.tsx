@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   StatusBar,
   StyleSheet,
@@ -7,7 +7,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
 import { HeroBackground } from './HeroBackground';
@@ -41,9 +44,9 @@ export function Screen({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const topInset = edges.includes('top') ? insets.top : 0;
-  const bottomPadding = {
-    paddingBottom: (edges.includes('bottom') ? insets.bottom : 0) + spacing.lg,
-  };
+  const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
+  const bottomPadding = { paddingBottom: bottomInset + spacing.lg };
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View
@@ -61,7 +64,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={spacing.xxxl * 2}
+          bottomOffset={footerHeight + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -75,7 +78,17 @@ export function Screen({
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, bottomPadding]}>{footer}</View>
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            background === 'page' && styles.opaqueFooter,
+            bottomPadding,
+          ]}
+        >
+          {footer}
+        </KeyboardStickyView>
       ) : null}
     </View>
   );
@@ -90,6 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   fixedContent: { flex: 1 },
+  opaqueFooter: { backgroundColor: colors.page },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

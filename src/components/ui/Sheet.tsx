@@ -5,11 +5,12 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { colors, radii, spacing, type Tone } from '../../theme';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -62,6 +63,14 @@ export function useSheet(): SheetController {
   return controller;
 }
 
+/** Replaces the library's keyboard handling, which gets no events inside an edge-to-edge Android dialog. */
+function KeyboardSpacer(): ReactElement {
+  const height = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  return <View style={{ height }} />;
+}
+
 export function Sheet({
   controller,
   title,
@@ -83,6 +92,7 @@ export function Sheet({
     <ActionSheet
       ref={controller.ref}
       gestureEnabled
+      keyboardHandlerEnabled={false}
       drawUnderStatusBar={false}
       overlayColor={colors.primary}
       defaultOverlayOpacity={0.55}
@@ -94,6 +104,7 @@ export function Sheet({
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        onAccessibilityEscape={() => controller.close()}
         contentContainerStyle={styles.content}
       >
         {icon && <IconTile icon={icon} tone={tone} size={56} />}
@@ -107,6 +118,7 @@ export function Sheet({
         </Column>
         {children}
       </ScrollView>
+      <KeyboardSpacer />
     </ActionSheet>
   );
 }

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services/Services';
-import { colors, radii, typography } from '../../theme';
+import { colors, maxFontScales, radii, typography } from '../../theme';
 
 const TOAST_OPTIONS = {
   success: { backgroundColor: colors.calm, duration: 2_500 },
@@ -32,6 +32,7 @@ export function ToastHost(): ReactElement {
       floating
       statusBarHeight={insets.top}
       style={styles.toast}
+      titleProps={{ maxFontSizeMultiplier: maxFontScales.bodyBold }}
       titleStyle={typography.bodyBold}
     />
   );

@@ -36,3 +36,4 @@ export * from './Toast';
 export * from './Touchable';
 export * from './durationInputSchema';
 export * from './toggleItem';
+export * from './useAnnouncement';

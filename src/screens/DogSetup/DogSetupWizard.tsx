@@ -1,9 +1,8 @@
 import { isProfileContradictory, type DogProfile } from '@doorstep/core';
-import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Table from 'lucide-react-native/icons/table';
-import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { DogAvatar } from '../../components/Dog/DogAvatar';
 import { ProfileContradictionSheet } from '../../components/Dog/profile/ProfileContradictionSheet';
 import {
@@ -23,6 +22,7 @@ import {
   Text,
   useSheet,
 } from '../../components/ui';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { spacing } from '../../theme';
 import { SETUP_STEPS } from './setupSteps';
 
@@ -51,20 +51,8 @@ export function DogSetupWizard({
   const isCalmTimeStep = fieldNames.includes('baselineCalmSec');
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || stepIndex === 0) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setStepIndex(stepIndex - 1);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [stepIndex]),
+  useAndroidBackButton(
+    stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined,
   );
 
   async function submitStep(): Promise<void> {

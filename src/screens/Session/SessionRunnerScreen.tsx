@@ -2,6 +2,7 @@ import { isOpenSession, type RunEndReason } from '@doorstep/core';
 import { useEffect, type ReactElement } from 'react';
 import { Button, Sheet, useSheet } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useDog, useSession, useSessionRun } from '../../hooks/useRecords';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import type { StackScreenProps } from '../../navigators/routes';
@@ -29,6 +30,7 @@ export function SessionRunnerScreen({
   const isOpen = isOpenSession(session);
   const isRunning = session.status === 'running' && run !== undefined;
   useWakeLock();
+  useAndroidBackButton(cancelSheet.open);
 
   // Navigation follows the stored session, which another device can change too.
   useEffect(() => {

@@ -87,7 +87,7 @@ export function TimerRing({
       <Text
         variant={hasRoomForLargeDigits ? 'timer' : 'display'}
         color="onHero"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
       >
         {digits}
       </Text>
