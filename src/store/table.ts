@@ -25,6 +25,8 @@ export interface Table<T extends Row> {
   /** Skips each of `rows` that fails the schema. */
   putValidRows(rows: readonly T[]): void;
   removeRow(id: string): void;
+  /** Reads stay current during `writeChunks`, but subscribers are notified once, when it settles. */
+  batchNotifications(writeChunks: () => Promise<void>): Promise<void>;
 }
 
 interface TableOptions<T extends Row> extends TableDefinition<T> {
@@ -64,6 +66,7 @@ export function openTable<T extends Row>({
   }
 
   const rows = createStore<ReadonlyMap<string, T>>(loadRows);
+  let openBatchCount = 0;
 
   function isValidRow(row: T): boolean {
     try {
@@ -87,7 +90,15 @@ export function openTable<T extends Row>({
   }
 
   return {
-    rows,
+    rows: {
+      ...rows,
+      subscribe: listener =>
+        rows.subscribe((nextRows, previousRows) => {
+          if (openBatchCount === 0) {
+            listener(nextRows, previousRows);
+          }
+        }),
+    },
     getRow: id => rows.getState().get(id),
     getAllRows: () => [...rows.getState().values()],
     putRows(changedRows) {
@@ -95,6 +106,15 @@ export function openTable<T extends Row>({
       writeRows(changedRows);
     },
     putValidRows: changedRows => writeRows(changedRows.filter(isValidRow)),
+    async batchNotifications(writeChunks) {
+      openBatchCount += 1;
+      try {
+        await writeChunks();
+      } finally {
+        openBatchCount -= 1;
+        rows.setState(new Map(rows.getState()), true);
+      }
+    },
     removeRow(id) {
       keyValueStore.remove(rowKeyPrefix + id);
       const nextRows = new Map(rows.getState());
