@@ -1,3 +1,12 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {
+  getCacheVersion,
+  loadEnvironmentFile,
+} = require('./scripts/release/appEnvironment');
 
-module.exports = getDefaultConfig(__dirname);
+loadEnvironmentFile(path.join(__dirname, '.env'));
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  cacheVersion: getCacheVersion(process.env),
+});
