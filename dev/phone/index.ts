@@ -1,0 +1,11 @@
+// Installs crypto.getRandomValues, which nanoid and Firestore need, before either loads.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { registerBackgroundNotificationHandler } from '../../src/platform/notifier';
+import { DevApp } from './DevApp';
+import { connectPhone } from './stackConnection';
+
+registerBackgroundNotificationHandler();
+connectPhone();
+AppRegistry.registerComponent(appName, () => DevApp);
