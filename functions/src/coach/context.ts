@@ -15,7 +15,7 @@ import {
   type Plan,
   type Session,
 } from '@doorstep/core';
-import type { StoredMessage } from './types';
+import type { StoredMessage, StoredReply } from './types';
 
 const RECENT_SESSION_COUNT = 30;
 
@@ -34,6 +34,8 @@ export interface CoachContext extends CoachContextInput {
   countedSessions: LoggedSession[];
   /** The last `RECENT_SESSION_COUNT` of `countedSessions`. */
   recentSessions: LoggedSession[];
+  /** The replies in `recentMessages` that were written on `currentDate`. */
+  sameDayReplies: StoredReply[];
   plan: Plan;
   /** `currentDate`, or the next day once the daily limit is used. */
   nextSessionDate: LocalDate;
@@ -53,6 +55,9 @@ export function buildCoachContext(input: CoachContextInput): CoachContext {
     ...input,
     countedSessions,
     recentSessions: countedSessions.slice(-RECENT_SESSION_COUNT),
+    sameDayReplies: input.recentMessages
+      .filter(message => message.role === 'coach')
+      .filter(reply => reply.state.date === currentDate),
     plan: computePlan(dog, countedSessions),
     nextSessionDate,
     paceSuggestion:

@@ -29,6 +29,7 @@ const BUILT_IN_TOPICS: readonly CoachTopic[] = [
 interface ReplyOptions {
   languageModel?: LanguageModel;
   timeoutMs?: number;
+  logWarning?: typeof warn;
 }
 
 function requiresBuiltInText({ topics, vetAdvice }: ReplyContent): boolean {
@@ -43,7 +44,11 @@ function requiresBuiltInText({ topics, vetAdvice }: ReplyContent): boolean {
 export async function writeReply(
   context: CoachContext,
   ownerMessage: OwnerMessage,
-  { languageModel, timeoutMs = GENERATION_TIMEOUT_MS }: ReplyOptions = {},
+  {
+    languageModel,
+    timeoutMs = GENERATION_TIMEOUT_MS,
+    logWarning = warn,
+  }: ReplyOptions = {},
 ): Promise<ReplyContent> {
   const interpretation = interpretMessage(context, ownerMessage);
   const reply = composeReply(context, interpretation);
@@ -75,10 +80,10 @@ export async function writeReply(
     if (!rejectionReason) {
       return { ...reply, text };
     }
-    warn('language model reply rejected', { rejectionReason });
+    logWarning('language model reply rejected', { rejectionReason });
   } catch (error) {
     // The error object holds the request body, which contains the owner's text.
-    warn('language model request failed', { error: String(error) });
+    logWarning('language model request failed', { error: String(error) });
   }
   return reply;
 }

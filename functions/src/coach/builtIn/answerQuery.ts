@@ -104,7 +104,9 @@ export function answerQuery(
   return {
     ...section,
     lead: verdict ? `${verdict} ${lead}` : lead,
-    detail: findUnusedText(answer.detail, facts, usedText),
+    detail:
+      findUnusedText(answer.detail, facts, usedText) ??
+      findUnusedText(guidance.detail, facts, usedText),
     step: findUnusedText(answer.step, facts, usedText),
     attachments: answer.attachments,
   };

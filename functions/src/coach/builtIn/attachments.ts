@@ -8,7 +8,6 @@ import type { CoachContext } from '../context';
 import { findAskedSession } from '../facts/sessionFacts';
 import { GUIDANCE } from '../guidance';
 import type { AttachmentSource } from '../guidance/types';
-import type { StoredReply } from '../types';
 import type { Section } from './answerQuery';
 
 const MIN_CHART_POINT_COUNT = 3;
@@ -79,7 +78,6 @@ function getAttachmentKey(attachment: CoachAttachment): string {
 export function selectAttachments(
   context: CoachContext,
   sections: readonly Section[],
-  sameDayReplies: readonly StoredReply[],
 ): CoachAttachment[] {
   const candidates = sections.flatMap((section): CoachAttachment[] => {
     const guideId = selectGuideId(section);
@@ -93,7 +91,7 @@ export function selectAttachments(
   const attachmentsByKey = new Map(
     candidates.map(attachment => [getAttachmentKey(attachment), attachment]),
   );
-  sameDayReplies
+  context.sameDayReplies
     .slice(-ATTACHMENT_INTERVAL)
     .flatMap(reply => reply.attachments)
     .filter(({ kind }) => kind !== 'session')

@@ -8,7 +8,7 @@ import {
 } from '../query/interpretMessage';
 import { toSingleDay } from '../query/periods';
 import type { Query } from '../query/types';
-import type { ReplyContent, StoredReply } from '../types';
+import type { ReplyContent } from '../types';
 import { answerQuery, type Section } from './answerQuery';
 import { selectAttachments } from './attachments';
 import { listTopicQuestions, selectFollowUps } from './followUps';
@@ -16,22 +16,12 @@ import { formatReplyText } from './replyText';
 import { renderTemplates } from './templates';
 import { selectVetAdvice } from './vetAdvice';
 
-function listSameDayReplies({
-  recentMessages,
-  currentDate,
-}: CoachContext): StoredReply[] {
-  return recentMessages
-    .filter(message => message.role === 'coach')
-    .filter(reply => reply.state.date === currentDate);
-}
-
 function answerQueries(
   context: CoachContext,
   { queries, safety }: Interpretation,
-  sameDayReplies: readonly StoredReply[],
 ): Section[] {
   const sections: Section[] = [];
-  let previousText = sameDayReplies.map(reply => reply.text).join(' ');
+  let previousText = context.sameDayReplies.map(reply => reply.text).join(' ');
   for (const query of queries) {
     const section = answerQuery(
       query,
@@ -58,11 +48,10 @@ function pinQueryDate(context: CoachContext, query: Query): Query {
 function composeClarification(
   context: CoachContext,
   { safety, nearestTopics }: Interpretation,
-  sameDayReplies: readonly StoredReply[],
 ): ReplyContent {
   const facts = buildFacts(context, { topic: 'off-topic', text: '' }, safety);
   const texts = renderTemplates(UNCLEAR_TEXTS, facts);
-  const unclearCount = sameDayReplies.filter(
+  const unclearCount = context.sameDayReplies.filter(
     ({ topics }) => topics.length === 0,
   ).length;
   return {
@@ -77,7 +66,6 @@ function composeClarification(
 function composeAnswer(
   context: CoachContext,
   sections: readonly [Section, ...Section[]],
-  sameDayReplies: readonly StoredReply[],
 ): ReplyContent {
   const [{ facts }] = sections;
   // Nothing may distract from a call for help.
@@ -86,10 +74,10 @@ function composeAnswer(
   return {
     text: formatReplyText(sections),
     topics: sections.map(section => section.query.topic),
-    followUps: isUrgent ? [] : selectFollowUps(sections, sameDayReplies),
-    attachments: isUrgent
+    followUps: isUrgent
       ? []
-      : selectAttachments(context, sections, sameDayReplies),
+      : selectFollowUps(sections, context.sameDayReplies),
+    attachments: isUrgent ? [] : selectAttachments(context, sections),
     state: {
       date: context.currentDate,
       answerIds: sections.map(section => section.answerId),
@@ -104,21 +92,19 @@ export function composeReply(
   interpretation: Interpretation,
 ): ReplyContent {
   const { safety } = interpretation;
-  const sameDayReplies = listSameDayReplies(context);
   const [firstSection, ...otherSections] = answerQueries(
     context,
     interpretation,
-    sameDayReplies,
   );
   const reply = firstSection
-    ? composeAnswer(context, [firstSection, ...otherSections], sameDayReplies)
-    : composeClarification(context, interpretation, sameDayReplies);
+    ? composeAnswer(context, [firstSection, ...otherSections])
+    : composeClarification(context, interpretation);
   return {
     ...reply,
     state: {
       ...reply.state,
       safety: hasSafetyConcern(safety) ? safety : undefined,
     },
-    vetAdvice: selectVetAdvice(context, interpretation, sameDayReplies),
+    vetAdvice: selectVetAdvice(context, interpretation),
   };
 }

@@ -10,7 +10,6 @@ import {
 import type { CoachContext } from '../context';
 import { formatDay } from '../facts/wording';
 import type { Interpretation } from '../query/interpretMessage';
-import type { StoredReply } from '../types';
 
 const NOTE_DAY_COUNT = 7;
 /** A referral from the records is shown again only after this many replies without it. */
@@ -38,7 +37,7 @@ function describeNoteRedFlag({
   );
   return (
     match &&
-    `Your note ${formatDay(match.session.date, currentDate)} is worth raising with a vet. ${describeRedFlag(match.redFlag, dog.name)}`
+    `Your note ${formatDay(match.date, currentDate)} is worth raising with a vet. ${describeRedFlag(match.redFlag, dog.name)}`
   );
 }
 
@@ -56,7 +55,6 @@ function describeRecordedConcern(context: CoachContext): string | undefined {
 export function selectVetAdvice(
   context: CoachContext,
   { safety, queries }: Interpretation,
-  sameDayReplies: readonly StoredReply[],
 ): VetAdvice | undefined {
   const { name, redFlags: profileRedFlags } = context.dog;
   if (safety.isEmergency) {
@@ -77,8 +75,8 @@ export function selectVetAdvice(
     };
   }
   const precedingReplies = topics.some(topic => REFERRAL_TOPICS.includes(topic))
-    ? sameDayReplies.slice(-REFERRAL_INTERVAL)
-    : sameDayReplies;
+    ? context.sameDayReplies.slice(-REFERRAL_INTERVAL)
+    : context.sameDayReplies;
   const reason =
     safety.isOwnerInCrisis || precedingReplies.some(reply => reply.vetAdvice)
       ? undefined

@@ -1,15 +1,17 @@
 import {
   assessGoal,
   computeForecast,
+  countDaysBetween,
   describeGoalAssessment,
   formatForecast,
   MAX_PUPPY_TARGET_SEC,
   MAX_TARGET_SEC,
+  MILESTONES,
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import type { Query } from '../query/types';
 import { getRecommendedTarget } from './planFacts';
-import { getComfortableSec, needsVetReferral } from './progressFacts';
+import { getComfortableSec, getProgressStatus } from './progressFacts';
 import type { Facts } from './types';
 import { formatCalendarDate, formatOptionalDuration } from './wording';
 
@@ -21,10 +23,24 @@ function describeForecast(
   targetSec?: number,
 ): string | undefined {
   const forecast =
-    targetSec && !needsVetReferral(context)
+    targetSec && getProgressStatus(context) === 'improving'
       ? computeForecast(context.insights.growth, targetSec)
       : undefined;
   return forecast && formatForecast(forecast);
+}
+
+/** Returns the longest milestone whose forecast, at the given end of its range, is within `dayCount`. */
+function findReachableMilestone(
+  { insights }: CoachContext,
+  dayCount: number,
+  bound: 'minDayCount' | 'maxDayCount',
+): string | undefined {
+  const milestone = MILESTONES.findLast(
+    ({ durationSec }) =>
+      (computeForecast(insights.growth, durationSec)?.[bound] ?? Infinity) <=
+      dayCount,
+  );
+  return formatOptionalDuration(milestone?.durationSec);
 }
 
 function buildGoalFacts(context: CoachContext): Facts {
@@ -39,6 +55,7 @@ function buildGoalFacts(context: CoachContext): Facts {
     goalAssessment: goal && describeGoalAssessment(goal, dog.name),
     goalForecast: describeForecast(context, goal?.goalSec),
     isGoalOutOfReach: goal?.status === 'outOfReach',
+    isGoalReached: goal?.status === 'reached',
     isGoalOverLimit: goal?.status === 'overFourHours',
   };
 }
@@ -58,6 +75,20 @@ export function buildDurationFacts(context: CoachContext, query: Query): Facts {
       insights,
       currentDate,
     )?.status;
+  const deadlineDayCount = countDaysBetween(
+    currentDate,
+    deadline ?? currentDate,
+  );
+  const slowMilestone = findReachableMilestone(
+    context,
+    deadlineDayCount,
+    'maxDayCount',
+  );
+  const fastMilestone = findReachableMilestone(
+    context,
+    deadlineDayCount,
+    'minDayCount',
+  );
   const asked = formatOptionalDuration(askedSec);
   return {
     ...buildGoalFacts(context),
@@ -78,6 +109,8 @@ export function buildDurationFacts(context: CoachContext, query: Query): Facts {
     isAskedPlanTarget: asked === formatOptionalDuration(plan.currentAbsenceSec),
     askedForecast: describeForecast(context, askedSec),
     deadline: deadline && formatCalendarDate(deadline, currentDate),
+    slowMilestone: slowMilestone !== fastMilestone && slowMilestone,
+    fastMilestone,
     isDeadlineLikely: deadlineStatus === 'onTrack',
     isDeadlineUnlikely: deadlineStatus === 'outOfReach',
   };

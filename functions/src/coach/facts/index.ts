@@ -7,6 +7,7 @@ import { buildPatternFacts } from './patternFacts';
 import { buildPlanFacts } from './planFacts';
 import { buildProfileFacts } from './profileFacts';
 import { buildProgressFacts } from './progressFacts';
+import { buildSafetyFacts } from './safetyFacts';
 import { buildSessionFacts } from './sessionFacts';
 import type { Facts } from './types';
 
@@ -26,15 +27,10 @@ export function buildFacts(
     ...buildPatternFacts(context, query.text),
     ...buildSessionFacts(context, query),
     ...buildDurationFacts(context, query),
+    ...buildSafetyFacts(context, safety),
     asksYesOrNo: extractYesNoQuestions(query.text) !== '',
     asksIfImproving: polarity === 'improving',
     asksIfDeclining: polarity === 'declining',
     asksIfFlat: polarity === 'flat',
-    reportsEmergency: safety.isEmergency,
-    reportsCrisis: safety.isOwnerInCrisis,
-    reportsInjury: safety.redFlags.includes('selfInjury'),
-    reportsNotEating: safety.redFlags.includes('refusesFoodOrWater'),
-    reportsAggression: safety.redFlags.includes('aggression'),
-    reportsWorsening: safety.redFlags.includes('worsening'),
   };
 }

@@ -1,6 +1,7 @@
 import {
   describePattern,
   formatCount,
+  formatList,
   SIGNS,
   type LoggedSession,
   type Sign,
@@ -12,11 +13,13 @@ import {
   capitalizeText,
   describeSession,
   formatDay,
+  formatOptionalDuration,
   quoteNote,
   SIGN_NOUNS,
 } from './wording';
 
 const QUOTED_NOTE_COUNT = 2;
+const LISTED_FIRST_SIGN_COUNT = 4;
 const NOISE_PATTERN =
   /nois|loud|deliver|truck|doorbell|knock|siren|thunder|storm|firework|construction|drill|mailman|hallway|elevator/;
 
@@ -73,6 +76,9 @@ export function buildPatternFacts(
   const noisySessions = hardSessions.filter(({ note = '' }) =>
     matchesWords(NOISE_PATTERN, normalizeText(note)),
   );
+  const firstSignTimes = hardSessions
+    .flatMap(({ firstSignSec }) => formatOptionalDuration(firstSignSec) ?? [])
+    .slice(-LISTED_FIRST_SIGN_COUNT);
   const askedSign = SIGNS.find(sign =>
     matchesWords(SIGN_PATTERNS[sign], queryText),
   );
@@ -93,6 +99,7 @@ export function buildPatternFacts(
     lastHardSession:
       lastHardSession &&
       describeSession(lastHardSession, dog.name, currentDate),
+    firstSignTimes: firstSignTimes.length > 1 && formatList(firstSignTimes),
     lastHardDay:
       lastHardSession && formatDay(lastHardSession.date, currentDate),
     notes: quoteNotes(annotatedSessions.slice(-QUOTED_NOTE_COUNT), context),

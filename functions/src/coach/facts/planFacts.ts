@@ -8,7 +8,6 @@ import {
   getCue,
   getPlanTarget,
   getRepetitionCount,
-  MAX_PREDEPARTURE_LEVEL,
   toTimestamp,
   type Plan,
   type SessionTarget,
@@ -103,9 +102,9 @@ export function buildPlanFacts(context: CoachContext): Facts {
     targetIfCalm: formatTarget(getPlanTarget(previewCalmPlan(context, target))),
     isPlanLonger: changeSec !== undefined && changeSec > 0,
     isPlanShorter: changeSec !== undefined && changeSec < 0,
-    level: level?.toString(),
+    level: level !== undefined && String(plan.predepartureLevel),
+    targetLevel: level?.toString(),
     cue: level !== undefined && getCue(level).title.toLowerCase(),
     cueInstruction: level !== undefined && getCue(level).instruction,
-    isLastLevel: level === MAX_PREDEPARTURE_LEVEL,
   };
 }

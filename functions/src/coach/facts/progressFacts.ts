@@ -5,6 +5,7 @@ import {
   formatCount,
   formatDuration,
   type Insights,
+  type Totals,
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { getRecommendedTarget } from './planFacts';
@@ -20,6 +21,7 @@ import {
 
 const MIN_TREND_SESSION_COUNT = 3;
 const LATEST_SESSION_COUNT = 6;
+const FREQUENT_SIGN_COUNT = 4;
 const LONG_BREAK_DAY_COUNT = 7;
 
 type ProgressStatus = 'tooEarly' | 'improving' | 'flat' | 'declining';
@@ -48,7 +50,20 @@ function countLevelsGained({ plan, insights }: CoachContext): number {
   );
 }
 
-function getProgressStatus(context: CoachContext): ProgressStatus {
+function computeLatestTotals({ countedSessions }: CoachContext): Totals {
+  return computeTotals(countedSessions.slice(-LATEST_SESSION_COUNT));
+}
+
+/** A run of mild results stops the plan, even when the first-sign times happen to rise. */
+function hasFrequentSigns(context: CoachContext): boolean {
+  const { sessionCount, calmCount } = computeLatestTotals(context);
+  return (
+    sessionCount - calmCount >= FREQUENT_SIGN_COUNT &&
+    context.insights.latestSession?.outcome !== 'calm'
+  );
+}
+
+export function getProgressStatus(context: CoachContext): ProgressStatus {
   const { trend, levelTrend, plateau, totals } = context.insights;
   const direction =
     trend?.direction ??
@@ -59,7 +74,9 @@ function getProgressStatus(context: CoachContext): ProgressStatus {
   if (!direction || totals.sessionCount < MIN_TREND_SESSION_COUNT) {
     return 'tooEarly';
   }
-  return plateau ? 'flat' : direction;
+  return plateau || (direction === 'improving' && hasFrequentSigns(context))
+    ? 'flat'
+    : direction;
 }
 
 function describeTrend(context: CoachContext): string | undefined {
@@ -135,9 +152,7 @@ export function buildProgressFacts(context: CoachContext): Facts {
   const { totals, latestSession, currentSetback, weeklySummary } = insights;
   const status = getProgressStatus(context);
   const [firstSession] = countedSessions;
-  const latestTotals = computeTotals(
-    countedSessions.slice(-LATEST_SESSION_COUNT),
-  );
+  const latestTotals = computeLatestTotals(context);
   const breakDayCount = countDaysBetween(
     latestSession?.date ?? currentDate,
     currentDate,
@@ -152,6 +167,7 @@ export function buildProgressFacts(context: CoachContext): Facts {
     latestSignShare:
       latestTotals.sessionCount > 1 &&
       `${latestTotals.sessionCount - latestTotals.calmCount} of the last ${latestTotals.sessionCount} sessions`,
+    hasFrequentSigns: hasFrequentSigns(context),
     isAlwaysCalm: hasSessions && totals.calmCount === totals.sessionCount,
     firstDay: firstSession && formatDay(firstSession.date, currentDate),
     streak: streakDayCount > 1 && formatCount(streakDayCount, 'training day'),

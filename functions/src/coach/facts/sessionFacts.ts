@@ -126,6 +126,9 @@ function buildPeriodFacts(
 export function buildSessionFacts(context: CoachContext, query: Query): Facts {
   const { dog, countedSessions, currentDate } = context;
   const session = findAskedSession(context, query);
+  const distressedSession = countedSessions.findLast(
+    ({ outcome }) => outcome === 'distressed',
+  );
   const date = session?.date ?? query.period?.firstDate ?? currentDate;
   const earlierSession = countedSessions.findLast(
     earlier => earlier.date < date,
@@ -141,6 +144,9 @@ export function buildSessionFacts(context: CoachContext, query: Query): Facts {
       session && session.id === context.insights.bestTime?.session.id,
     sessionEffect: session && describePlanEffect(session, context),
     laterSessions: session && describeLaterSessions(session, context),
+    lastStepBack:
+      distressedSession &&
+      `${describeSession(distressedSession, dog.name, currentDate)} ${describePlanEffect(distressedSession, context)}`,
     earlierSession:
       earlierSession && describeSession(earlierSession, dog.name, currentDate),
   };

@@ -42,9 +42,9 @@ export const ABSENCE_GUIDANCE = {
         step: 'Book one trial day this week, and find one backup person.',
       },
       comfortableDuration: {
-        lead: '[isAskedComfortable] That should be fine. {name} is comfortable for about {comfortableTime} at the moment.',
+        lead: '[isAskedComfortable !isAskedOverLimit !followsRedFlag] That should be fine. {name} is comfortable for about {comfortableTime} at the moment.',
         detail: [
-          '[!wasLastCalm] The last session had some signs, though, so stay close.',
+          '[!wasLastCalm] The last session wasn’t calm, though, so stay close.',
           '[isPuppy] Fit in a potty break first.',
         ],
         step: 'Leave the way you do in practice, keep the camera on, and head back if you see worry.',
@@ -53,12 +53,13 @@ export const ABSENCE_GUIDANCE = {
       },
       longDuration: {
         verdict: [
-          '[asksYesOrNo isAskedNear] Almost.',
-          '[asksYesOrNo hasSessions !isAskedOverLimit !needsVet] I wouldn’t yet.',
+          '[asksYesOrNo canTrain isAskedNear !isAskedOverLimit] Almost.',
+          '[asksYesOrNo hasSessions !isAskedOverLimit canTrain] I wouldn’t yet.',
         ],
         lead: [
           '[isAskedOverLimit isAskedEstimated] That means about {asked} away, which is too long for {name} to be alone. Even after training, {limit} is the most I’d advise.',
           '[isAskedOverLimit] {Asked} is too long for {name} to be alone. Even after training, {limit} is the most I’d advise.',
+          '[followsRedFlag asked] After what you told me earlier, I wouldn’t leave {name} alone until you’ve spoken to a vet.',
           '[needsVet asked] I wouldn’t leave {name} alone at all just now. There were signs in {latestSignShare}, even in practice.',
           '[isDoorPractice asked] {name} will need company for that. You’re on level {level} of 6 in door practice, so even a short real absence is likely to be frightening.',
           '[isAskedNear] {name} is comfortable for about {comfortableTime}, so {asked} is close, but I’d reach it in practice first.',
@@ -91,6 +92,11 @@ export const ABSENCE_GUIDANCE = {
     relatedTopics: ['must-leave', 'one-person-attachment', 'forecast'],
     guideId: 'realAbsences',
     answers: {
+      car: {
+        pattern: /(in|into) (the|my) car/,
+        lead: 'Taking {name} along is a good idea when someone can stay with them. Please don’t leave them alone in a parked car, which can get dangerously hot or cold within minutes.',
+        step: 'Look for dog-friendly stores and curbside pickup, or bring a friend to wait with them.',
+      },
       cost: {
         pattern:
           /afford|expensive|cost|cheap|money|budget|find|ask (my )?friends/,
@@ -105,7 +111,8 @@ export const ABSENCE_GUIDANCE = {
         step: 'Until then, choose someone who can stay, or who can have them over.',
       },
       dependence: {
-        pattern: /worse|depend|count as|set (him|her|us) back|undo|hurt|crutch/,
+        pattern:
+          /worse|depend|count as|set (him|her|us) back|undo|hurt|crutch|set back/,
         lead: 'Company won’t make {name} more dependent or set you back. It doesn’t teach being alone either. It keeps fear from being rehearsed, so that the sessions can do the teaching.',
         step: 'Keep training about five days a week, and let them unwind at home before a session.',
       },
@@ -126,6 +133,7 @@ export const ABSENCE_GUIDANCE = {
         step: 'Do a short trial first, and make sure your helper knows not to step out, even briefly.',
       },
     },
+    detail: [...CURRENT_ABILITY],
     reason:
       'Training tells {name} that being alone is safe, and a long absence says the opposite. With cover in place, the only absences they meet are ones they can handle.',
     more: 'Build a bench of three or four people for {name}, so one cancellation isn’t a crisis. Give each the same short note: never left alone, no scolding, and your vet’s number.',
@@ -140,7 +148,7 @@ export const ABSENCE_GUIDANCE = {
     answers: {
       currentLimit: {
         pattern:
-          /right now|at the moment|currently|today|for now|safely|how long can i leave/,
+          /right now|at the moment|currently|today|for now|safely|how long can i leave|now\b/,
         lead: CURRENT_ABILITY,
         detail:
           'Even once training is done, {limit} at a stretch is the most I’d advise.',
@@ -173,7 +181,7 @@ export const ABSENCE_GUIDANCE = {
     answers: {
       landlord: {
         pattern:
-          /landlord|evict|lease|letting|hoa|council|manage(r|ment)|lose (our|my)|warning|formal/,
+          /landlord|evict|lease|letting|hoa|council|manage(r|ment)|lose (our|my)|warning|formal|kicked out|fine me|animal control|freeholder/,
         lead: 'That’s stressful, and a prompt written reply helps most. Say that {name} is in daily training for separation distress and that you’re arranging company so the noise stops now. Keep copies, and get local tenant advice if your home is at risk.',
         detail: '[!needsVet] You can point to {sessionCount} on record.',
         step: 'Settings has a note for a neighbor or landlord that you can edit and send today.',
@@ -185,7 +193,7 @@ export const ABSENCE_GUIDANCE = {
         step: 'Let them know why you’ll be going in and out, and close the door softly.',
       },
       general: {
-        lead: 'Talk to them early and kindly. Say you’re sorry about the noise, that {name} is frightened when alone, and that you’re training every day. People are far more patient when they know there’s a plan.',
+        lead: 'Talk to them early and kindly. Say you’re sorry about the noise, that {name} is frightened when alone, and that you’re training daily and arranging company for longer absences. People are far more patient when there’s a plan.',
         detail: [
           '[isImproving] You have real progress to share. {trend}',
           'You can tell them you’ve already done {sessionCount}.',
@@ -193,6 +201,9 @@ export const ABSENCE_GUIDANCE = {
         step: 'Send the note for a neighbor from Settings, with your number so they can text you if they hear anything.',
       },
     },
+    detail: [
+      '[isVocal !hasSessions] The noise should stop as soon as they’re no longer left to panic.',
+    ],
     reason:
       'Most complaints escalate because people feel ignored, or worry about the dog. Once they know you’re helping {name}, neighbors often become allies, and sometimes sitters.',
     more: 'The quickest way to stop the noise is company for {name} during real absences. It also helps to settle them away from shared walls, with a fan running. Send a short update every couple of weeks.',

@@ -4,8 +4,9 @@ const SCOPE_TEXT =
   'I can explain {name}’s plan, look back at any session, spot patterns, estimate when you’ll reach a time, and help with things like crates, sitters and neighbors.';
 
 const NEXT_SESSION_REMINDERS = [
-  '[needsVet] The most useful next step is still a word with your vet.',
-  '[!needsVet] Next up is {target} {when}.',
+  '[followsCrisis] Please do reach out to someone today. You come first.',
+  '[!canTrain] The most useful next step is still a word with your vet.',
+  'Next up is {target} {when}.',
 ];
 
 export const APP_GUIDANCE = {
@@ -21,7 +22,7 @@ export const APP_GUIDANCE = {
         step: 'Cancel any subscription separately, in your phone’s app store.',
       },
       reminder: {
-        pattern: /remind|notif|alert/,
+        pattern: /remind|notif|alert|pings/,
         lead: 'Open Settings and use Daily reminder to change the time or turn it off. Pick an hour when {name} is usually relaxed.',
         step: 'If reminders don’t arrive, allow notifications for Doorstep in your phone’s settings.',
       },
@@ -31,7 +32,7 @@ export const APP_GUIDANCE = {
         lead: 'Save your spreadsheet as CSV, then choose Import a spreadsheet in Settings. You’ll see the rows, and the plan they give {name}, before anything is saved.',
       },
       exportHistory: {
-        pattern: /export|csv|download|print|vet|trainer|back ?up/,
+        pattern: /export|csv|download|print|vet|trainer|back ?up|data out/,
         lead: 'In Settings, Export as CSV shares {name}’s whole history as a spreadsheet. There’s also a short summary for the vet, which is easier to read at an appointment.',
       },
       goal: {
@@ -41,17 +42,28 @@ export const APP_GUIDANCE = {
       },
       otherDevice: {
         pattern:
-          /partner|husband|wife|(another|new|their|second|two) phones?|log ?in\b|sign in|sync|offline|internet/,
+          /partner|husband|wife|(another|new|their|second|two) phones?|log ?in\b|sign in|sync|offline|internet|signal|unsynced/,
         lead: 'Sign in with the same Apple account on any phone, and {name}’s history appears there. Sessions and logs work offline and sync later. Only the coach and clips need a connection.',
+      },
+      cannotStart: {
+        pattern: /(wont|cant|cannot) .{0,12}start|start button/,
+        lead: [
+          '[isDoneToday] {name} has already had today’s session, and the limit is one a day. Start will work again tomorrow.',
+          'Start is on Today. It allows one session a day for {name}, and needs an active subscription after the first.',
+        ],
+      },
+      malfunction: {
+        pattern: /crash|froze|freez|bug|glitch/,
+        lead: 'I’m sorry about that. Close and reopen the app. {name}’s sessions are saved on your phone as you go, and Today will offer to resume or log one that was interrupted.',
       },
       dogs: {
         pattern:
-          /dogs|(another|other|second|new|add a|delete a|remove a) dog|name|age\b|profile|symptoms|switch/,
+          /dogs|(another|other|second|new|add a|delete a|remove a) dog|name|age\b|profile|symptoms|switch|active dog/,
         lead: 'Your dogs are listed in Settings. From there you can edit {name}’s details, add another dog or switch between them. Each has a separate plan and history.',
       },
       editSession: {
         pattern:
-          /edit|wrong|mistake|accident|correct|change|delete|remove|undo|fix/,
+          /edit|wrong|mistake|accident|correct|change|delete|remove|undo|fix|add a note/,
         lead: 'Open Progress, tap the session under History, and choose Edit or Delete. {name}’s plan is worked out again right away from the corrected history.',
       },
       history: {
@@ -102,21 +114,23 @@ export const APP_GUIDANCE = {
     relatedTopics: ['progress-summary', 'next-session', 'pattern'],
     isRepeatable: true,
     answers: {
+      thanks: {
+        pattern: /thank|thx|ty\b|cheers|appreciate|very kind|helpful|the best/,
+        lead: 'You’re welcome. {name} is lucky to have someone who takes this much care.',
+        step: NEXT_SESSION_REMINDERS,
+      },
       identity: {
-        pattern: /are you|who (are|is|am)|robot|bot\b|human|real person/,
+        pattern:
+          /(?<!what |how )are you|who (are|is|am|made)|your name|robot|bot\b|human|a person|real person/,
         lead: 'I’m Doorstep’s automated coach, so I’m not a person or a vet. I work from {name}’s profile, the sessions you log, and established guidance on separation anxiety.',
         step: 'For anything medical, your vet is the one to ask.',
       },
       abilities: {
-        pattern: /what (can|do|sort|kind)|how do you know|help/,
+        pattern:
+          /what (can|do|sort|kind)|how do you know|help|able to|remember/,
         lead: SCOPE_TEXT,
         detail:
           'It all comes from the profile and the {sessionCount} you’ve logged.',
-      },
-      thanks: {
-        pattern: /thank|thx|ty\b|cheers|appreciate|kind|helpful/,
-        lead: 'You’re welcome. {name} is lucky to have someone who takes this much care.',
-        step: NEXT_SESSION_REMINDERS,
       },
       celebration: {
         pattern: /yay|did it|proud|woo|so happy|nailed/,
@@ -126,8 +140,13 @@ export const APP_GUIDANCE = {
         ],
         step: NEXT_SESSION_REMINDERS,
       },
+      farewell: {
+        pattern: /bye|goodbye|good night|speak soon|see you/,
+        lead: 'Take care, both of you. I’ll be here after {name}’s next session.',
+      },
       greeting: {
-        pattern: /hi\b|hiya|hello|hey|good (morning|afternoon|evening)|morning/,
+        pattern:
+          /hi\b|hiya|hello|hey|good (morning|afternoon|evening)|morning|how are you/,
         lead: [
           'Hello! {lastSession}',
           'Hello! I’m here to help {name} learn that being home alone is safe.',

@@ -9,17 +9,21 @@ export const UNCLEAR_TEXTS = [
 ];
 
 export const VET_STEPS = [
+  '[followsRedFlag] Given what you told me earlier, hold off on sessions until you’ve spoken to a vet.',
   '[needsVet] Please book a vet check before you ask for more time alone.',
   '[needsVet] Until a vet has had a look, keep any practice very easy, or rest.',
+  '[needsVet] A checkup comes first, and the summary in Settings will help your vet.',
 ];
 
 /** For answers whose next step is the next session. */
 export const SESSION_STEPS = [
   ...VET_STEPS,
-  '[!hasSessions] Start with {target} {when}, and log what you see.',
-  '[hasSessions !needsVet] Aim for {target} {when}, and stop early if you see any worry.',
-  '[!needsVet !isDoorPractice] All you need {when} is one calm absence of {target}.',
-  '[!needsVet isDoorPractice] All you need {when} is one calm, boring session at level {level}.',
+  '[canTrain !hasSessions] Start with {target} {when}, and log what you see.',
+  '[canTrain hasSessions] Aim for {target} {when}, and stop early if you see any worry.',
+  '[canTrain !isDoorPractice] All you need {when} is one calm absence of {target}.',
+  '[canTrain] All you need {when} is one calm, boring session at level {targetLevel}.',
+  '[canTrain] Choose a sleepy moment for {when}’s session.',
+  '[canTrain] Add a short note to {when}’s session, so we have more to go on.',
 ];
 
 export const CURRENT_ABILITY = [

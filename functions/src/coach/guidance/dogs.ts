@@ -8,7 +8,8 @@ export const DOG_GUIDANCE = {
     guideId: 'puppy',
     answers: {
       otherAge: {
-        lead: '[!isPuppy] Puppies follow the same small steps, with more potty breaks and two hours alone at most. {name}’s profile isn’t set to puppy, so the plan doesn’t apply that limit.',
+        lead: '[!isPuppy] Puppies don’t reliably grow out of this, so they follow the same small steps, with more potty breaks and two hours alone at most. {name}’s profile isn’t set to puppy, so the plan doesn’t apply that limit.',
+        detail: CURRENT_ABILITY,
         step: 'If they’re under a year old, change the age in Settings. A new puppy can have a profile of their own.',
       },
       limit: {
@@ -119,7 +120,7 @@ export const DOG_GUIDANCE = {
     relatedTopics: ['reading-signs', 'professional-help', 'must-leave'],
     answers: {
       pads: {
-        pattern: /pads?\b|diaper|napp(y|ies)|clean|smell/,
+        pattern: /pads?\b|diaper|napp(y|ies)|clean|smell|water/,
         lead: 'Pads can protect the floor, and an enzyme cleaner removes the smell that draws {name} back. Neither treats the cause, if the cause is fear.',
         step: 'Give a potty break right before you leave, and never hold back water.',
       },
@@ -160,6 +161,12 @@ export const DOG_GUIDANCE = {
         lead: 'Damage around doors and windows usually means {name} was trying to get to you. That’s panic, and it stops when absences end before the fear starts. A scratch guard saves the door in the meantime.',
         detail: CURRENT_ABILITY,
         step: 'Check their nails, paws and teeth, see a vet about any injury, and arrange company for longer absences.',
+      },
+      belongings: {
+        pattern: /smell|my (shoes|clothes|stuff|things|pillow)|remote/,
+        lead: 'Things that smell of you are comforting, so a worried dog seeks them out and chews to cope. {name} isn’t taking revenge.',
+        detail: CURRENT_ABILITY,
+        step: 'Put shoes, laundry and remotes out of reach, and arrange company for longer absences.',
       },
       general: {
         lead: 'Chewing and digging are how some dogs cope with fear, so the fix is to keep {name}’s time alone short enough that it never starts. Scolding or crating would leave the fear in place.',

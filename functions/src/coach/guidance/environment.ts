@@ -7,11 +7,16 @@ export const ENVIRONMENT_GUIDANCE = {
     answers: {
       escaping: {
         pattern:
-          /broke|break(s|ing)? out|escap|bent|bend|bars|panic|hates|freak|got out|scream|goes (nuts|crazy)/,
+          /broke|break(s|ing)? out|escap|bent|bend|bars|panic|hates|freak|got out|scream|goes (nuts|crazy)|messes|drools|soils/,
         lead: 'Please stop shutting {name} in the crate when you leave. Fighting to get out is panic, and a stronger crate only raises the risk of broken teeth and nails.',
         detail:
           'Check their mouth and paws, and see a vet if anything looks sore.',
         step: 'Try the next session in a dog-proofed room, with the crate door open, and keep it short.',
+      },
+      outdoors: {
+        pattern: /yard|garden|outside|outdoors|balcony|garage/,
+        lead: 'Keep {name} indoors. Being outside is still being alone, and a frightened dog can dig, climb or jump their way into real danger.',
+        step: 'Use the room where they usually nap, with the windows shut.',
       },
       likesCrate: {
         pattern: /loves|likes|sleeps in|at night|door open|happy in|fine in/,
@@ -20,7 +25,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       room: {
         pattern:
-          /room|where|loose|roam|free|space|gate|pen\b|playpen|kitchen|run of/,
+          /room|where|loose|roam|free|space|gate|pen\b|playpen|kitchen|run of|bedroom|access|whole (flat|house|apartment)/,
         question: 'Which room should I leave my dog in?',
         lead: 'Choose where {name} already relaxes when you’re home, often the living room or bedroom. Many dogs do better with more space, and a baby gate is easier to accept than a closed door.',
         detail: [
@@ -41,6 +46,9 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'Try the next session in a dog-proofed room, and compare on camera.',
       },
     },
+    detail: [
+      'Let the {mainSign} be your guide: less of it means the setup suits them.',
+    ],
     reason:
       'A crate limits what {name} can do, but doesn’t change how they feel. Many dogs who fear being alone also fear being trapped, so you’d be working on two fears at once.',
     more: 'To dog-proof for {name}, put away cords, trash, medicines and food bags, shut the windows, and take off any collar that could snag. Leave water and a favorite bed.',
@@ -54,7 +62,7 @@ export const ENVIRONMENT_GUIDANCE = {
     answers: {
       ignoresFood: {
         pattern:
-          /ignor|(wont|doesnt|didnt|not|never) (even )?(touch|eat|interest|take)|untouched|until i (get|come|m)|refus/,
+          /ignor|(wont|doesnt|didnt|not|never) (even )?(touch|eat|interest|take)|untouched|until i (get|come|m)|refus|wont (even )?(go near|look|sniff)/,
         question: 'What if the Kong is ignored until I get back?',
         lead: 'Leaving a favorite treat until you’re back usually means {name} was too worried to eat. A tastier one won’t fix that, but a shorter absence will.',
         detail:
@@ -65,6 +73,16 @@ export const ENVIRONMENT_GUIDANCE = {
         pattern: /empty|runs? out|finish|(is|its) gone|as soon as|once the/,
         lead: 'That tells us the food is distracting {name}, and the worry is still there underneath. The real calm time is what they can do without it.',
         step: 'Practice without food, and be ready to come back much sooner at first.',
+      },
+      becameCue: {
+        pattern: /(sees|see) the|worried when|knows im|predict|hides/,
+        lead: 'The food has become a warning to {name} that you’re about to leave. That’s common when it only ever appears at the door.',
+        step: 'Leave it out of sessions, and offer it at quiet times when you’re staying home.',
+      },
+      safety: {
+        pattern: /safe|chok|bones?\b|rawhide|antler|bully|pigs ear/,
+        lead: 'I wouldn’t leave {name} alone with a bone, rawhide or anything that can break into pieces. A worried dog may gulp, and you won’t be there if they choke.',
+        step: 'Keep those for when you can watch, and run sessions without food.',
       },
       general: {
         lead: 'I’d run {name}’s sessions without food or chews. They can help in mild cases, but often the worry just starts when the food runs out, and the toy can become a sign that you’re leaving.',
@@ -77,6 +95,9 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'Give food toys while you’re home, at times that have nothing to do with leaving.',
       },
     },
+    detail: [
+      'Watch whether {mainSign} starts when the food loses their interest.',
+    ],
     reason:
       'We want {name} to notice you’ve gone and find that it’s fine. A dog with their head in a toy may not notice until it’s empty, and then they’re suddenly alone.',
     more: 'Food toys can come back once {name} is relaxed for long stretches, as something to do. Choose a sturdy rubber one in the right size, and try it several times while you watch.',
@@ -113,6 +134,9 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'Leave about 20 minutes to wind down before you start {target}.',
       },
     },
+    detail: [
+      'If the {mainSign} tends to follow busy days, put that in your notes.',
+    ],
     reason:
       'Tired and calm are different things. Sniffing and chewing bring {name}’s arousal down, while chasing pushes it up, and worry takes hold faster in a dog who is already keyed up.',
     more: 'Scatter feeding, a snuffle mat or a few minutes of easy tricks are all good for {name}. Note what you did before each session, and see which days go best.',
@@ -131,7 +155,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       outsideSounds: {
         pattern:
-          /hall|elevator|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears/,
+          /hall|elevator|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound/,
         lead: 'Sudden sounds can tip {name} over when they’re already a little on edge. Mask them with a fan or white noise near the door, and ask for deliveries without the bell.',
         detail: '{noiseNote}',
         step: 'Train at quiet times for now, and skip storm or firework days. If noises scare them when you’re home too, tell your vet.',
@@ -142,6 +166,10 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'Play it when you’re home too, so it doesn’t become a sign that you’re leaving.',
       },
     },
+    detail: [
+      '[isVocal] Softening outside sounds may also mean less noise for the neighbors.',
+      '[hasCueOnset] With a dog who watches you get ready, make any change well before you head for the door.',
+    ],
     reason:
       'In a silent home every footstep stands out, and {name} may think each one is you. Steady sound smooths that over. It doesn’t touch the fear itself, so expect a small effect.',
     more: 'Keep it at conversation volume, and switch it on well before you leave. Make sure {name} can move away from it.',
@@ -155,10 +183,27 @@ export const ENVIRONMENT_GUIDANCE = {
     guideId: 'camera',
     answers: {
       talking: {
-        pattern: /talk|speak|voice|two way|toss|dispens/,
+        pattern:
+          /talk|speak|voice|two way|toss|dispens|through the (furbo|ring|camera)/,
         question: 'Should I talk through the camera?',
         lead: 'I’d keep your microphone muted. Hearing you without finding you confuses many dogs, and can start {name} searching just as they were settling.',
         step: 'If they need reassurance, go back in. That’s the sign to end the absence.',
+      },
+      checkingOften: {
+        pattern: /(stop|keep|constantly|obsessively) (check|watch)/,
+        lead: 'Watching {name} struggle is hard, and many owners end up glued to the screen. The camera has one job, which is telling you when to end a session.',
+        step: 'When someone else is with them, turn it off and ask for one reassuring text instead.',
+      },
+      clipReading: {
+        pattern: /ai\b|reading|suggest|accurate/,
+        lead: 'The clip reading listens for barking, howling and whining, and looks for restless movement. It can miss quiet signs in {name}, like lip licking or freezing, so it’s only a suggestion.',
+        step: 'If it disagrees with what you saw, log your own answer.',
+      },
+      troubleshooting: {
+        pattern:
+          /upload|wont (pair|connect|link)|not (work|connect|show)|didnt record|lost/,
+        lead: 'Check that both phones are online and signed in to the same account, with the monitor screen open and camera access allowed. A clip of {name} that didn’t upload stays on that phone and is retried.',
+        step: 'You can log the session without waiting for it.',
       },
       placement: {
         pattern: /where|point|angle|position|place|more than one/,
@@ -167,7 +212,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       necessity: {
         pattern:
-          /need|have to|without|(dont|do not) have|no camera|every session/,
+          /need|have to|without|(dont|do not) have|no camera|every session|dont own/,
         lead: 'You need some way to see {name}, because the earliest signs are silent. It needn’t cost anything: a laptop on a muted video call to your phone works well.',
         detail:
           '[isDoorPractice] During door practice you can mostly watch in person, so you have time to set one up.',
@@ -184,6 +229,7 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'Plug it in and aim it at the door, with their resting spot in view.',
       },
     },
+    detail: ['The main thing to catch is how the {mainSign} begins.'],
     reason:
       'From outside the door you’d only hear the loud signs. A camera shows the quiet ones, like pacing and lip licking, so you can be back before {name} is really upset.',
     more: 'Rewatch the moments before {name}’s first sign, and you’ll learn their early tells. Clips are also the most useful thing you can show a vet or trainer.',

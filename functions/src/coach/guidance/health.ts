@@ -63,19 +63,19 @@ export const HEALTH_GUIDANCE = {
     answers: {
       alreadyGiven: {
         pattern:
-          /(i|we|ive|weve) (just |already |accidentally |have )*(gave|given)|too (much|many)|overdos/,
+          /(i|we|ive|weve) (just |already |accidentally |have )*(gave|given)|(had|took|ate|got) too (much|many)|overdos/,
         lead: 'If {name} has had anything that wasn’t prescribed for them, or more than was prescribed, call your vet or an animal poison line now, even if they seem fine. For a prescribed medicine, your vet is still the one to ask.',
         step: 'Have the package with you, and don’t give any more until you’ve spoken to them.',
       },
       changes: {
         pattern:
-          /stop|wean|taper|forgot|missed|double|combine|increase|come off|side effect|drowsy|groggy|zombie/,
+          /stop|wean|taper|forgot|missed|double|combine|increase|come off|side effect|(is|seems|so|very) (drowsy|sleepy)|groggy|zombie/,
         lead: 'Please call the vet who prescribed it before you change anything for {name}. Stopping suddenly, doubling up or mixing medicines can be harmful, and side effects are something they’ll want to hear about today.',
         step: 'Note what was given, when, and what you’ve seen, and have the label with you.',
       },
       dose: {
         pattern:
-          /how (much|many)|dos(e|age|ing)|mg|half|human|my own|leftover|benadryl|xanax|valium|diazepam|sedat|can i give/,
+          /how (much|many)|dos(e|age|ing)|mg|half|human|my own|leftover|benadryl|xanax|valium|diazepam|sedat|can i give|amount|(could i|to) give|knock|antihistamine|safe/,
         lead: 'I can’t give a dose or say that a medicine is safe for {name}. That depends on their weight, health and other medicines, and some human products are poisonous to dogs.',
         step: 'Please don’t give anything until you’ve asked your vet. A phone call is often enough, and there are options made for this problem.',
       },
@@ -115,6 +115,14 @@ export const HEALTH_GUIDANCE = {
         ],
         step: 'If you feel they need more than training, spend the money on a vet visit first.',
       },
+      scent: {
+        pattern:
+          /worn|hoodie|sweater|smell|scent|my (old )?(t shirt|shirt|clothes)/,
+        lead: 'Something that smells of you is free and harmless, and some dogs like to lie on it. Expect a little comfort for {name} at most.',
+        detail:
+          '[hasChewing] Skip it if there’s any chance they’d shred and swallow it.',
+        step: 'Leave it in their bed all the time, so it doesn’t become a leaving cue.',
+      },
       wraps: {
         pattern: /thunder ?(shirt|vest)|wrap|vest|shirt|pressure/,
         lead: 'A snug wrap seems to soothe some dogs, but the evidence is weak, and a dog who goes still in one isn’t always calm. Don’t leave {name} alone in it for long, because of heat and snagging.',
@@ -126,6 +134,10 @@ export const HEALTH_GUIDANCE = {
         step: 'If you try one, change nothing else for a few weeks, and see whether the log moves.',
       },
     },
+    detail: [
+      '[hasPanic] For real panic, no product like this will be enough.',
+      '[needsVet] With signs in {latestSignShare}, a checkup is the better buy.',
+    ],
     reason:
       'Most of these products have only small studies behind them, and dogs vary so much from day to day that it’s easy to see an effect that isn’t there. {name}’s log is a fairer test.',
     more: 'A worn T-shirt on {name}’s bed is free, and fine if they don’t shred fabric. Whatever you try, keep the steps the same size.',
@@ -141,6 +153,11 @@ export const HEALTH_GUIDANCE = {
     relatedTopics: ['medication', 'progress-summary', 'must-leave'],
     guideId: 'professionalHelp',
     answers: {
+      boardAndTrain: {
+        pattern: /board and train|boot ?camp|send (him|her|them) (away|to)/,
+        lead: 'I’d avoid sending {name} away to be trained. This fear is about you leaving your own home, so that’s where it has to be worked on, and you couldn’t see the methods used.',
+        step: 'Put the money toward a certified separation anxiety trainer, who coaches you by video.',
+      },
       visit: {
         pattern:
           /what (should|do|will|would) (i|we) (ask|tell|say|bring)|prepare|appointment|bring/,
@@ -158,6 +175,15 @@ export const HEALTH_GUIDANCE = {
         question: 'How do I find a qualified trainer?',
         lead: 'For {name}, look for a certified separation anxiety trainer (CSAT), who works by video, or a veterinary behaviorist, who can also diagnose and prescribe. Avoid anyone who guarantees a cure, talks about dominance or uses corrections.',
         step: 'Ask your vet for a referral, and ask any trainer what they do when a dog gets upset. The answer should be “make it easier.”',
+      },
+      trainer: {
+        pattern: /trainer|specialist/,
+        lead: [
+          '[isFlat] A specialist could well help now, since {name}’s progress has leveled off. They can spot things on video that a log can’t show.',
+          '[isImproving !profileRedFlags] {name} is improving, so a trainer is optional. One is most useful if you stall for a month, find the signs hard to read, or simply want the support.',
+        ],
+        detail: '{trend}',
+        step: 'Choose someone who specializes in separation anxiety, and keep your vet informed.',
       },
       general: {
         lead: [

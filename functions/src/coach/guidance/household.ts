@@ -9,12 +9,12 @@ export const HOUSEHOLD_GUIDANCE = {
     answers: {
       loss: {
         pattern:
-          /died|passed|put (to sleep|down)|griev|lost (our|my)|divorce|broke up|split|moved out|has left|college|deploy/,
+          /died|passed|put (to sleep|down)|griev|lost (our|my)|divorce|broke up|split|moved out|has left|college|deploy|ex left/,
         lead: 'I’m sorry. That’s a big change for you both. Dogs feel it when someone is missing, and {name} may be clingier for a few weeks. Keep meals and walks predictable, and give all the comfort you like.',
         step: 'Take a few days off, then restart with very easy sessions. Call your vet if they go off their food.',
       },
       baby: {
-        pattern: /baby|pregnan|newborn|expecting/,
+        pattern: /baby|pregnan|newborn|expecting|im due/,
         lead: 'A baby changes every routine {name} relies on, so a dip is normal. Bring in new walk times, gates and helpers gradually, ahead of time if you can.',
         detail: 'Three easy sessions a week is enough to hold on to progress.',
         step: 'Line up someone who can take them at short notice.',
@@ -37,6 +37,11 @@ export const HOUSEHOLD_GUIDANCE = {
         step: 'Mention the change in your session notes, and come back early whenever you see worry.',
       },
     },
+    detail: [
+      '[isSenior] Older dogs often take longer to adjust.',
+      '[isRescue] A dog who has changed homes before may feel it more.',
+      'Don’t be surprised if {comfortableTime} is too much for a while.',
+    ],
     reason:
       'Dogs learn in context. {name} has learned that this door and this routine are safe, and when the picture changes, they need to check that the rule still holds.',
     more: 'Change one thing at a time for {name} where you can. Familiar bedding, the same walk times and the same goodbye phrase all help carry the learning across.',
@@ -49,7 +54,8 @@ export const HOUSEHOLD_GUIDANCE = {
     relatedTopics: ['following-at-home', 'sitters-and-daycare', 'next-session'],
     answers: {
       sharedTraining: {
-        pattern: /sessions?|train|who (leaves|should)|both|take turns|together/,
+        pattern:
+          /sessions?|train|who (leaves|should)|both|take turns|together|same person|each of us|which of us|share/,
         lead: 'Everyone {name} lives with should take a turn, because one person leaving can feel quite different from another. Whoever runs the session, the home needs to be empty for it to count as time alone.',
         detail:
           '[!isDoorPractice] With someone new, be ready to come back well before {target}.',
@@ -60,6 +66,10 @@ export const HOUSEHOLD_GUIDANCE = {
         step: 'Then practice stepping out for a few seconds while that person stays, and build up as you would for time alone.',
       },
     },
+    detail: [
+      '[isNewRescue] After only {timeSinceAdoption} at home, clinging to one person is very common.',
+      'Whoever is involved should know that {mainSign} means stop.',
+    ],
     reason:
       'To {name}, you’re the signal that everything is all right. Good, predictable time with other people lets them become that signal too, and that makes cover much easier.',
     more: 'Let {name} choose to approach, and keep it fun. It’s often easier for a dog to leave you than to be left, so start with the other person taking them for a walk.',
@@ -76,14 +86,14 @@ export const HOUSEHOLD_GUIDANCE = {
     ],
     answers: {
       nights: {
-        pattern: /night|sleep|bed/,
+        pattern: /night|sleep|bed|nite/,
         lead: 'It’s fine for {name} to sleep near you. It doesn’t cause separation anxiety, and a night spent crying behind a door is one more frightening absence.',
         detail:
           '[isPuppy] Puppies in particular settle faster with someone close.',
         step: 'If you want them elsewhere in the end, move their bed a little every few nights.',
       },
       closedDoors: {
-        pattern: /bathroom|toilet|shower|door|upstairs|basement|calls/,
+        pattern: /bathroom|toilet|shower|door|upstairs|basement|calls|loo\b/,
         lead: 'For now, let {name} come along or leave the door ajar. If a closed inside door causes worry, treat it like a tiny absence: close it for a second, open it, and build up slowly.',
         step: 'Put a comfortable bed just outside that door, and keep this practice to a minute or two a day.',
       },
@@ -97,6 +107,9 @@ export const HOUSEHOLD_GUIDANCE = {
         step: 'Put a bed where they can see you, and quietly drop a treat there whenever they choose it.',
       },
     },
+    detail: [
+      'It needs work only if you see {mainSign} when you’re out of sight.',
+    ],
     reason:
       'Independence grows out of feeling secure. When {name} trusts that you’re available, keeping track of you matters less. Shutting them out tends to make them watch harder.',
     more: 'Make it a game: settle {name} on a mat with a chew, take one step away, and come back. Work up to a moment out of sight, and always leave them free to follow.',
@@ -125,6 +138,10 @@ export const HOUSEHOLD_GUIDANCE = {
         ],
       },
     },
+    detail: [
+      '[isSenior] A newcomer can also be a lot for an older dog.',
+      '[isNewRescue] After only {timeSinceAdoption} with you, I’d avoid another big change.',
+    ],
     reason:
       'The fear is about people leaving, and another animal doesn’t replace that for {name}. A newcomer is also a big change, and you could end up with two worried pets.',
     more: 'A few dogs do relax with a companion. If {name} is clearly calmer with a borrowed dog over several sessions, fostering lets you test it properly before you commit.',

@@ -1,4 +1,4 @@
-import { SESSION_STEPS, VET_STEPS } from './commonText';
+import { CURRENT_ABILITY, SESSION_STEPS, VET_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 export const METHOD_GUIDANCE = {
@@ -7,9 +7,15 @@ export const METHOD_GUIDANCE = {
     relatedTopics: ['next-session', 'forecast', 'must-leave'],
     guideId: 'method',
     answers: {
+      threshold: {
+        pattern: /threshold/,
+        lead: 'The threshold is the point where {name} tips from coping into worry. Staying under it means you’re back before that happens, which is when the learning takes place. It shifts from day to day.',
+        detail: CURRENT_ABILITY,
+        step: SESSION_STEPS,
+      },
       evidence: {
         pattern:
-          /eviden|scien|proven|research|stud(y|ies)|(really|actually|even) work|will (it|this) work|cure|success/,
+          /eviden|scien|proven|research|stud(y|ies)|(really|actually|even) work|will (it|this) work|cure|success|proof|going to work|actually help|be fixed|really (learn|be)/,
         question: 'Is there evidence for this method?',
         lead: 'Gradual desensitization is what veterinary behaviorists and welfare groups recommend for dogs like {name}. The studies are small, but most dogs in them improved. No one can promise a cure or a date.',
         detail: '[isImproving] Your own log is the best evidence. {trend}',
@@ -53,6 +59,12 @@ export const METHOD_GUIDANCE = {
         ],
         step: 'Film the next session and show it to your vet.',
       },
+      settlesLater: {
+        pattern:
+          /then (sleeps|settles|stops|calms)|only (barks|howls|cries|whines) for/,
+        lead: 'If {name} truly relaxes after a short protest, it may be frustration or a mild case. Some dogs go quiet but stay tense, or start up again later, so it’s worth checking.',
+        step: 'Watch a recording past the point where the noise stops, and show it to your vet.',
+      },
       elsewhere: {
         pattern: /car\b|fine (in|at|when|with)/,
         lead: 'Being fine in one situation doesn’t rule it out for {name}. Many dogs cope in the car or at a certain hour, because those absences have always been short and predictable.',
@@ -84,7 +96,7 @@ export const METHOD_GUIDANCE = {
     answers: {
       spite: {
         pattern:
-          /spite|revenge|on purpose|deliberate|back at|mad\b|angry|dominat|guilty|manipulat|punishing me/,
+          /spite|revenge|on purpose|deliberate|back at|mad\b|angry|dominat|guilty|manipulat|punishing me|get even/,
         lead: '{name} isn’t getting back at you. This is closer to a panic attack than a choice, and the “guilty” look is a response to your face and voice.',
         detail:
           'The {symptoms} you described is what that fear looks like from outside.',
@@ -92,18 +104,25 @@ export const METHOD_GUIDANCE = {
       },
       affection: {
         pattern:
-          /spoil|bed\b|cuddl|coddl|babied|too much (love|attention)|couch|sofa/,
+          /spoil|bed\b|cuddl|coddl|babied|too much (love|attention)|couch|sofa|furniture|loved/,
         lead: 'Loving {name} didn’t cause this. Plenty of dogs sleep on the bed and get endless attention, and are fine alone. Being cooler toward a worried dog doesn’t make them braver.',
         step: 'Keep the cuddles, and let the daily session do the teaching.',
       },
       blame: {
         pattern:
-          /fault|blame|did (i|we)|have (i|we)|(i|we) did|because (i|we)|(i|we) (made|caused)/,
+          /fault|blame|did (i|we)|have (i|we)|(i|we) did|because (i|we)|(i|we) (made|caused)|responsible|should i have/,
         lead: 'This isn’t your fault. Dogs raised just like {name} are often fine alone. Temperament, early life and upheavals all play a part, and usually no single cause is found.',
         detail: [
           '[isRescue] Losing a home can leave a dog more sensitive, and that happened before you met.',
           'What you have done is show up for {sessionCount}.',
         ],
+        step: SESSION_STEPS,
+      },
+      genetics: {
+        pattern:
+          /genetic|breed|born|wired|inherit|hereditary|littermate|brother|sister/,
+        lead: 'Genes play a part in how easily a dog worries, but any breed can struggle, and littermates often differ. Being prone to it doesn’t mean {name} can’t learn to feel safe.',
+        detail: '[isImproving] Your log shows that. {trend}',
         step: SESSION_STEPS,
       },
       general: {
@@ -130,7 +149,7 @@ export const METHOD_GUIDANCE = {
     answers: {
       watchingDoor: {
         pattern:
-          /(star|watch|wait|sit|sat|lie|lay|lying|stand|stood)\w* .{0,16}(door|window)|wander/,
+          /(star|watch|wait|sit|sat|lie|lay|lying|stand|stood)\w* .{0,16}(door|window)|wander|eyes off|upright/,
         lead: 'Quietly waiting counts as calm if {name}’s body is loose: sitting or lying down, breathing normally, able to look away. Frozen stiff with ears pinned and eyes locked on the door is worry, even in silence.',
         detail:
           'If it tends to turn into {mainSign}, treat it as the first sign.',
@@ -138,13 +157,13 @@ export const METHOD_GUIDANCE = {
       },
       briefSign: {
         pattern:
-          /once|a (little|bit|few)|brief|then (settl|stop|lay|lie|calm|went)|and settl|one (bark|whine)|fail/,
+          /once|a (little|bit|few)|brief|then (settl|stop|lay|lie|calm|went)|and settl|one (bark|whine)|fail|couple of|single|squeak|then s?he (lay|settl)/,
         lead: 'A little worry that {name} settles from is “Mild signs.” It isn’t a failure. It tells us you found the edge, and the plan repeats that step. It’s “Distressed” when the worry keeps building or won’t stop.',
         step: 'Log when it began, so I can keep the next session under that point.',
       },
       rating: {
         pattern:
-          /mild|log (it|that|as)|(should|do) i log|count as|counts as|differen|rate|mark/,
+          /mild|log (it|that|as)|(should|do) i log|count as|counts as|differen|rate|mark|score|outcomes/,
         question: 'What counts as mild or distressed?',
         lead: 'Calm means {name} is relaxed, resting or just watching the door. Mild is a little worry that settles again, like a brief whine. Distressed is worry that keeps building or won’t stop.',
         detail:
@@ -152,7 +171,8 @@ export const METHOD_GUIDANCE = {
         step: 'When you’re torn between two, log the worse one. An easier day costs very little.',
       },
       subtleSign: {
-        pattern: /yawn|lip|pant|drool|shak|trembl|whale|paw|ears|tail|freez/,
+        pattern:
+          /yawn|lip|pant|drool|shak|trembl|whale|paw|ears|tail|freez|lick|pacing/,
         lead: 'That can be an early stress signal, and context tells you. If {name} isn’t hot, sleepy or expecting food, and it repeats or comes with a stiff body as you leave, count it as worry.',
         detail: 'It may be your warning that {mainSign} is on the way.',
         step: 'End the step there and log mild signs, or distressed if it kept building.',
@@ -170,6 +190,10 @@ export const METHOD_GUIDANCE = {
         ],
       },
     },
+    detail: [
+      '{recurringSign}',
+      'You told me about {symptoms}, so watch for what leads up to that.',
+    ],
     reason:
       'By the time a dog is barking or scratching, the fear is well under way. Catching the quiet signs lets you return while {name} is still coping, so the session stays a good experience.',
     more: 'Film {name} resting while you’re home, and use that as your picture of calm. Most dogs have their own sequence, such as head up, walk to the door, whine. Learn the first link.',

@@ -29,16 +29,40 @@ export const PACE_GUIDANCE = {
         verdict: TREND_VERDICTS,
         lead: [
           '[askedDay wasSessionHard] {session} {laterSessions}',
-          '[askedDay wasSessionHard] {session}',
+          '[askedDay wasSessionHard] {session} That’s one session, and {calmShare} have been calm.',
         ],
         detail: DIP_DETAILS,
         step: SESSION_STEPS,
         attachments: ['chart', 'askedSession'],
       },
       unloggedToday: {
-        lead: '[asksAboutToday !session hasSessions] I don’t see today’s result yet, but one hard day doesn’t undo what {name} has learned.',
+        pattern: /today|tonight|this (morning|afternoon|evening)/,
+        lead: '[!isDoneToday hasSessions] I don’t see today’s result yet, but one hard day doesn’t undo what {name} has learned.',
         detail: DIP_DETAILS,
         step: 'If it was a session, log it as it happened so the plan steps back. Then take the rest of the day off.',
+        attachments: ['chart'],
+      },
+      calmDay: {
+        pattern:
+          /(barked|howled|cried|whined|panicked|struggled|was upset) (on|yesterday|last)/,
+        verdict: TREND_VERDICTS,
+        lead: '[askedDay !wasSessionHard] That day is logged as calm: {session} One wobble wouldn’t be a slide in any case.',
+        detail: '{trend}',
+        step: 'If it happened during the session, edit it under History in Progress, so the plan knows.',
+        attachments: ['askedSession'],
+      },
+      normalDips: {
+        pattern: /normal|part of|do dogs|common|recover|erase/,
+        lead: 'Setbacks are a normal part of this, and they don’t erase what {name} has learned. The way back is a few sessions that feel too easy.',
+        detail: ['{recoveries}', '{trend}'],
+        step: SESSION_STEPS,
+        attachments: ['chart'],
+      },
+      reportedDrop: {
+        pattern: /now|suddenly|any ?more|no longer|again|is back|used to/,
+        lead: '[wasLastCalm !isDeclining] That’s discouraging, and it isn’t in the log yet: {lastSession} A sudden drop usually follows a fright, a long real absence or pain.',
+        detail: '{recoveries}',
+        step: 'Next session, come back at the first sign and log it, so the plan can step back. See your vet if it lasts.',
         attachments: ['chart'],
       },
       general: {
@@ -46,6 +70,7 @@ export const PACE_GUIDANCE = {
         lead: [
           '[!hasSessions] I have no sessions for {name} to compare yet. When a dog loses time they used to manage, look for a fright, a change at home or pain, and see your vet if it was sudden.',
           '[isDeclining] {trend} That usually means the steps got ahead of them, or something changed at home.',
+          '[hasFrequentSigns] {name} has shown signs in {latestSignShare}, so the current step is a little too hard.',
           '[!wasLastCalm] {lastSession} That’s one session, and {calmShare} have been calm.',
           '[isImproving] The log still points upward. {trend}',
           'The log doesn’t show a slide. {lastSession}',
@@ -74,6 +99,7 @@ export const PACE_GUIDANCE = {
         lead: [
           '[needsVet] This looks like more than a plateau. {name} has shown signs in {latestSignShare}.',
           '{plateau} That’s a real plateau, and it usually means the step sits right at the edge of what they can handle.',
+          '[hasFrequentSigns] {name} has shown signs in {latestSignShare}, so the plan can’t move up. The step is sitting just past what they can handle.',
           '[isImproving] It can feel that way when the steps are so small, but the log is moving. {trend}',
           '{trend} Flat stretches are common, and pushing harder rarely ends them.',
           'It’s too early to call it a plateau for {name}. The first stretch is the slowest, and I’d want two weeks without movement before changing anything.',
@@ -82,18 +108,22 @@ export const PACE_GUIDANCE = {
           '{pattern}',
           '[isImproving] At this pace, {nextMilestone} is roughly {milestoneForecast} away.',
           '[isFlat] {hardNotes}',
+          '[!isFlat !needsVet] If you do stall, two rest days and a few easier sessions usually get things moving.',
         ],
         step: [
           ...VET_STEPS,
           '[isFlat isDoorPractice] Split the hard step in half, such as touching the keys without lifting them, and rest longer in between.',
+          '[isFlat !isDoorPractice suggestionReason] Take two days off, then choose my easier {target} and build from fully calm sessions.',
           '[isFlat !isDoorPractice] Take two days off, then come back well before the usual trouble point for three sessions.',
           ...SESSION_STEPS,
         ],
         attachments: ['chart'],
       },
     },
-    reason:
+    reason: [
+      '[hasFrequentSigns] {name} has shown signs in {latestSignShare}, so each one has been practice at being a little worried. Confidence grows only from sessions that feel easy from start to finish.',
       'Dogs usually stall for one of three reasons: sessions end with a little worry, real absences undo the practice, or something hurts. Rewatch a session you logged as calm, and check that {name} really was loose and settled.',
+    ],
     more: 'Change one thing at a time for {name}: the time of day, the room, who leaves, or a sniffy walk first. Give each change three sessions, and note it in the log.',
     fallback:
       'If {name} hasn’t moved after a month of easy, regular sessions, bring in your vet. Hidden pain is common, and some dogs need medical help with anxiety before training can take hold.',
@@ -141,6 +171,16 @@ export const PACE_GUIDANCE = {
     question: 'What if we miss a few days?',
     relatedTopics: ['next-session', 'session-frequency', 'progress-summary'],
     answers: {
+      resumeTarget: {
+        pattern:
+          /same (time|duration|target|level)|carry on|(what|which) (time|target)|drop the/,
+        lead: [
+          'After {breakLength} off, I’d restart {name} at {target}. An easy first session shows you how much has stuck, without risking a scare.',
+          '[hasSessions] After just a few days off, {name} can carry on with {target}. I suggest stepping back only after a week or more.',
+        ],
+        step: 'Watch the first easy steps closely, and stop there if you see worry.',
+        attachments: ['easierTarget'],
+      },
       general: {
         lead: [
           '[!hasSessions] Nothing is lost, because {name} hasn’t started yet. Any day is a good day for the first session.',
@@ -166,6 +206,21 @@ export const PACE_GUIDANCE = {
     question: 'How often should we train?',
     relatedTopics: ['missed-days', 'next-session', 'exercise'],
     answers: {
+      stressfulDay: {
+        pattern:
+          /firework|storm|thunder|unwell|sick|stressful|vet visit|groomer|vaccin|upset stomach/,
+        lead: 'I’d skip it. On a day when {name} is already stressed or off color, even an easy step can go badly, and a rest day costs nothing.',
+        step: [
+          ...VET_STEPS,
+          'Keep them company, and pick up with {target} once they’re back to normal.',
+        ],
+      },
+      fewerDays: {
+        pattern:
+          /(twice|(two|three|four|[234]) ?(x|times|days)) (a|per) week|only (manage|train|do)/,
+        lead: 'Fewer days can still move {name} forward, only more slowly. About five a week is ideal, but a rhythm you can keep matters more.',
+        step: 'Spread the sessions out, so there are no more than two days between them.',
+      },
       twiceDaily: {
         pattern:
           /twice|(two|2|three|3|multiple|several|more|extra) (sessions|times)|second session|another|more than on|only one|split|again today/,
@@ -175,7 +230,7 @@ export const PACE_GUIDANCE = {
       },
       timeOfDay: {
         pattern:
-          /what time|time of day|same time|best time|morning|evening|night|vary|shift/,
+          /what time|time of day|same time|best time|morning|evening|night|vary|shift|same hour|(before|after) work|time we train/,
         question: 'What time of day should we train?',
         lead: 'Start with the time when {name} is naturally sleepiest, often after a walk and a meal. Once that goes well, vary it, because dogs treat a morning exit and an evening one as different things.',
         detail: [
@@ -199,6 +254,7 @@ export const PACE_GUIDANCE = {
         step: 'Choose this week’s rest days now, ideally your busiest ones.',
       },
     },
+    detail: ['You’re on a run of {streak}.'],
     reason:
       'Learning settles during rest, and stress takes time to wear off. Short, regular practice gives {name} a fresh start each time, and it’s a pace you can keep up for months.',
     more: 'Skip the session when {name} is unwell, has had a fright, or has had a big day such as a vet visit. The same goes for days when you’re rushed.',

@@ -6,6 +6,11 @@ const STEP_BACK_TEXTS = [
   '[!isDoorPractice] If {name} shows any worry, come back right away and log when it began. Mild signs repeat the time, distress shortens it, and two hard sessions in a row switch to door practice.',
 ];
 
+const PLAN_RULE_TEXTS = [
+  '[isDoorPractice] Door practice has six levels, from picking up keys to closing the door behind you. Two calm sessions move {name} up a level, mild signs repeat it, and distress goes back one.',
+  '[!isDoorPractice] After a calm absence the plan adds about 15%. Mild signs repeat the time, and distress drops it below {name}’s last calm one. I also read the longer history, and suggest less when a full step looks risky.',
+];
+
 export const PLAN_GUIDANCE = {
   'plan-reason': {
     question: 'Why is this the plan?',
@@ -17,6 +22,24 @@ export const PLAN_GUIDANCE = {
         step: VET_STEPS,
         reason:
           'One hard day is normal. Three in a row, even as the plan got easier, suggests something besides training is troubling {name}. Practicing through that would only rehearse the fear.',
+      },
+      rules: {
+        pattern:
+          /how (do|does) (you|it|the \w+|logging)|who decides|algorithm|formula/,
+        lead: PLAN_RULE_TEXTS,
+        detail: 'That’s how we got to {planTarget} for {when}.',
+        step: SESSION_STEPS,
+      },
+      notPaused: {
+        pattern: /paused/,
+        lead: '{name}’s plan isn’t paused now. It pauses after three distressed days in a row, until you confirm the vet advice on Today.',
+        step: SESSION_STEPS,
+      },
+      pastStepBack: {
+        pattern: /why did .{0,20}(drop|go down|go back|step back|get shorter)/,
+        lead: '[!wasLastDistressed lastStepBack] After a distressed session, the plan goes back below {name}’s last calm step. A scare makes even familiar steps harder for a few days, and an easy win restores trust fastest.',
+        detail: ['{lastStepBack}', 'The plan is now at {planTarget}.'],
+        step: SESSION_STEPS,
       },
       pastTarget: {
         pattern: /why (was|were|did)/,
@@ -37,17 +60,22 @@ export const PLAN_GUIDANCE = {
       },
       notShorter: {
         pattern:
-          /(go|gone|went) down|(is|got|get) (it |today |tomorrow |the \w+ )?(shorter|lower)|dropp?|reduced/,
+          /(go|gone|went) down|shorter|lower|less time|drop|reduc|shaved/,
         lead: '[isPlanLonger] The plan actually went up, to {planTarget}. {lastSession}',
-        detail:
-          'The shorter time you see is my suggestion, {target}. {suggestionReason}',
+        detail: [
+          'If you’re seeing {target}, that’s my gentler suggestion. {suggestionReason}',
+          'It steps back only after a distressed session.',
+        ],
         step: SESSION_STEPS,
         attachments: ['easierTarget'],
       },
       suggestion: {
         pattern:
           /suggest|recommend|your pick|coachs pick|two (different )?(times|targets|numbers)|which (one|time|target)/,
-        lead: 'I suggest {target} in place of the plan’s {planTarget}. {suggestionReason}',
+        lead: [
+          'I suggest level {targetLevel} in place of the plan’s level {level}. {suggestionReason}',
+          'I suggest {target} in place of the plan’s {planTarget}. {suggestionReason}',
+        ],
         detail: [
           '[!wasLastCalm] {lastSession}',
           'I count {hardSessionCount} lately, the latest {lastHardDay}.',
@@ -57,6 +85,16 @@ export const PLAN_GUIDANCE = {
           ...VET_STEPS,
           'You can choose either when you start, and the plan builds on the one you pick.',
         ],
+        attachments: ['easierTarget'],
+      },
+      stepBack: {
+        lead: '[isPlanShorter wasLastDistressed] The absence {lastDay} was too much for {name}, so the plan steps back to {planTarget}, safely under their last calm time.',
+        detail: [
+          '[suggestionReason] After a scare, even an old time can feel hard, so my own pick is a little shorter still.',
+          '{recoveries}',
+          'You did nothing wrong, and an easy win is the quickest way back.',
+        ],
+        step: SESSION_STEPS,
         attachments: ['easierTarget'],
       },
       plan: {
@@ -80,10 +118,7 @@ export const PLAN_GUIDANCE = {
     },
     reason:
       '{name} learns only from sessions that feel safe. A step that’s slightly too easy costs you a day, while one that’s too hard can cost a week, so the plan leans toward easy.',
-    more: [
-      '[isDoorPractice] Door practice has six levels, from picking up keys to closing the door behind you. Two calm sessions move {name} up a level, mild signs repeat it, and distress goes back one.',
-      '[!isDoorPractice] After a calm absence the plan adds about 15%. Mild signs repeat the time, and distress drops it below {name}’s last calm one. I also read the longer history, and suggest less when a full step looks risky.',
-    ],
+    more: PLAN_RULE_TEXTS,
     fallback: STEP_BACK_TEXTS,
   },
 
@@ -117,10 +152,10 @@ export const PLAN_GUIDANCE = {
         ],
         step: [
           ...VET_STEPS,
-          '[isPuppy] Start after a potty break, when they’re getting sleepy.',
-          'Avoid the {hardTimeOfDay} if you can, since those sessions have been harder.',
-          'Pick a quiet moment, and stop at the first hint of {mainSign}.',
-          'Pick a moment when they’re already relaxed.',
+          '[canTrain isPuppy] Start after a potty break, when they’re getting sleepy.',
+          '[canTrain] Avoid the {hardTimeOfDay} if you can, since those sessions have been harder.',
+          '[canTrain] Pick a quiet moment, and stop at the first hint of {mainSign}.',
+          '[canTrain] Pick a moment when they’re already relaxed.',
         ],
         attachments: ['easierTarget'],
       },
@@ -130,7 +165,7 @@ export const PLAN_GUIDANCE = {
       'The aim is a session so easy that {name} barely notices it. Calm repetitions are what change the feeling, and the minutes follow.',
     ],
     more: [
-      'Here’s the last step for {name}. {cueInstruction} Rest about {rest} between repetitions, and act as if nothing is happening.',
+      '{name}’s newest step is “{cue}.” {cueInstruction} Rest about {rest} between repetitions, and act as if nothing is happening.',
       '[!isDoorPractice] Set up your camera first, then leave the way you normally would. Watch {name} the whole time, tap “Mark first sign” if you see worry, and come back in quietly.',
     ],
     fallback: STEP_BACK_TEXTS,
@@ -189,17 +224,27 @@ export const PLAN_GUIDANCE = {
           /goal|in time|on (track|course)|ready|office|work|deadline|make it/,
         lead: [
           '[isGoalOutOfReach] Probably not by {goalDate}. At {name}’s recent pace, {goal} is roughly {goalForecast} away, and rushing tends to cause setbacks.',
+          '[isFlat !isGoalOverLimit !isGoalOutOfReach !isGoalReached] It’s hard to say when {name} will reach {goal}, because progress has leveled off. Have backup care ready.',
           '{goalAssessment}',
         ],
         detail: [
-          '[isImproving] The training is working, though. {trend}',
+          '[isImproving wasLastCalm] Meanwhile, the training is working. {trend}',
           ...CURRENT_ABILITY,
         ],
         step: [
           '[isGoalOutOfReach] Start arranging a sitter, daycare or friend from {goalDate}, so the date puts no pressure on either of you.',
-          '[isGoalOverLimit] List the hours you’ll be out, and put a name against each.',
+          '[isGoalOverLimit] Start arranging that cover now, and keep training toward a half day.',
           ...SESSION_STEPS,
         ],
+      },
+      deadline: {
+        lead: [
+          '[isImproving] By {deadline}, {name}’s recent pace points to somewhere between {slowMilestone} and {fastMilestone}. That’s an estimate, so plan around the low end.',
+          '[isImproving] By {deadline}, {name} might reach about {fastMilestone} if things go well. That’s an estimate, so don’t build plans on it.',
+          'I can’t yet say where {name} will be by {deadline}. Most dogs need months to reach whole hours, so I wouldn’t count on long absences by then.',
+        ],
+        detail: CURRENT_ABILITY,
+        step: 'If you’ll need to be out for longer by then, start lining up a sitter or daycare now.',
       },
       general: {
         lead: [

@@ -6,6 +6,20 @@ export const PROGRESS_GUIDANCE = {
     question: 'How are we doing overall?',
     relatedTopics: ['forecast', 'pattern', 'next-session'],
     answers: {
+      vetSummary: {
+        pattern: /vet\b|vets\b|trainer|behaviou?rist/,
+        lead: [
+          'You could say this. {trend} In all, {calmShare} have been calm.',
+          'You could say that {name} has been calm in {calmShare}.',
+        ],
+        detail: ['{recurringSign}', '{lastHardSession}'],
+        step: 'Settings has a fuller summary for the vet, ready to share.',
+      },
+      streak: {
+        pattern: /streak|in a row/,
+        lead: 'You and {name} are on a run of {streak}. A rest day or two won’t break it.',
+        step: SESSION_STEPS,
+      },
       counts: {
         pattern:
           /how many (sessions|times|days|were|have)|streak|percent|success rate/,
@@ -13,6 +27,13 @@ export const PROGRESS_GUIDANCE = {
         detail:
           'Your current run is {streak}, and a rest day or two won’t break it.',
         step: SESSION_STEPS,
+      },
+      comparedWithOthers: {
+        pattern: /normal|typical|average|other dogs|behind|should (we|s?he) be/,
+        lead: '[isImproving] There’s no normal speed, so the direction is what I’d judge by, and yours is good. {trend}',
+        detail: '{recoveries}',
+        step: SESSION_STEPS,
+        attachments: ['chart'],
       },
       comparedWithRange: {
         verdict: TREND_VERDICTS,
@@ -41,13 +62,14 @@ export const PROGRESS_GUIDANCE = {
           '[needsVet] {name} is having a hard time, with signs in {latestSignShare}. That’s more than an ordinary dip.',
           '{name} has been calm in {calmShare}, but the last one was {breakLength} ago, so the picture is out of date.',
           '{plateau} Overall, {calmShare} have been calm.',
+          '[hasFrequentSigns] Progress has stalled, because {name} has shown signs in {latestSignShare}. The current step is a little too hard.',
           '{trend} In all, {calmShare} have been calm.',
           '{name} has been calm in {calmShare} so far. A few more will show a trend.',
         ],
         detail: [
           '[needsVet] {name} managed {best} {bestDay}, so something may have changed, and pain or illness is the first thing to rule out.',
           '[isNewBest] The latest was a new best, enough time to {reachedActivity}.',
-          '[hasSessions !wasLastCalm !needsVet] {lastSession} One hard day doesn’t erase the rest.',
+          '[!hasFrequentSigns !wasLastCalm !needsVet] {lastSession} One hard day doesn’t erase the rest.',
           '[isImproving !isDoorPractice] You’re still rebuilding toward the best of {best} after the setback {setbackDay}.',
           '[isImproving isDoorPractice isNewRescue] That’s real progress for a dog who came home {timeSinceAdoption} ago.',
           '[!needsVet] {recoveries}',
@@ -78,6 +100,17 @@ export const PROGRESS_GUIDANCE = {
           '[asked] Not yet. {name}’s longest calm absence is {best}, set {bestDay}.',
         ],
         detail: 'At the recent pace, {asked} is roughly {askedForecast} away.',
+        step: SESSION_STEPS,
+        attachments: ['bestSession'],
+      },
+      newRecord: {
+        pattern: /new (record|best|pb)|beat|was (that|today|yesterday|it) /,
+        lead: [
+          '[isNewBest] Yes. {name}’s {best} {bestDay} is the longest calm absence so far.',
+          '[!isNewBest] Not this time. {name}’s best is still {best}, set {bestDay}.',
+        ],
+        detail:
+          'The next milestone is {nextMilestone}, enough to {nextActivity}.',
         step: SESSION_STEPS,
         attachments: ['bestSession'],
       },
@@ -175,9 +208,16 @@ export const PROGRESS_GUIDANCE = {
         ],
         step: 'Vary the time of day and add a short note to each session, so we have something to go on later.',
       },
+      firstSignTimes: {
+        pattern:
+          /same (minute|point|mark)|how (soon|far|long) in|when (do|does) .{0,20}(start|begin)|at what point|first signs?/,
+        lead: 'In {name}’s latest harder sessions, oldest first, the signs began at {firstSignTimes}.',
+
+        step: 'If the times bunch together, check what happens then, such as your car starting or the elevator arriving.',
+      },
       signs: {
         pattern:
-          /signs?\b|behavio|symptom|how (often|many times)|most (often|common)/,
+          /signs?\b|behavio|symptom|how (often|many times)|most (often|common)|(usually|mostly) do|do(es)? most|showing up|more (frequent|than)/,
         question: '[recurringSign] Which sign do I log most often?',
         lead: [
           '{askedSign}',
@@ -207,7 +247,7 @@ export const PROGRESS_GUIDANCE = {
       },
       timing: {
         pattern:
-          /morning|evening|afternoon|night|time of day|weekend|(which|certain|what) days?|days? of the week|\w{3,6}days\b/,
+          /morning|evening|afternoon|night|time of day|weekend|(which|certain|what) days?|days? of the week|\w{3,6}days\b|(mon|tues|wednes|thurs|fri|satur|sun)day|particular days|certain time|later|early/,
         lead: 'The log doesn’t show that the day or time matters for {name}. With {hardSessionCount} to go on, any difference could be chance.',
         detail: [
           '[needsVet] What does stand out is how recent they are: signs in {latestSignShare}.',

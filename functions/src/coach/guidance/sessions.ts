@@ -1,4 +1,4 @@
-import { VET_STEPS } from './commonText';
+import { CURRENT_ABILITY, VET_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 export const SESSION_GUIDANCE = {
@@ -14,8 +14,13 @@ export const SESSION_GUIDANCE = {
         lead: 'Going back won’t teach {name} to make a fuss. The noise comes from fear, and waiting for silence only lets the fear grow. Once the fear is gone, there’s nothing to make noise about.',
         step: 'Walk in calmly as soon as it starts, and aim to be back before that point next time.',
       },
+      retry: {
+        pattern: /try again|another go|redo|end on a/,
+        lead: 'I wouldn’t try again the same day. Stress takes hours to wear off, so {name} would start the second attempt already on edge. You don’t need to end on a success.',
+        step: 'Log it, do something relaxing together, and let the plan make the next one easier.',
+      },
       afterward: {
-        pattern: /came back|went back|ended|stopped|had to|now what|afterward/,
+        pattern: /came back|went back|ended|(i|we) stopped|had to|afterward/,
         lead: 'Ending a session early is the right call when {name} is upset. Be warm and low-key, let them settle, and don’t try again today.',
         detail: [
           '[!needsVet] {recoveries}',
@@ -32,6 +37,10 @@ export const SESSION_GUIDANCE = {
         step: 'If they can’t settle, tap “Dog distressed” and log it. The next session will be easier.',
       },
     },
+    detail: [
+      '[!needsVet] For reference, {lastHardSession}',
+      'The sign to watch for with {name} is {mainSign}.',
+    ],
     reason:
       'The training works only while {name} feels safe. Past that point, each extra second teaches that being alone really is frightening. Stopping early protects what you’ve built.',
     more: 'Once you’re back, be ordinary: a quiet hello, then sit down. It’s fine to comfort {name}. If it takes more than a few minutes for them to settle, make tomorrow a rest day.',
@@ -49,14 +58,16 @@ export const SESSION_GUIDANCE = {
         step: 'Double the rests next time. If the tension still builds, finish early and log mild signs.',
       },
       skipping: {
-        pattern: /skip|leave out|have to|need to do|necessary|matter/,
+        pattern:
+          /skip|leave out|have to|need to do|necessary|matter|really need|straight to|fewer/,
         lead: 'I’d keep them. The easy repetitions show you how {name} is feeling before the hardest step, and they make most departures uneventful.',
         detail:
           'You have {warmUps} {when}, and they drop away as the target grows.',
         step: 'If you’re short of time, take a rest day instead of rushing.',
       },
       rests: {
-        pattern: /between|rests?\b|breaks?\b|wait/,
+        pattern:
+          /between|rests?\b|breaks?\b|wait|gaps?\b|pauses?\b|before i go out again|to the next/,
         question: 'What should I do between the reps?',
         lead: [
           'Rest about {rest} between steps, or longer if {name} hasn’t settled. Do something dull, like tidying or reading, and skip play and treats.',
@@ -73,6 +84,7 @@ export const SESSION_GUIDANCE = {
         step: 'If an easy step brings worry, stop there for the day and log it.',
       },
     },
+    detail: ['Any {mainSign} between steps means they aren’t ready yet.'],
     reason:
       'Dogs spot patterns quickly. If every exit were longer than the last, {name} would learn to brace for the next. Mixed lengths and real rests keep tension from building.',
     more: 'The rest timer is only a guide, and {name} is the real clock. A sigh, lying down or losing interest in you all mean it’s fine to go on.',
@@ -87,7 +99,7 @@ export const SESSION_GUIDANCE = {
     answers: {
       levels: {
         pattern: /levels|what is door practice|whats door practice/,
-        question: '[isDoorPractice] What are the six levels?',
+        question: '[isDoorPractice] What are the levels of door practice?',
         lead: 'The six levels are keys, shoes, touching the handle, opening the door, stepping out, and closing the door behind you. Two calm sessions move {name} up, and one calm session at the last level starts timed absences.',
         step: 'You’re on level {level} {when}: “{cue}.”',
       },
@@ -100,7 +112,7 @@ export const SESSION_GUIDANCE = {
       },
       otherCues: {
         pattern:
-          /coat|jacket|bag|purse|garage|car\b|clothes|uniform|makeup|hair|laptop|lock|alarm|shower/,
+          /coat|jacket|bag|purse|garage|car\b|clothes|uniform|makeup|hair|laptop|lock|alarm|shower|backpack|glasses|hat\b|mascara|perfume/,
         lead: '{name} has learned that this predicts being left. Keep it out of your sessions for now, then add it back by itself: do it, stay home, and carry on as usual until it gets no more than a glance.',
         detail:
           '[isDoorPractice] I’d finish the six door levels first. You’re on level {level}.',
@@ -119,6 +131,10 @@ export const SESSION_GUIDANCE = {
         ],
       },
     },
+    detail: [
+      '[isDoorPractice] So far, {calmShare} went calmly.',
+      '[!isDoorPractice] You’re on timed absences now, at {target}.',
+    ],
     reason:
       'If {name} is already anxious when you reach the door, no absence is short enough to feel safe. When a cue keeps leading to nothing, it stops being a warning.',
     more: 'You’re aiming for indifference. It’s fine if {name} looks up or wanders over, while panting, whining or blocking the door means it was too much. Skip treats, which can make the cue more interesting.',
@@ -138,7 +154,7 @@ export const SESSION_GUIDANCE = {
       },
       greeting: {
         pattern:
-          /ignore|home|greet|hello|hi\b|(get|come|walk|coming|im) back|return|excited|jump|afterward/,
+          /ignore|home|greet|hello|hi\b|(get|come|walk|coming|im) back|return|excited|jump|afterward|arriv|welcome|(get|walk) in|happy to see/,
         question: 'How should I greet my dog when I get home?',
         lead: 'You don’t need to ignore {name}. Say a warm, quiet hello, then get on with something ordinary, so that coming home is pleasant and unremarkable.',
         detail:
@@ -152,6 +168,10 @@ export const SESSION_GUIDANCE = {
         step: 'Pick one phrase, like “back soon,” and use it only for absences you know they can handle.',
       },
     },
+    detail: [
+      '[isDoorPractice] Door practice is a good place to rehearse it.',
+      'You can rehearse it in the {warmUps} {when}.',
+    ],
     reason:
       'Affection doesn’t cause anxiety. We keep things low-key so there’s little contrast between you being here and being gone, and nothing for {name} to wait up for.',
     more: 'Ask everyone at home to come and go the same quiet way. If {name} is bouncy at the door, keep your hands low and your voice soft, and walk on into the room.',
@@ -183,6 +203,7 @@ export const SESSION_GUIDANCE = {
         step: 'Come back calmly, log what happened, and let the plan make it easier.',
       },
     },
+    detail: ['The {mainSign} will fade as the fear does.'],
     reason:
       '{name} isn’t choosing to panic, so there’s no choice to correct. Punishment can hide the signs you rely on while the fear grows. Veterinary behaviorists and welfare groups advise against it.',
     more: 'If a trainer suggests corrections, or says {name} needs to be shown who’s boss, find another. Look for someone who uses reward-based methods and specializes in separation anxiety.',
@@ -196,7 +217,7 @@ export const SESSION_GUIDANCE = {
     guideId: 'method',
     answers: {
       eventuallyStops: {
-        pattern: /eventually|stops? (after|on)|tire|gives? up|wear/,
+        pattern: /stops? (after|on)|tire|gives? up|wear|goes quiet/,
         lead: 'Going quiet after a long cry is usually exhaustion. {name} would still have spent that time afraid, and would start the next absence expecting the same.',
         detail: '[isImproving] Staying under the limit is working. {trend}',
         step: 'Come back at the first sign, and build from there.',
@@ -210,6 +231,7 @@ export const SESSION_GUIDANCE = {
         step: 'Keep every absence short enough that the crying never starts.',
       },
     },
+    detail: [...CURRENT_ABILITY],
     reason:
       'Ignoring works on behavior that’s meant to get something. {name}’s crying is fear, and fear doesn’t need an audience. Each long, frightening absence confirms that being alone is dangerous.',
     more: 'If people tell you you’re being soft on {name}, compare it to a fear of water: you’d start in the shallow end. Welfare groups give the same advice.',

@@ -35,6 +35,8 @@ export interface TopicGuidance extends Record<Elaboration, Templates> {
   question: Templates;
   /** The first answer that matches is used, so the last has no pattern and no condition. */
   answers: Record<string, Answer>;
+  /** Used when no `detail` of the answer applies. */
+  detail?: Templates;
   relatedTopics: readonly CoachTopic[];
   guideId?: GuideId;
   /** True when a repeated question gets the whole answer again. */

@@ -2,7 +2,7 @@ import { parseDuration } from '../query/durations';
 import { normalizeText, NUMBER_SOURCE, parseNumber } from '../query/text';
 
 const TIME_UNIT = '(?:hours?|hrs?|h|minutes?|mins?|seconds?|secs?|s)';
-const QUANTITY = `(?!an? )(?:${NUMBER_SOURCE}) ?${TIME_UNIT}\\b`;
+const QUANTITY = `(?!a second|a few)(?:${NUMBER_SOURCE}) ?${TIME_UNIT}\\b`;
 const DURATION = new RegExp(`\\b${QUANTITY}(?: ${QUANTITY})?`, 'g');
 const COUNT = new RegExp(
   `\\b(?!an? |one |a few|a couple)(${NUMBER_SOURCE}) ?(%|percent|day|week|month|year|session|absence)|\\d+(?:\\.\\d+)?`,

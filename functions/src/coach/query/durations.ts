@@ -34,7 +34,7 @@ const ACTIVITY_DURATIONS: readonly [RegExp, number][] = [
     4 * HOUR_SEC,
   ],
   [/movie|cinema|concert|party|theat(er|re)/, 3 * HOUR_SEC],
-  [/dinner|restaurant|date night|brunch/, 2 * HOUR_SEC],
+  [/dinner|for lunch|restaurant|date night|brunch/, 2 * HOUR_SEC],
   [/gym|yoga|workout/, 90 * MINUTE_SEC],
   [/grocer|supermarket|shopping|the (store|shops)|dentist|haircut/, HOUR_SEC],
   [/errand|school (run|pick)/, 30 * MINUTE_SEC],

@@ -17,11 +17,11 @@ const ELABORATION_PATTERNS: readonly [Elaboration, RegExp][] = [
   ],
   [
     'fallback',
-    /^((what )?if (that|it|this) (still )?(doesnt|does not|wont|fails|goes (badly|wrong))( work| help)?|(what )?if (not|i cant( do that)?|s?he cant( do (it|that))?)|(i|we|ive|weve) (have |already )*tried (that|it|this)( already)?.{0,30}|(that|it) (didnt|doesnt|did not|wont) (work|help)|i cant do that|thats not (possible|an option))$/,
+    /^((what )?if (that|it|this) (still )?(doesnt|does not|wont|fails|goes (badly|wrong))( work| help)?|(what )?if (not|i cant( do that)?|s?he cant( do (it|that))?)|(i |we |ive |weve |have |already )*tried (that|it|this)( already)?.{0,30}|(that|it) (didnt|doesnt|did not|wont) (work|help)|i cant do that|thats not (possible|an option))$/,
   ],
   [
     'more',
-    /^((can you )?(tell me|say) more( about (that|it|this))?|more( details?| info)?|go on|what else( can (i|we) (do|try))?|anything else( (i|we) (can|should) (do|try|know))?|any (other|more) (tips|ideas|advice)|(can you )?elaborate|how( do (i|we) do (that|it))?|like what|for example|such as|and|what (should|do|can) (i|we) do( about (it|that|this))?|now what|what)$/,
+    /^((can you )?(tell me|say) more( about (that|it|this))?|more( details?| info)?|go on|what else( can (i|we) (do|try))?|anything else( (i|we) (can|should) (do|try|know))?|any (other|more) (tips|ideas|advice)|(can you )?elaborate|how( do (i|we) do (that|it))?|like what|for example|such as|and|what (should|do|can) (i|we) do( about (it|that|this)| differently)?|now what|what)$/,
   ],
 ];
 

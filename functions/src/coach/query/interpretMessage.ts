@@ -1,7 +1,11 @@
 import type { CoachTopic, LocalDate, SafetyAssessment } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { GUIDANCE } from '../guidance';
-import { routeMessage, type RoutedQuestion } from '../routing';
+import {
+  routeMessage,
+  type MessageRoute,
+  type RoutedQuestion,
+} from '../routing';
 import { replaceDogName } from '../routing/replaceDogName';
 import type { OwnerMessage } from '../types';
 import { estimateActivityDuration, parseDuration } from './durations';
@@ -27,6 +31,20 @@ export function hasSafetyConcern(safety: SafetyAssessment): boolean {
   );
 }
 
+/** Keeps another topic beside a safety topic only when it is a separate question and nothing is urgent. */
+function selectSafetyQuestions({
+  safety,
+  questions,
+}: MessageRoute): RoutedQuestion[] {
+  const isUrgent = safety.isEmergency || safety.isOwnerInCrisis;
+  return questions.filter(
+    ({ topic, text }, index) =>
+      index === 0 ||
+      topic === 'urgent-safety' ||
+      (!isUrgent && (topic === 'medication' || text !== questions[0].text)),
+  );
+}
+
 function parseQuery(
   question: RoutedQuestion,
   dogName: string,
@@ -45,14 +63,19 @@ function parseQuery(
   };
 }
 
-/** Keeps the previous topic for an unclear question that one of its answers covers. */
-function continueTopic(query: Query, previous?: Query): Query | undefined {
-  const isCovered =
-    previous &&
-    Object.values(GUIDANCE[previous.topic].answers).some(
-      ({ pattern }) => pattern && matchesWords(pattern, query.text),
+/** Returns the previous or the routed topic for an unclear question, when one of its answers matches. */
+function findCoveringTopic(
+  query: Query,
+  previous?: Query,
+): CoachTopic | undefined {
+  return [previous?.topic ?? [], query.topic]
+    .flat()
+    .filter(topic => topic !== 'small-talk' && topic !== 'off-topic')
+    .find(topic =>
+      Object.values(GUIDANCE[topic].answers).some(
+        ({ pattern }) => pattern && matchesWords(pattern, query.text),
+      ),
     );
-  return isCovered ? { ...query, topic: previous.topic } : undefined;
 }
 
 function resolveQuery(
@@ -61,12 +84,10 @@ function resolveQuery(
   previous?: Query,
 ): Query | undefined {
   const isConfident = isRouteConfident && isTopicPlausible(query);
-  const topic = findTopicOverride(query, isConfident);
-  return (
-    resolveFollowUp(query, previous) ??
-    (topic && { ...query, topic }) ??
-    (isConfident ? query : continueTopic(query, previous))
-  );
+  const topic =
+    findTopicOverride(query, isConfident) ??
+    (isConfident ? query.topic : findCoveringTopic(query, previous));
+  return resolveFollowUp(query, previous) ?? (topic && { ...query, topic });
 }
 
 export function interpretMessage(
@@ -78,13 +99,21 @@ export function interpretMessage(
     .filter(stored => stored.role === 'coach')
     .map(reply => reply.state)
     .findLast(({ query }) => query && query.topic !== 'small-talk');
-  const queries = questions.flatMap(question => {
-    const query = { ...parseQuery(question, dog.name, currentDate), sessionId };
-    // No later rule may replace a topic that the safety rules selected.
-    return hasSafetyConcern(safety)
-      ? query
-      : (resolveQuery(query, question.isConfident, previousState?.query) ?? []);
+  const toQuery = (question: RoutedQuestion): Query => ({
+    ...parseQuery(question, dog.name, currentDate),
+    sessionId,
   });
+  // No later rule may replace a topic that the safety rules selected.
+  const queries = hasSafetyConcern(safety)
+    ? selectSafetyQuestions({ safety, questions }).map(toQuery)
+    : questions.flatMap(
+        question =>
+          resolveQuery(
+            toQuery(question),
+            question.isConfident,
+            previousState?.query,
+          ) ?? [],
+      );
   const inheritedSafety = queries[0]?.elaboration && previousState?.safety;
   return {
     safety: inheritedSafety ?? safety,

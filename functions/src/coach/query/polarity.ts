@@ -11,7 +11,7 @@ const DIRECTION_PATTERNS: readonly [TrendDirection, RegExp][] = [
   ],
   [
     'declining',
-    /backward|worse|regress|backslid|slipping|los(t|ing) |declin|square one|undone|ruined/,
+    /backward|worse|regress|backslid|slipping|los(t|ing) |declin|square one|undo|ruin/,
   ],
   ['flat', /stuck|plateau|stall/],
 ];

@@ -11,7 +11,17 @@ interface TopicOverride {
   replaces?: readonly CoachTopic[];
 }
 
-/** Routing reads words only. These rules add what a parsed reference or the app's own wording implies. */
+/** Topics about the log, which share most of their vocabulary. */
+const HISTORY_TOPICS: readonly CoachTopic[] = [
+  'progress-summary',
+  'next-session',
+  'last-session',
+  'pattern',
+  'regression',
+  'session-frequency',
+];
+
+/** Routing weighs words only. These rules add what a parsed reference or an exact phrase implies. */
 const TOPIC_OVERRIDES: readonly TopicOverride[] = [
   { topic: 'last-session', reference: 'sessionId', pattern: /this session/ },
   {
@@ -23,6 +33,34 @@ const TOPIC_OVERRIDES: readonly TopicOverride[] = [
     pattern: /(reach|hit|make|meet|on track for) (our|my|the) goal/,
   },
   { topic: 'must-leave', pattern: /plan cover/ },
+  { topic: 'departure-cues', pattern: /what are the (six |6 )?levels/ },
+  {
+    topic: 'progress-summary',
+    pattern:
+      /better or worse|worse or better|(is s?he|are we) doing (ok|well|alright)|our streak|how many sessions have/,
+    replaces: HISTORY_TOPICS,
+  },
+  {
+    topic: 'best-duration',
+    pattern: /new (record|best)/,
+    replaces: HISTORY_TOPICS,
+  },
+  { topic: 'pattern', pattern: /my notes/, replaces: HISTORY_TOPICS },
+  {
+    topic: 'regression',
+    pattern: /(ruin|undo)\w* (everything|it all|all)|going backward/,
+    replaces: HISTORY_TOPICS,
+  },
+  {
+    topic: 'session-frequency',
+    pattern: /(today|tomorrow|day) off|rest day|skip (today|tomorrow|tonight)/,
+    replaces: HISTORY_TOPICS,
+  },
+  {
+    topic: 'max-time-alone',
+    pattern:
+      /(what|how long) can (s?he (handle|manage|be left|be alone)|i leave (him|her|he))( for| alone)? (right now|now|at the moment|today)/,
+  },
   {
     topic: 'forecast',
     reference: 'durationSec',

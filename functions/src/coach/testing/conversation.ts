@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '@doorstep/core';
+import { addDays, assessSafety, countDaysBetween } from '@doorstep/core';
 import { buildDog, simulateOutcomes } from '@doorstep/core/testing';
 import { TEST_LOGINS } from '../../../../dev/server/testLogins';
 import { composeReply } from '../builtIn/composeReply';
@@ -63,4 +63,13 @@ export function startConversation(history) {
     );
     return reply;
   };
+}
+
+/** Answers `query` without routing. */
+export function composeTopicReply(context, query) {
+  return composeReply(context, {
+    safety: assessSafety(''),
+    queries: [{ text: '', ...query }],
+    nearestTopics: [],
+  });
 }
