@@ -46,8 +46,8 @@ export function LogResultScreen({
   const { control } = form;
 
   const { redFlags, isEmergency } = useMemo(
-    () => assessSafety(savedLog?.note ?? ''),
-    [savedLog],
+    () => assessSafety(savedLog?.note ?? '', dog.name),
+    [dog.name, savedLog],
   );
   const needsVetAdvice = isEmergency || redFlags.length > 0;
 

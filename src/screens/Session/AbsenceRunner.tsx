@@ -85,11 +85,12 @@ function RunnerActions({
     return (
       <>
         <Button
+          key="stepOut"
           label={`Step out for ${formatDuration(departure.durationSec)}`}
           variant={isDue ? 'heroPrimary' : 'heroOutline'}
           onPress={onAdvance}
         />
-        <Row align="stretch">
+        <Row align="stretch" isWrapping>
           <Button
             label="Finish early"
             variant="heroSecondary"
@@ -119,7 +120,7 @@ function RunnerActions({
           message={`First sign marked at ${formatTimer(run.firstSignSec)}`}
         />
       )}
-      <Row align="stretch">
+      <Row align="stretch" isWrapping>
         <Button
           label={isDue ? 'I’m back' : 'I came back'}
           variant={isDue ? 'heroPrimary' : 'heroSecondary'}
@@ -184,5 +185,5 @@ export function AbsenceRunner(props: RunnerProps): ReactElement {
 const styles = StyleSheet.create({
   body: { flexGrow: 1 },
   guidance: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1, minWidth: '48%' },
 });
