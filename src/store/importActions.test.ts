@@ -3,7 +3,7 @@ import { createMemoryKeyValueStore } from '../../dev/fakes/memoryKeyValueStore';
 import { openAccountStore } from './accountStore';
 import { saveImportedSessions } from './importActions';
 
-const SESSIONS = buildHistory(Array(120).fill({ importedAt: 1 }));
+const SESSIONS = buildHistory(Array(60).fill({ importedAt: 1 }));
 
 function createStore() {
   return openAccountStore(createMemoryKeyValueStore(), 'user-1');
@@ -18,7 +18,7 @@ it('saves every session', async () => {
 it('reports the saved count after each chunk', async () => {
   const onProgress = jest.fn();
   await saveImportedSessions(createStore(), SESSIONS, onProgress);
-  expect(onProgress.mock.calls).toEqual([[50], [100], [120]]);
+  expect(onProgress.mock.calls).toEqual([[25], [50], [60]]);
 });
 
 it('lets a timer run between chunks', async () => {
@@ -27,7 +27,7 @@ it('lets a timer run between chunks', async () => {
   await saveImportedSessions(store, SESSIONS, () =>
     setTimeout(() => observedCounts.push(store.sessions.getAllRows().length)),
   );
-  expect(observedCounts).toEqual([50, 100]);
+  expect(observedCounts).toEqual([25, 50]);
 });
 
 it('does not overwrite a session that is already stored', async () => {
@@ -36,4 +36,12 @@ it('does not overwrite a session that is already stored', async () => {
   store.sessions.saveRecords([editedSession]);
   await saveImportedSessions(store, SESSIONS, jest.fn());
   expect(store.sessions.getRecord(editedSession.id)).toEqual(editedSession);
+});
+
+it('notifies subscribers once', async () => {
+  const store = createStore();
+  const listener = jest.fn();
+  store.sessions.rows.subscribe(listener);
+  await saveImportedSessions(store, SESSIONS, jest.fn());
+  expect(listener).toHaveBeenCalledTimes(1);
 });

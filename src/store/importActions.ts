@@ -2,23 +2,26 @@ import type { Session } from '@doorstep/core';
 import type { AccountStore } from './accountStore';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-const IMPORT_CHUNK_SIZE = 50;
+const CHUNK_SIZE = 25;
 
 /**
  * Saves `sessions` in chunks. A stored id is skipped, so a retry resumes, and a
  * session that another device has since imported and edited is not overwritten.
  */
-export async function saveImportedSessions(
+export function saveImportedSessions(
   store: AccountStore,
   sessions: readonly Session[],
   onProgress: (savedCount: number) => void,
 ): Promise<void> {
-  for (let offset = 0; offset < sessions.length; offset += IMPORT_CHUNK_SIZE) {
-    await yieldToEventLoop();
-    const chunk = sessions.slice(offset, offset + IMPORT_CHUNK_SIZE);
-    store.sessions.saveRecords(
-      chunk.filter(session => !store.sessions.findRecord(session.id)),
-    );
-    onProgress(offset + chunk.length);
-  }
+  // Without the batch, every mounted screen would replay the history after each chunk.
+  return store.sessions.batchNotifications(async () => {
+    for (let offset = 0; offset < sessions.length; offset += CHUNK_SIZE) {
+      await yieldToEventLoop();
+      const chunk = sessions.slice(offset, offset + CHUNK_SIZE);
+      store.sessions.saveRecords(
+        chunk.filter(session => !store.sessions.findRecord(session.id)),
+      );
+      onProgress(offset + chunk.length);
+    }
+  });
 }

@@ -9,6 +9,7 @@ import {
 } from '@doorstep/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { ScreenIntro } from '../../components/Audience/ScreenIntro';
 import { Button, EmptyState } from '../../components/ui';
 import { VetAdviceCard } from '../../components/Vet/VetAdviceCard';
 import { formatDate } from '../../format/dates';
@@ -51,20 +52,25 @@ export function DoneStep({ dog, importedSessions }: Props): ReactElement {
     </>
   );
 
+  const confirmation = {
+    title: `${formatCount(importedSessions.length, 'session')} imported`,
+    description: `All that work counts. ${dog.name}’s plan continues at ${describePlanTarget(plan)}.`,
+  };
+
   return (
     <ImportLayout footer={footer}>
-      {noteRedFlag && (
-        <VetAdviceCard
-          dog={dog}
-          title={`About your note from ${formatDate(noteRedFlag.date, 'short')}`}
-          reason={describeRedFlag(noteRedFlag.redFlag, dog.name)}
-        />
+      {noteRedFlag ? (
+        <>
+          <ScreenIntro {...confirmation} />
+          <VetAdviceCard
+            dog={dog}
+            title={`About your note from ${formatDate(noteRedFlag.date, 'short')}`}
+            reason={describeRedFlag(noteRedFlag.redFlag, dog.name)}
+          />
+        </>
+      ) : (
+        <EmptyState pose="sleeping" {...confirmation} />
       )}
-      <EmptyState
-        pose="sleeping"
-        title={`${formatCount(importedSessions.length, 'session')} imported`}
-        description={`All that work counts. ${dog.name}’s plan continues at ${describePlanTarget(plan)}.`}
-      />
     </ImportLayout>
   );
 }

@@ -1,9 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { ScreenIntro } from '../../components/Audience/ScreenIntro';
-import { Button, EmptyState, ListGroup, ListRow } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Row,
+  Text,
+} from '../../components/ui';
 import { ExampleTable } from './ExampleTable';
 import { ImportLayout } from './ImportLayout';
 
@@ -15,38 +24,48 @@ interface Props {
   onPickFile(): void;
 }
 
+function FileErrorCard({ message }: { message: string }): ReactElement {
+  return (
+    <Card role="alert">
+      <Row gap="md">
+        <IconTile icon={CircleAlert} tone="mild" />
+        <Text role="heading" variant="cardTitle">
+          We can’t read that file yet
+        </Text>
+      </Row>
+      <Text>{message}</Text>
+    </Card>
+  );
+}
+
 export function FileStep({
   dogName,
   isBusy,
   errorMessage,
   onPickFile,
 }: Props): ReactElement {
-  if (errorMessage !== undefined && !isBusy) {
-    return (
-      <ImportLayout
-        footer={<Button label="Choose another file" onPress={onPickFile} />}
-      >
-        <EmptyState
-          title="We can’t read that file yet"
-          description={errorMessage}
-        />
-      </ImportLayout>
-    );
-  }
+  const hasError = errorMessage !== undefined && !isBusy;
+  const idleLabel = hasError ? 'Choose another file' : 'Choose a file';
+  // The key resets the scroll position, so that a new error is in view.
   return (
     <ImportLayout
+      key={errorMessage}
       footer={
         <Button
-          label={isBusy ? 'Reading your file…' : 'Choose a file'}
+          label={isBusy ? 'Reading your file…' : idleLabel}
           isLoading={isBusy}
           onPress={onPickFile}
         />
       }
     >
-      <ScreenIntro
-        title="Pick up where you left off"
-        description={`Bring in the log you already keep, and ${dogName}’s plan continues from your last session.`}
-      />
+      {hasError ? (
+        <FileErrorCard message={errorMessage} />
+      ) : (
+        <ScreenIntro
+          title="Pick up where you left off"
+          description={`Bring in the log you already keep, and ${dogName}’s plan continues from your last session.`}
+        />
+      )}
       <ExampleTable />
       <ListGroup>
         <ListRow

@@ -8,10 +8,7 @@ interface Props {
 
 export function ImportLayout({ footer, children }: Props): ReactElement {
   return (
-    <Screen
-      header={<ScreenHeader title="Import a spreadsheet" />}
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader title="Import history" />} footer={footer}>
       {children}
     </Screen>
   );

@@ -38,7 +38,13 @@ export function ResultingPlanCard({ dog, newSessions }: Props): ReactElement {
         <Text variant="label" color="onHeroSecondary">
           Next session · {SESSION_TYPE_LABELS[plan.nextSessionType]}
         </Text>
-        <Text testID="resulting-target" variant="display" color="onHero">
+        <Text
+          testID="resulting-target"
+          variant="display"
+          color="onHero"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatTarget(getPlanTarget(plan))}
         </Text>
         <Text variant="caption" color="onHeroSecondary">

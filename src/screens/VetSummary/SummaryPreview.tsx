@@ -60,7 +60,7 @@ export function SummaryPreview({
 
   return (
     <Screen
-      header={<ScreenHeader title="Summary for your vet" />}
+      header={<ScreenHeader title="Vet summary" />}
       footer={
         <Button label="Share summary" icon={Share} onPress={shareSummary} />
       }
@@ -79,7 +79,7 @@ export function SummaryPreview({
       </HeroCard>
       <TextField
         label="Anything to add? (optional)"
-        placeholder="What worries you, any medication, or recent changes at home"
+        placeholder="Worries, medication, changes at home"
         value={ownerComment}
         onChangeText={setOwnerComment}
         multiline

@@ -1,17 +1,32 @@
 import type { VetSummaryEntry, VetSummarySection } from '@doorstep/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { OUTCOME_MARKS } from '../../components/Session/outcomeIcons';
-import { IconTile, ListGroup, ListRow } from '../../components/ui';
+import { Card, Column, IconTile, Row, Text } from '../../components/ui';
+import { spacing } from '../../theme';
 
-function renderEntryIcon({
+function SummaryEntry({
+  label,
+  value,
   isRedFlag,
   outcome,
-}: VetSummaryEntry): ReactElement | undefined {
-  if (isRedFlag) {
-    return <IconTile icon={TriangleAlert} tone="distressed" />;
-  }
-  return outcome && <IconTile icon={OUTCOME_MARKS[outcome]} tone={outcome} />;
+}: VetSummaryEntry): ReactElement {
+  return (
+    <Row gap="md" align="flex-start">
+      {isRedFlag && <IconTile icon={TriangleAlert} tone="distressed" />}
+      {outcome && <IconTile icon={OUTCOME_MARKS[outcome]} tone={outcome} />}
+      <Column isFlexible>
+        <Text
+          variant={isRedFlag ? 'bodyBold' : 'label'}
+          color={isRedFlag ? 'distressed' : 'textSecondary'}
+        >
+          {label}
+        </Text>
+        <Text>{value}</Text>
+      </Column>
+    </Row>
+  );
 }
 
 export function SummarySection({
@@ -19,15 +34,17 @@ export function SummarySection({
   entries,
 }: VetSummarySection): ReactElement {
   return (
-    <ListGroup title={heading}>
+    <Card style={styles.card}>
+      <Text role="heading" variant="cardTitle">
+        {heading}
+      </Text>
       {entries.map((entry, index) => (
-        <ListRow
-          key={index}
-          leading={renderEntryIcon(entry)}
-          title={entry.label}
-          subtitle={entry.value}
-        />
+        <SummaryEntry key={index} {...entry} />
       ))}
-    </ListGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

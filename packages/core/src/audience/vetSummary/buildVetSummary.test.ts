@@ -92,10 +92,17 @@ describe('trend', () => {
     ).toContain('Declining, from 5 min to 100 s');
   });
 
+  it('does not report an improvement during repeated distress', () => {
+    const setback = { outcome: 'distressed', plannedSec: 300 };
+    expect(buildText(['calm', setback, setback, setback])).toContain(
+      'Worse lately; overall from 60 s to 5 min',
+    );
+  });
+
   it('states the levels of a dog with only door practice', () => {
     expect(
       buildText([{ predepartureLevel: 1 }, { predepartureLevel: 2 }]),
-    ).toContain('Began at level 1, now at level 2 of 6');
+    ).toContain('Level 2 of 6, from level 1');
   });
 });
 

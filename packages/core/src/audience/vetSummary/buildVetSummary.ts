@@ -107,7 +107,7 @@ export function buildVetSummary(request: VetSummaryRequest): VetSummary {
       { heading: 'Profile', entries: buildProfileEntries(request) },
       {
         heading: 'Training and trend',
-        entries: buildTrainingEntries(countedSessions, request),
+        entries: buildTrainingEntries(countedSessions, decline, request),
       },
       { heading: 'Recent sessions', entries: sessionEntries },
     ].filter(section => section.entries.length > 0),

@@ -1,11 +1,14 @@
 import { findBestTime } from '../../insights/calmTime';
 import { TREND_DAY_COUNT } from '../../insights/computeInsights';
+import type { SustainedDecline } from '../../insights/decline';
 import { filterRecentDays } from '../../insights/recentDays';
 import { findRecurringSigns } from '../../insights/recurringSigns';
 import { computeTotals } from '../../insights/totals';
 import {
   computeLevelTrend,
   computeTrend,
+  type LevelTrend,
+  type Trend,
   type TrendDirection,
 } from '../../insights/trend';
 import { SIGN_LABELS } from '../../model/labels';
@@ -20,22 +23,44 @@ const DIRECTION_LABELS: Record<TrendDirection, string> = {
   declining: 'Declining',
 };
 
+function describeCalmTrend(
+  { direction, fromSec, toSec }: Trend,
+  decline: SustainedDecline | undefined,
+): string {
+  // `direction` compares only the ends of the period, so it can hide a recent decline.
+  const label =
+    decline && direction !== 'declining'
+      ? 'Worse lately; overall'
+      : `${DIRECTION_LABELS[direction]},`;
+  return `${label} from ${formatDuration(fromSec)} to ${formatDuration(toSec)}`;
+}
+
+function describeLevelChange({
+  direction,
+  fromLevel,
+  toLevel,
+}: LevelTrend): string {
+  const level = `Level ${toLevel} of ${MAX_PREDEPARTURE_LEVEL}`;
+  return direction === 'flat' ? level : `${level}, from level ${fromLevel}`;
+}
+
 function buildTrendEntries(
   recentSessions: readonly LoggedSession[],
+  decline: SustainedDecline | undefined,
 ): VetSummaryEntry[] {
   const entries: VetSummaryEntry[] = [];
   const trend = computeTrend(recentSessions);
   if (trend) {
     entries.push({
       label: `Calm time, last ${TREND_DAY_COUNT} days`,
-      value: `${DIRECTION_LABELS[trend.direction]}, from ${formatDuration(trend.fromSec)} to ${formatDuration(trend.toSec)}`,
+      value: describeCalmTrend(trend, decline),
     });
   }
   const levelTrend = computeLevelTrend(recentSessions);
   if (levelTrend) {
     entries.push({
       label: `Departure cues, last ${TREND_DAY_COUNT} days`,
-      value: `Began at level ${levelTrend.fromLevel}, now at level ${levelTrend.toLevel} of ${MAX_PREDEPARTURE_LEVEL}`,
+      value: describeLevelChange(levelTrend),
     });
   }
   return entries;
@@ -43,6 +68,7 @@ function buildTrendEntries(
 
 export function buildTrainingEntries(
   countedSessions: readonly LoggedSession[],
+  decline: SustainedDecline | undefined,
   { currentDate, formatDate }: VetSummaryRequest,
 ): VetSummaryEntry[] {
   const [firstSession] = countedSessions;
@@ -61,6 +87,7 @@ export function buildTrainingEntries(
     },
     ...buildTrendEntries(
       filterRecentDays(countedSessions, currentDate, TREND_DAY_COUNT),
+      decline,
     ),
   ];
   const bestTime = findBestTime(countedSessions);
