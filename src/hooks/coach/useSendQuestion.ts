@@ -2,11 +2,7 @@ import { parseCoachMessage, toLocalDate } from '@doorstep/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import {
-  ApiError,
-  describeApiError,
-  type ApiErrorCode,
-} from '../../api/ApiError';
+import { ApiError, describeApiError } from '../../api/ApiError';
 import { useServices } from '../../services/Services';
 import { saveCoachMessages } from '../../store/coachMessages';
 import {

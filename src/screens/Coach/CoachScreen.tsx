@@ -35,8 +35,8 @@ function DogChat({ dog, sendQuestion }: DogChatProps): ReactElement {
   const conversation = useConversation(dog.id);
   const hasPaidAccess = usePaidAccess();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const { turns } = conversation;
-  const isEmpty = turns.length === 0;
+  const isEmpty = conversation.turns.length === 0;
+  const latestReply = conversation.turns[0]?.reply;
 
   function askQuestion(text: string): void {
     haptics.playPattern('selection');
@@ -67,12 +67,10 @@ function DogChat({ dog, sendQuestion }: DogChatProps): ReactElement {
             />
           </>
         )}
-        {!isKeyboardVisible &&
-          (hasPaidAccess ? (
-            <FollowUps {...suggestionProps} turns={turns} />
-          ) : (
-            <LockedNotice />
-          ))}
+        {!isKeyboardVisible && !hasPaidAccess && <LockedNotice />}
+        {!isKeyboardVisible && hasPaidAccess && latestReply && (
+          <FollowUps {...suggestionProps} reply={latestReply} />
+        )}
         <Composer dog={dog} onAsk={askQuestion} />
       </KeyboardAvoidingView>
     </Screen>

@@ -5,9 +5,16 @@ import {
 } from '@doorstep/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Column, FieldError, Icon, Row, Touchable } from '../../components/ui';
+import {
+  Column,
+  FieldError,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { getCoachDrafts, saveCoachDraft } from '../../store/coachDrafts';
 import {
@@ -20,8 +27,6 @@ import {
 } from '../../theme';
 
 const MAX_INPUT_HEIGHT = 120;
-/** A longer name would wrap the placeholder. */
-const MAX_PLACEHOLDER_NAME_LENGTH = 14;
 
 interface Props {
   dog: Dog;
@@ -34,6 +39,7 @@ export function Composer({ dog, onAsk }: Props): ReactElement {
     getCoachDrafts(store).rows,
     drafts => drafts.get(dog.id)?.text ?? '',
   );
+  const isEmpty = draft === '';
   const text = draft.trim();
   // `maxLength` would silently cut pasted text.
   const excessLength = text.length - MAX_COACH_MESSAGE_LENGTH;
@@ -52,20 +58,27 @@ export function Composer({ dog, onAsk }: Props): ReactElement {
         />
       )}
       <Row align="flex-end">
-        <TextInput
-          aria-label="Your question"
-          multiline
-          value={draft}
-          onChangeText={nextDraft => saveCoachDraft(store, dog.id, nextDraft)}
-          placeholder={
-            dog.name.length > MAX_PLACEHOLDER_NAME_LENGTH
-              ? 'Ask your coach…'
-              : `Ask about ${dog.name}…`
-          }
-          placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={maxFontScales.body}
-          style={styles.input}
-        />
+        <View style={styles.field}>
+          {/* The native placeholder of a multiline input wraps a long name instead of truncating it. */}
+          {isEmpty && (
+            <Text
+              aria-hidden
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.placeholder}
+            >
+              Ask about {dog.name}…
+            </Text>
+          )}
+          <TextInput
+            aria-label="Your question"
+            multiline
+            value={draft}
+            onChangeText={nextDraft => saveCoachDraft(store, dog.id, nextDraft)}
+            maxFontSizeMultiplier={maxFontScales.body}
+            style={[styles.input, isEmpty && StyleSheet.absoluteFill]}
+          />
+        </View>
         <Touchable
           accessibilityLabel="Send"
           disabled={!canSend}
@@ -87,14 +100,19 @@ const styles = StyleSheet.create({
     borderTopColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  input: {
+  field: {
     flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: MAX_INPUT_HEIGHT,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.controlFill,
+  },
+  placeholder: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  input: {
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
     color: colors.text,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,

@@ -13,8 +13,11 @@ import {
   Text,
   useSheet,
 } from '../../components/ui';
+import { useDogs } from '../../hooks/useRecords';
 import { maxFontScales, spacing } from '../../theme';
 import { Suggestions, type SuggestionProps } from './Suggestions';
+
+const MIN_TITLE_WIDTH = 72;
 
 export function ConversationHeader({
   dog,
@@ -25,30 +28,32 @@ export function ConversationHeader({
   const sheet = useSheet();
   const { sessionCount } = insights.totals;
   const knownHistory =
-    sessionCount === 0
-      ? 'profile and plan'
-      : formatCount(sessionCount, 'session');
+    sessionCount === 0 ? 'starting plan' : formatCount(sessionCount, 'session');
+  const hasDogSwitcher = useDogs().length > 1;
 
   return (
     <>
-      <Row style={[styles.header, { marginTop: insets.top }]}>
+      <Row gap="xs" style={[styles.header, { marginTop: insets.top }]}>
         <CoachAvatar />
-        <Column isFlexible style={styles.title}>
+        <Column style={styles.title}>
           <Text
             role="heading"
             variant="cardTitle"
+            numberOfLines={1}
             maxFontSizeMultiplier={maxFontScales.tab}
           >
             Coach
           </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.tab}
-          >
-            Knows {dog.name}’s {knownHistory}
-          </Text>
+          {!hasDogSwitcher && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScales.tab}
+            >
+              Knows {dog.name}’s {knownHistory}
+            </Text>
+          )}
         </Column>
         <DogSwitcher variant="compact" />
         <IconButton
@@ -70,5 +75,5 @@ export function ConversationHeader({
 
 const styles = StyleSheet.create({
   header: { padding: spacing.sm, paddingLeft: spacing.gutter },
-  title: { minWidth: 100 },
+  title: { flex: 1, minWidth: MIN_TITLE_WIDTH, marginLeft: spacing.sm },
 });

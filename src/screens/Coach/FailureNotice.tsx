@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -38,7 +37,6 @@ export function FailureNotice({
   onRetry,
   onEdit,
 }: Props): ReactElement {
-  const navigation = useNavigation();
   const { isSignInRequired } = useAuthSession();
   const hasPaidAccess = usePaidAccess();
   const { startSignIn, isSigningIn, errorMessage: signInError } = useSignIn();
@@ -46,25 +44,22 @@ export function FailureNotice({
   const code = isSignInRequired ? 'unauthenticated' : errorCode;
   const isLocked = code === 'subscriptionRequired' && !hasPaidAccess;
   const color = isLocked ? 'textSecondary' : 'distressed';
-  const message = signInError ?? describeApiError(new ApiError(code, code));
+  // `LockedNotice` offers the plans, so that no offer precedes safety advice.
+  const message = isLocked
+    ? 'Not sent'
+    : describeApiError(new ApiError(code, code));
 
   return (
     <Row justify="flex-end" isWrapping style={styles.notice}>
       <Row gap="xs" role="alert" style={styles.message}>
         <Icon icon={ERROR_ICONS[code] ?? CircleAlert} size={14} color={color} />
         <Text variant="caption" color={color}>
-          {isSigningIn ? 'Signing in…' : message}
+          {isSigningIn ? 'Signing in…' : (signInError ?? message)}
         </Text>
       </Row>
       <Row gap="xs">
         {code === 'unauthenticated' && !isSigningIn && (
           <TextLink label="Sign in" color={color} onPress={startSignIn} />
-        )}
-        {isLocked && (
-          <TextLink
-            label="See plans"
-            onPress={() => navigation.navigate('Paywall')}
-          />
         )}
         {!isLocked && !isSignInRequired && (
           <TextLink label="Retry" color={color} onPress={onRetry} />

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@doorstep/core';
+import { toLocalDate, type CoachReply } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import {
   ScrollView,
@@ -9,7 +9,6 @@ import {
 import { Chip } from '../../components/ui';
 import { useOpeningQuestions } from '../../hooks/coach/useOpeningQuestions';
 import { useCurrentDate } from '../../hooks/useClockValue';
-import { isPendingTurn, type CoachTurn } from '../../store/coachTurns';
 import { spacing } from '../../theme';
 import type { SuggestionProps } from './Suggestions';
 
@@ -17,30 +16,24 @@ import type { SuggestionProps } from './Suggestions';
 const MAX_CHIP_WIDTH_FRACTION = 0.88;
 
 interface Props extends SuggestionProps {
-  /** Newest first. */
-  turns: readonly CoachTurn[];
+  reply: CoachReply;
 }
 
-/** The follow-ups of today's latest reply; before there is one, the opening questions. */
+/** The follow-ups of `reply`, or from the next day on, the opening questions. */
 export function FollowUps({
   dog,
   insights,
-  turns,
+  reply,
   onAsk,
 }: Props): ReactElement | null {
   const currentDate = useCurrentDate();
   const maxWidth = useWindowDimensions().width * MAX_CHIP_WIDTH_FRACTION;
   const openingQuestions = useOpeningQuestions(dog, insights);
-  const reply = turns.find(turn => turn.reply)?.reply;
   const questions =
-    reply && toLocalDate(reply.createdAt) >= currentDate
+    toLocalDate(reply.createdAt) >= currentDate
       ? reply.followUps
       : openingQuestions.map(({ text }) => text);
-  if (
-    turns.length === 0 ||
-    questions.length === 0 ||
-    turns.some(isPendingTurn)
-  ) {
+  if (questions.length === 0) {
     return null;
   }
 

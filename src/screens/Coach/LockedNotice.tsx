@@ -12,7 +12,7 @@ export function LockedNotice(): ReactElement {
       <Banner
         tone="mild"
         icon={Lock}
-        message="New replies need a subscription. Vet advice is always free."
+        message="Replies need a subscription. Vet advice is free."
         action={{
           label: 'See plans',
           onPress: () => navigation.navigate('Paywall'),

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
 import { DogSwitcher } from '../../components/Dog/DogSwitcher';
 import { Column, HeroBackground, Pill, Row, Text } from '../../components/ui';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, maxFontScales, sizes, spacing } from '../../theme';
 import { Disclaimer } from './Disclaimer';
 import { Suggestions, type SuggestionProps } from './Suggestions';
 
@@ -31,6 +31,7 @@ export function OpeningView(props: SuggestionProps): ReactElement {
   const { dog, insights } = props;
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const hasLongName = dog.name.length > MAX_TITLE_NAME_LENGTH;
   return (
     <Column isFlexible style={[styles.container, { paddingTop: insets.top }]}>
       {/* Fixed, so that the status bar stays on navy while the content scrolls. */}
@@ -52,9 +53,8 @@ export function OpeningView(props: SuggestionProps): ReactElement {
             <Column isFlexible gap="xs" style={styles.greeting}>
               <Text
                 role="heading"
-                variant={
-                  dog.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'
-                }
+                variant={hasLongName ? 'heading' : 'title'}
+                maxFontSizeMultiplier={maxFontScales.title}
                 color="onHero"
               >
                 {getGreeting(dog.name, insights.totals.sessionCount)}

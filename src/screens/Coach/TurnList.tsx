@@ -1,11 +1,6 @@
 import { toLocalDate, type Dog, type LocalDate } from '@doorstep/core';
-import { useRef, type ReactElement } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  type LayoutChangeEvent,
-  type ListRenderItemInfo,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { describeApiError } from '../../api/ApiError';
 import { Button, Column, FieldError, Text } from '../../components/ui';
 import { formatRelativeDate } from '../../format/dates';
@@ -19,9 +14,8 @@ import { spacing } from '../../theme';
 import { Bubble } from './Bubble';
 import { FailureNotice } from './FailureNotice';
 import { TurnResponse } from './TurnResponse';
+import { useResponseScroll } from './useResponseScroll';
 
-/** Keeps the end of the question visible above a response that is taller than the list. */
-const RESPONSE_SCROLL_MARGIN = 84;
 const INITIAL_TURN_COUNT = 4;
 
 interface Props {
@@ -59,20 +53,9 @@ function getTurnDate({ question }: CoachTurn): LocalDate {
 export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
   const { store } = useAccount();
   const currentDate = useCurrentDate();
-  const listRef = useRef<FlatList<CoachTurn>>(null);
-  const listHeightRef = useRef(Infinity);
+  const { listRef, handleListLayout, handleResponseLayout } =
+    useResponseScroll();
   const { turns, hasEarlierPage } = conversation;
-
-  function scrollToResponseStart({ nativeEvent }: LayoutChangeEvent): void {
-    const visibleHeight = nativeEvent.layout.height + RESPONSE_SCROLL_MARGIN;
-    // The same layout pass can resize the list.
-    requestAnimationFrame(() =>
-      listRef.current?.scrollToOffset({
-        offset: Math.max(0, visibleHeight - listHeightRef.current),
-        animated: false,
-      }),
-    );
-  }
 
   function renderTurn({
     item: turn,
@@ -100,7 +83,7 @@ export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
         </Bubble>
         <Column
           gap="md"
-          onLayout={event => index === 0 && scrollToResponseStart(event)}
+          onLayout={event => index === 0 && handleResponseLayout(event)}
         >
           {question.errorCode && (
             <FailureNotice
@@ -132,9 +115,7 @@ export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => {
-        listHeightRef.current = nativeEvent.layout.height;
-      }}
+      onLayout={handleListLayout}
       contentContainerStyle={styles.content}
     />
   );

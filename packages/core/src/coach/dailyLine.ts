@@ -22,7 +22,7 @@ export interface DailyLine {
 
 type LineBuilder = (progress: DogProgress) => DailyLine | undefined;
 
-const buildTrendLine: LineBuilder = ({ dog, insights }) => {
+const buildTrendLine: LineBuilder = ({ dog, plan, insights }) => {
   const { trend, levelTrend } = insights;
   if (trend?.direction === 'improving') {
     return {
@@ -31,10 +31,10 @@ const buildTrendLine: LineBuilder = ({ dog, insights }) => {
       topic: 'progress-summary',
     };
   }
-  if (levelTrend?.direction === 'improving') {
+  if (levelTrend && plan.predepartureLevel > levelTrend.fromLevel) {
     return {
       title: 'The bigger picture',
-      text: `${dog.name} has gone from level ${levelTrend.fromLevel} to level ${levelTrend.toLevel} at the door. Every timed absence will build on this.`,
+      text: `${dog.name} has gone from level ${levelTrend.fromLevel} to level ${plan.predepartureLevel} at the door. Every timed absence will build on this.`,
       topic: 'progress-summary',
     };
   }
