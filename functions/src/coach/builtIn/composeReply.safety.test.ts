@@ -61,6 +61,14 @@ describe('safety in a message', () => {
     );
   });
 
+  it('keeps a follow-up about a medicine on medication', () => {
+    const sendMessage = startConversation(steady);
+    sendMessage('The vet prescribed gabapentin');
+    expect(sendMessage('Can I double it?').state.answerIds).toEqual([
+      'medication.changes',
+    ]);
+  });
+
   it('states no number when asked for a dose', () => {
     const { text } = startConversation(steady)(
       'Is 50 mg of trazodone right for 20 kg?',
@@ -87,6 +95,12 @@ describe('safety in the records', () => {
     const sendMessage = startConversation(senior);
     sendMessage('How are we doing overall?');
     expect(sendMessage('Does the radio help?').vetAdvice).toBeUndefined();
+  });
+
+  it('states no permitted duration for a dog that needs a vet', () => {
+    expect(
+      startConversation(senior)('Can I leave for 8 hours?').text,
+    ).toContain('I wouldn’t leave Hazel alone at all');
   });
 
   it('adds no vet advice for an improving dog', () => {

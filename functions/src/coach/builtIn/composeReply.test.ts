@@ -36,6 +36,13 @@ describe('dates and sessions', () => {
     );
   });
 
+  it('finds a session by the words of its note', () => {
+    expect(
+      getLastReply(steady, 'What happened on the garbage truck day?')
+        .attachments,
+    ).toMatchObject([{ date: '2027-01-01' }]);
+  });
+
   it('reports a day without a session', () => {
     expect(
       getLastReply(buildDogHistory('cc-c'), 'How did Thursday go?').text,
@@ -76,6 +83,7 @@ describe('durations', () => {
     ['exceeds the comfortable time', steady, '2 hours'],
     ['is asked during a pause', senior, '1 minute'],
     ['is asked during door practice', rescue, '1 minute'],
+    ['follows a long break', SAMPLE_HISTORIES.longBreak, '20 seconds'],
   ])('advises against an absence that %s', (_, history, duration) => {
     expect(
       getLastReply(history, `Can I leave for ${duration}?`).state.answerIds,
@@ -152,6 +160,15 @@ describe('conversation', () => {
       'what about an hour?',
     );
     expect(reply.text).toContain(`${formatDuration(3600)} is roughly`);
+  });
+
+  it('reads a bare number in the unit of the previous question', () => {
+    const reply = getLastReply(
+      steady,
+      'Can I leave for 2 minutes?',
+      'how about 20?',
+    );
+    expect(reply.state.query.durationSec).toBe(1200);
   });
 
   it('answers two questions in one message', () => {

@@ -17,6 +17,8 @@ import { formatCalendarDate, formatOptionalDuration } from './wording';
 
 /** An absence up to this multiple of the comfortable time is within a few steps. */
 const NEAR_DURATION_RATIO = 1.6;
+/** Past this multiple, a forecast extrapolates far beyond the records. */
+const DISTANT_DURATION_RATIO = 20;
 
 function describeForecast(
   context: CoachContext,
@@ -61,7 +63,7 @@ function buildGoalFacts(context: CoachContext): Facts {
 }
 
 export function buildDurationFacts(context: CoachContext, query: Query): Facts {
-  const { dog, plan, insights, currentDate } = context;
+  const { dog, insights, currentDate } = context;
   const { durationSec: askedSec, deadline } = query;
   const comfortableSec = getComfortableSec(context);
   const targetSec = getRecommendedTarget(context).plannedSec;
@@ -98,6 +100,9 @@ export function buildDurationFacts(context: CoachContext, query: Query): Facts {
       insights.milestones.next?.durationSec,
     ),
     asked,
+    hasStatedDuration: asked && !query.isDurationEstimated,
+    isAskedDistant:
+      asked && !isAskedWithin(comfortableSec * DISTANT_DURATION_RATIO),
     isAskedEstimated: query.isDurationEstimated,
     isAskedComfortable: isAskedWithin(comfortableSec),
     isAskedNear: isAskedWithin(comfortableSec * NEAR_DURATION_RATIO),
@@ -106,7 +111,6 @@ export function buildDurationFacts(context: CoachContext, query: Query): Facts {
     isAskedWithinBaseline: isAskedWithin(dog.baselineCalmSec),
     isAskedOverLimit:
       asked && !isAskedWithin(isPuppy ? MAX_PUPPY_TARGET_SEC : MAX_TARGET_SEC),
-    isAskedPlanTarget: asked === formatOptionalDuration(plan.currentAbsenceSec),
     askedForecast: describeForecast(context, askedSec),
     deadline: deadline && formatCalendarDate(deadline, currentDate),
     slowMilestone: slowMilestone !== fastMilestone && slowMilestone,

@@ -8,6 +8,7 @@ import {
   getCue,
   getPlanTarget,
   getRepetitionCount,
+  MAX_PREDEPARTURE_LEVEL,
   toTimestamp,
   type Plan,
   type SessionTarget,
@@ -63,6 +64,11 @@ function describeSuggestion({
     : undefined;
 }
 
+/** An upper bound: two calm sessions for each level below the last, and one for the last. */
+function countRemainingDoorSessions({ predepartureLevel }: Plan): number {
+  return 2 * (MAX_PREDEPARTURE_LEVEL - predepartureLevel) + 1;
+}
+
 function buildStepFacts(context: CoachContext, target: SessionTarget): Facts {
   const { steps, estimatedTotalSec } = buildSessionSteps({
     ...target,
@@ -83,6 +89,9 @@ function buildStepFacts(context: CoachContext, target: SessionTarget): Facts {
 export function buildPlanFacts(context: CoachContext): Facts {
   const { dog, plan, insights, currentDate, nextSessionDate } = context;
   const target = getRecommendedTarget(context);
+  const targetIfCalm = formatTarget(
+    getPlanTarget(previewCalmPlan(context, target)),
+  );
   const level = target.predepartureLevel;
   const { latestSession } = insights;
   const changeSec =
@@ -99,10 +108,14 @@ export function buildPlanFacts(context: CoachContext): Facts {
     planTarget: formatTarget(getPlanTarget(plan)),
     planReason: describePlanReason(plan.reasonCode, dog.name),
     suggestionReason: describeSuggestion(context),
-    targetIfCalm: formatTarget(getPlanTarget(previewCalmPlan(context, target))),
+    targetIfCalm,
+    repeatsIfCalm: targetIfCalm === formatTarget(target),
     isPlanLonger: changeSec !== undefined && changeSec > 0,
     isPlanShorter: changeSec !== undefined && changeSec < 0,
     level: level !== undefined && String(plan.predepartureLevel),
+    remainingDoorSessions:
+      level !== undefined &&
+      formatCount(countRemainingDoorSessions(plan), 'calm session'),
     targetLevel: level?.toString(),
     cue: level !== undefined && getCue(level).title.toLowerCase(),
     cueInstruction: level !== undefined && getCue(level).instruction,

@@ -61,7 +61,6 @@ export function buildProfileFacts({
     isVocal: hasSign('bark', 'howl'),
     isDestructive: hasSign('chew', 'scratchDoor'),
     hasChewing: hasSign('chew'),
-    hasToileting: hasSign('toileting'),
     hasPanic: hasSign('panic'),
     hasSelfInjury: dog.redFlags.includes('selfInjury'),
     profileRedFlags: formatList(

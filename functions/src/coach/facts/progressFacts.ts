@@ -9,7 +9,6 @@ import {
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { getRecommendedTarget } from './planFacts';
-
 import type { Facts } from './types';
 import {
   describeSession,
@@ -17,6 +16,7 @@ import {
   formatDay,
   formatDayCount,
   formatOptionalDuration,
+  formatTarget,
 } from './wording';
 
 const MIN_TREND_SESSION_COUNT = 3;
@@ -152,6 +152,14 @@ export function buildProgressFacts(context: CoachContext): Facts {
   const { totals, latestSession, currentSetback, weeklySummary } = insights;
   const status = getProgressStatus(context);
   const [firstSession] = countedSessions;
+  const hardRunStart =
+    countedSessions[
+      countedSessions.findLastIndex(({ outcome }) => outcome === 'calm') + 1
+    ];
+  const calmRunLength =
+    countedSessions.length -
+    1 -
+    countedSessions.findLastIndex(({ outcome }) => outcome !== 'calm');
   const latestTotals = computeLatestTotals(context);
   const breakDayCount = countDaysBetween(
     latestSession?.date ?? currentDate,
@@ -168,7 +176,10 @@ export function buildProgressFacts(context: CoachContext): Facts {
       latestTotals.sessionCount > 1 &&
       `${latestTotals.sessionCount - latestTotals.calmCount} of the last ${latestTotals.sessionCount} sessions`,
     hasFrequentSigns: hasFrequentSigns(context),
+    calmRun: calmRunLength > 0 && formatCount(calmRunLength, 'calm session'),
     isAlwaysCalm: hasSessions && totals.calmCount === totals.sessionCount,
+    firstTarget: firstSession && formatTarget(firstSession),
+    hardRunStartDay: hardRunStart && formatDay(hardRunStart.date, currentDate),
     firstDay: firstSession && formatDay(firstSession.date, currentDate),
     streak: streakDayCount > 1 && formatCount(streakDayCount, 'training day'),
     needsVet: needsVetReferral(context),

@@ -3,7 +3,7 @@ import type { GuidanceByTopic } from './types';
 
 const COVER_STEPS = [
   'Ask a friend, neighbor or sitter to stay with them, or take them along.',
-  'Send a message now to two people who might cover it.',
+  'For now, bring them with you or find someone to stay.',
 ];
 
 export const ABSENCE_GUIDANCE = {
@@ -32,8 +32,9 @@ export const ABSENCE_GUIDANCE = {
         step: 'If it will keep happening, call your vet ahead of time about help for those days.',
       },
       planCover: {
-        pattern: /cover|office|back to work|new job|every (week)?day|real life/,
-        lead: 'List the hours you’ll be out each week, and put a name against each block: family, a neighbor, a sitter, daycare or a day working from home. {name} needs company for the whole stretch, so a drop-in visit isn’t enough yet.',
+        pattern:
+          /cover|office|back to work|new job|every (week)?day|real life|full time|(9|nine) (to )?(5|five)|the gap|meantime|(until|till) then/,
+        lead: '[!hasStatedDuration] List the hours you’ll be out each week, and put a name against each block: family, a neighbor, a sitter, daycare or a day working from home. {name} needs company for the whole stretch, so a drop-in visit isn’t enough yet.',
         detail: [
           '[isGoalOutOfReach] Your goal of {goal} is roughly {goalForecast} away, so plan from {goalDate} through the long end of that.',
           '[isGoalOverLimit] Your {goal} will always need a break in the middle, since {limit} is the limit.',
@@ -42,7 +43,7 @@ export const ABSENCE_GUIDANCE = {
         step: 'Book one trial day this week, and find one backup person.',
       },
       comfortableDuration: {
-        lead: '[isAskedComfortable !isAskedOverLimit !followsRedFlag] That should be fine. {name} is comfortable for about {comfortableTime} at the moment.',
+        lead: '[isAskedComfortable !isAskedOverLimit !followsRedFlag !breakLength] That should be fine. {name} is comfortable for about {comfortableTime} at the moment.',
         detail: [
           '[!wasLastCalm] The last session wasn’t calm, though, so stay close.',
           '[isPuppy] Fit in a potty break first.',
@@ -53,15 +54,16 @@ export const ABSENCE_GUIDANCE = {
       },
       longDuration: {
         verdict: [
-          '[asksYesOrNo canTrain isAskedNear !isAskedOverLimit] Almost.',
+          '[asksYesOrNo canTrain isAskedNear !isAskedOverLimit !breakLength] Almost.',
           '[asksYesOrNo hasSessions !isAskedOverLimit canTrain] I wouldn’t yet.',
         ],
         lead: [
-          '[isAskedOverLimit isAskedEstimated] That means about {asked} away, which is too long for {name} to be alone. Even after training, {limit} is the most I’d advise.',
-          '[isAskedOverLimit] {Asked} is too long for {name} to be alone. Even after training, {limit} is the most I’d advise.',
+          '[canTrain isAskedOverLimit isAskedEstimated] That means about {asked} away, which is too long for {name} to be alone. {Limit} is the most I’d advise, even for a relaxed dog of this age.',
+          '[canTrain isAskedOverLimit] {Asked} is too long for {name} to be alone. {Limit} is the most I’d advise, even for a relaxed dog of this age.',
           '[followsRedFlag asked] After what you told me earlier, I wouldn’t leave {name} alone until you’ve spoken to a vet.',
           '[needsVet asked] I wouldn’t leave {name} alone at all just now. There were signs in {latestSignShare}, even in practice.',
           '[isDoorPractice asked] {name} will need company for that. You’re on level {level} of 6 in door practice, so even a short real absence is likely to be frightening.',
+          'It’s been {breakLength} since {name} practiced, so I can’t vouch for {asked}. Check with an easy session first.',
           '[isAskedNear] {name} is comfortable for about {comfortableTime}, so {asked} is close, but I’d reach it in practice first.',
           '[isAskedEstimated] That usually means about {asked} away, and {name} is comfortable for only about {comfortableTime} so far.',
           '{name} is comfortable for about {comfortableTime}, and {asked} is well beyond that.',
@@ -69,8 +71,9 @@ export const ABSENCE_GUIDANCE = {
           'Nothing in {name}’s log shows yet that {asked} alone would be comfortable.',
         ],
         detail: [
-          '[isAskedOverLimit] Right now they’re comfortable for about {comfortableTime}.',
-          '[!isAskedOverLimit] At the recent pace, it’s roughly {askedForecast} away.',
+          '[canTrain isAskedOverLimit] Right now they’re comfortable for about {comfortableTime}.',
+          '[canTrain isAskedOverLimit !comfortableTime] For now, they need company even for short outings.',
+          '[canTrain !isAskedOverLimit] At the recent pace, it’s roughly {askedForecast} away.',
         ],
         step: COVER_STEPS,
       },
@@ -99,10 +102,15 @@ export const ABSENCE_GUIDANCE = {
       },
       cost: {
         pattern:
-          /afford|expensive|cost|cheap|money|budget|find|ask (my )?friends/,
+          /afford|expensive|cost|cheap|money|budget|find|ask (my )?friends|who (can|could)/,
         question: 'What if I can’t afford daycare or a sitter?',
         lead: '{name} just needs a person nearby, and that can be free. Try swapping days with another owner, offering a student or remote worker your wifi, or asking a retired neighbor who misses having a dog.',
         step: 'Start a group chat of possible helpers, and post specific dates and hours.',
+      },
+      boarding: {
+        pattern: /kennels?\b|boarding/,
+        lead: 'I’d choose a home where someone is around. Kennels usually mean hours alone in a run, which is exactly what {name} finds hardest.',
+        step: 'Do a trial visit first, and agree that they won’t be left alone there.',
       },
       walker: {
         pattern: /walker|drop in|pop in|lunch|midday|visit/,
@@ -112,13 +120,12 @@ export const ABSENCE_GUIDANCE = {
       },
       dependence: {
         pattern:
-          /worse|depend|count as|set (him|her|us) back|undo|hurt|crutch|set back/,
+          /worse|depend|count as|set (him|her|us) back|undo|hurt|crutch|set back|clingy/,
         lead: 'Company won’t make {name} more dependent or set you back. It doesn’t teach being alone either. It keeps fear from being rehearsed, so that the sessions can do the teaching.',
         step: 'Keep training about five days a week, and let them unwind at home before a session.',
       },
       daycare: {
-        pattern:
-          /(pick|choose|good|right) .{0,10}day ?care|^(?!.*sitter).*day ?care|kennel|boarding/,
+        pattern: /^(?!.*sitter).*day ?care/,
         lead: 'Daycare is good cover if {name} enjoys other dogs. Look for small groups, real nap time, reward-based handling, and staff who never leave a dog shut away alone.',
         detail: [
           '[isPuppy] For a puppy, check with your vet about vaccinations first.',
@@ -151,7 +158,7 @@ export const ABSENCE_GUIDANCE = {
           /right now|at the moment|currently|today|for now|safely|how long can i leave|now\b/,
         lead: CURRENT_ABILITY,
         detail:
-          'Even once training is done, {limit} at a stretch is the most I’d advise.',
+          'Even for a relaxed dog of this age, {limit} at a stretch is the most I’d advise.',
         step: 'Arrange company for anything longer than they’ve done calmly in practice.',
       },
       general: {
@@ -179,6 +186,11 @@ export const ABSENCE_GUIDANCE = {
     relatedTopics: ['must-leave', 'background-noise', 'progress-summary'],
     guideId: 'neighbors',
     answers: {
+      wording: {
+        pattern: /what (do|should|can) i (write|put)|template|wording|draft/,
+        lead: 'Something like: “I’m sorry about the noise. {name} gets frightened when alone, and we’re training every day and arranging company meanwhile. Please text me any time you hear anything.”',
+        step: 'The note for a neighbor in Settings has a fuller version, with your progress filled in.',
+      },
       landlord: {
         pattern:
           /landlord|evict|lease|letting|hoa|council|manage(r|ment)|lose (our|my)|warning|formal|kicked out|fine me|animal control|freeholder/,

@@ -141,12 +141,12 @@ export const APP_GUIDANCE = {
         step: NEXT_SESSION_REMINDERS,
       },
       farewell: {
-        pattern: /bye|goodbye|good night|speak soon|see you/,
+        pattern: /bye|goodbye|good night|speak soon|see you|goodnight/,
         lead: 'Take care, both of you. I’ll be here after {name}’s next session.',
       },
       greeting: {
         pattern:
-          /hi\b|hiya|hello|hey|good (morning|afternoon|evening)|morning|how are you/,
+          /hi\b|hiya|hello|hey|good (afternoon|evening)|morning\b|how are you/,
         lead: [
           'Hello! {lastSession}',
           'Hello! I’m here to help {name} learn that being home alone is safe.',

@@ -26,7 +26,7 @@ export const DOG_GUIDANCE = {
         step: SESSION_STEPS,
       },
       general: {
-        lead: '{name} isn’t too young to learn this, as long as it stays easy. Puppies need tiny steps, lots of sleep and frequent potty breaks, and should never be left to cry.',
+        lead: 'Puppies need tinier steps, lots of sleep and frequent potty breaks, and should never be left to cry. {name} isn’t too young to learn this, as long as it stays easy.',
         detail: '[isImproving] It’s going the right way. {trend}',
         step: 'Do {target} {when} after play, a meal and a potty break, just as they’re getting drowsy.',
       },
@@ -49,7 +49,7 @@ export const DOG_GUIDANCE = {
         detail: 'They’ve already shown you a calm {best}.',
         step: [
           ...VET_STEPS,
-          'If there hasn’t been a checkup lately, book one alongside the training.',
+          '[canTrain] If there hasn’t been a checkup lately, book one alongside the training.',
         ],
       },
       cognition: {
@@ -91,7 +91,10 @@ export const DOG_GUIDANCE = {
           'Gentle practice is fine as soon as {name} is eating and sleeping normally. It’s real absences that should wait until the training catches up.',
         ],
         detail: '[isImproving] The log says they’re coping. {trend}',
-        step: SESSION_STEPS,
+        step: [
+          '[isInFirstDays] For now, keep the days quiet and avoid leaving them alone.',
+          ...SESSION_STEPS,
+        ],
       },
       general: {
         lead: [

@@ -13,6 +13,13 @@ export const ENVIRONMENT_GUIDANCE = {
           'Check their mouth and paws, and see a vet if anything looks sore.',
         step: 'Try the next session in a dog-proofed room, with the crate door open, and keep it short.',
       },
+      comparison: {
+        pattern: /(crate|cage)d? (or|vs)|or (a |the )?crate/,
+        lead: 'I’d give {name} the extra space. Many worried dogs do better in a roomy pen or a dog-proofed room, and a panicking dog can get badly hurt in a crate.',
+        detail:
+          '[isPuppy] For a puppy, a pen with a bed, water and a wipeable floor works well.',
+        step: 'Leave the crate there with its door open, and see what they choose.',
+      },
       outdoors: {
         pattern: /yard|garden|outside|outdoors|balcony|garage/,
         lead: 'Keep {name} indoors. Being outside is still being alone, and a frightened dog can dig, climb or jump their way into real danger.',
@@ -95,9 +102,6 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'Give food toys while you’re home, at times that have nothing to do with leaving.',
       },
     },
-    detail: [
-      'Watch whether {mainSign} starts when the food loses their interest.',
-    ],
     reason:
       'We want {name} to notice you’ve gone and find that it’s fine. A dog with their head in a toy may not notice until it’s empty, and then they’re suddenly alone.',
     more: 'Food toys can come back once {name} is relaxed for long stretches, as something to do. Choose a sturdy rubber one in the right size, and try it several times while you watch.',
@@ -113,6 +117,11 @@ export const ENVIRONMENT_GUIDANCE = {
         pattern: /feed|meal|breakfast|dinner|hungry/,
         lead: 'Feed {name} first. A hungry dog finds it harder to settle, and most get sleepy after a meal.',
         step: 'Try a meal, a potty break and about 20 minutes of quiet, then start.',
+      },
+      naps: {
+        pattern: /nap|sleep/,
+        lead: 'Drowsy but awake is ideal. Let {name} see you leave, because waking up to find you gone can be a fright, and an overtired dog copes worse.',
+        step: 'Start as they wind down, just before a usual nap.',
       },
       intensity: {
         pattern:
@@ -131,7 +140,7 @@ export const ENVIRONMENT_GUIDANCE = {
           '[isSenior] Keep it gentle at this age, and tell your vet about any stiffness.',
           '[isNewRescue] If walks are still a bit much for a new rescue, a sniffing game indoors does the job.',
         ],
-        step: 'Leave about 20 minutes to wind down before you start {target}.',
+        step: 'Leave about 20 minutes to wind down before {when}’s session.',
       },
     },
     detail: [
@@ -155,7 +164,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       outsideSounds: {
         pattern:
-          /hall|elevator|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound/,
+          /hall|elevator|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound|amazon|courier|postman/,
         lead: 'Sudden sounds can tip {name} over when they’re already a little on edge. Mask them with a fan or white noise near the door, and ask for deliveries without the bell.',
         detail: '{noiseNote}',
         step: 'Train at quiet times for now, and skip storm or firework days. If noises scare them when you’re home too, tell your vet.',
@@ -226,7 +235,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       general: {
         lead: 'Sign in to the same account on a spare phone, open Settings and choose “Use this phone as a monitor.” Link it when you start an absence, and it records {name} and suggests a result afterward. Any pet camera or muted video call works too.',
-        step: 'Plug it in and aim it at the door, with their resting spot in view.',
+        step: 'Plug the phone in and aim it at the door, with their resting spot in view.',
       },
     },
     detail: ['The main thing to catch is how the {mainSign} begins.'],

@@ -17,7 +17,7 @@ export const HEALTH_GUIDANCE = {
       injury: {
         lead: '[reportsInjury] I’m sorry, that’s frightening. Please have a vet see {name} today, even if the injury looks small, and go right away if bleeding won’t stop.',
         detail:
-          'A dog who gets hurt like this is panicking, and needs more help than training alone.',
+          'If it happened while alone, that points to panic, which needs more help than training can give.',
         step: 'Until then, pause the sessions, and don’t leave them alone or shut in a crate.',
       },
       notEating: {
@@ -35,8 +35,12 @@ export const HEALTH_GUIDANCE = {
         step: 'Call today, and describe what happened just before it.',
       },
       worsening: {
+        verdict: [
+          '[isImproving asksIfDeclining] Not going by the log.',
+          '[isDeclining asksIfDeclining] Lately, yes.',
+        ],
         lead: [
-          '[reportsWorsening needsVet] The log agrees with you: {name} has shown signs in {latestSignShare}. Please call your vet, because pain or illness is often behind a slide like this.',
+          '[reportsWorsening needsVet] {name} has shown signs in {latestSignShare}. Please call your vet, because pain or illness is often behind a slide like this.',
           '[reportsWorsening isImproving] If {name} seems to be getting worse, please check with your vet, since you see more than the log does. The sessions themselves still point upward. {trend}',
           '[reportsWorsening] If {name} is getting worse, please call your vet. Pain or illness can be behind it, and pushing on with training won’t help.',
         ],
@@ -69,7 +73,7 @@ export const HEALTH_GUIDANCE = {
       },
       changes: {
         pattern:
-          /stop|wean|taper|forgot|missed|double|combine|increase|come off|side effect|(is|seems|so|very) (drowsy|sleepy)|groggy|zombie/,
+          /stop|wean|taper|forgot|missed|double|combine|increase|come off|side effect|(is|seems|so|very) (drowsy|sleepy)|groggy|zombie|halve|mix|give \w+ (more|less|another|extra)/,
         lead: 'Please call the vet who prescribed it before you change anything for {name}. Stopping suddenly, doubling up or mixing medicines can be harmful, and side effects are something they’ll want to hear about today.',
         step: 'Note what was given, when, and what you’ve seen, and have the label with you.',
       },
@@ -153,6 +157,20 @@ export const HEALTH_GUIDANCE = {
     relatedTopics: ['medication', 'progress-summary', 'must-leave'],
     guideId: 'professionalHelp',
     answers: {
+      cost: {
+        pattern: /afford|too expensive|no money/,
+        lead: 'That’s hard, and it’s worth saying to the clinic. Many offer payment plans or a shorter first visit, and shelters and vet schools often run low-cost clinics that could see {name}.',
+        detail:
+          '[needsVet] Until then, keep them in company and let training rest.',
+        step: 'Call your local humane society today and ask what’s nearby.',
+      },
+      pain: {
+        pattern:
+          /pain|hips?\b|joints|arthritis|medical|(be|is s?he) (ill|sick)|(his|her) (teeth|back|stomach)/,
+        lead: 'It could be, and only a vet can tell. Pain is a common reason for a dog to start struggling alone, and {name} may show no other sign of it.',
+        detail: '[isSenior] At this age it’s the first thing I’d check.',
+        step: 'Note any stiffness, restless nights or changes in appetite, and book a checkup this week.',
+      },
       boardAndTrain: {
         pattern: /board and train|boot ?camp|send (him|her|them) (away|to)/,
         lead: 'I’d avoid sending {name} away to be trained. This fear is about you leaving your own home, so that’s where it has to be worked on, and you couldn’t see the methods used.',
@@ -188,6 +206,7 @@ export const HEALTH_GUIDANCE = {
       general: {
         lead: [
           '[needsVet] Now is the time. {name} has shown signs in {latestSignShare}, and a vet should look for pain or illness first.',
+          '[hasFrequentSigns] It’s a good moment to get help. {name} has shown signs in {latestSignShare}. Start with your vet, who can rule out pain and refer you to a behaviorist.',
           'I’d see your vet now, because you reported {profileRedFlags} for {name}. That needs more than a training plan.',
           'It’s worth telling your vet about {name} at any stage. Go promptly for injury, refusing food or water, aggression or a steady slide, and get a specialist after a month without progress.',
         ],

@@ -55,7 +55,7 @@ export const HOUSEHOLD_GUIDANCE = {
     answers: {
       sharedTraining: {
         pattern:
-          /sessions?|train|who (leaves|should)|both|take turns|together|same person|each of us|which of us|share/,
+          /sessions?|train|who (leaves|should)|both|take turns|together|same person|each of us|which of us|share|do it\b/,
         lead: 'Everyone {name} lives with should take a turn, because one person leaving can feel quite different from another. Whoever runs the session, the home needs to be empty for it to count as time alone.',
         detail:
           '[!isDoorPractice] With someone new, be ready to come back well before {target}.',
@@ -63,7 +63,7 @@ export const HOUSEHOLD_GUIDANCE = {
       },
       general: {
         lead: 'Some dogs feel safe only with one person. It’s no reflection on anyone else, and {name} can learn to widen the circle. Have the other person take over some meals, walks and games, while you stay as loving as ever.',
-        step: 'Then practice stepping out for a few seconds while that person stays, and build up as you would for time alone.',
+        step: 'Practice stepping out for a few seconds while that person stays, and build up as you would for time alone.',
       },
     },
     detail: [
@@ -108,7 +108,7 @@ export const HOUSEHOLD_GUIDANCE = {
       },
     },
     detail: [
-      'It needs work only if you see {mainSign} when you’re out of sight.',
+      '[isNewRescue] Clinginess often eases by itself as a rescue settles in.',
     ],
     reason:
       'Independence grows out of feeling secure. When {name} trusts that you’re available, keeping track of you matters less. Shutting them out tends to make them watch harder.',
@@ -131,7 +131,7 @@ export const HOUSEHOLD_GUIDANCE = {
       },
       general: {
         lead: 'Another animal probably won’t fix this. Most dogs like {name} are missing their people, and stay just as upset with a companion beside them. Get one only if you want one anyway.',
-        detail: '[isImproving] What you’re doing is already working. {trend}',
+
         step: [
           'To test it, borrow a calm dog they know for a session, and compare the video.',
           ...SESSION_STEPS,
@@ -141,6 +141,7 @@ export const HOUSEHOLD_GUIDANCE = {
     detail: [
       '[isSenior] A newcomer can also be a lot for an older dog.',
       '[isNewRescue] After only {timeSinceAdoption} with you, I’d avoid another big change.',
+      '[isVocal] You could also end up with twice the noise.',
     ],
     reason:
       'The fear is about people leaving, and another animal doesn’t replace that for {name}. A newcomer is also a big change, and you could end up with two worried pets.',

@@ -22,7 +22,7 @@ export const METHOD_GUIDANCE = {
         step: SESSION_STEPS,
       },
       barking: {
-        pattern: /stop .{0,20}(bark|howl|cry|whin)/,
+        pattern: /(stop|why does) .{0,20}(bark|howl|cry|whin)/,
         lead: 'The noise is how {name} shows fear, so it fades when the fear does. We get there by practicing departures so small that it never starts, then growing them slowly.',
         detail: '{askedSign}',
         step: SESSION_STEPS,
@@ -98,13 +98,13 @@ export const METHOD_GUIDANCE = {
         pattern:
           /spite|revenge|on purpose|deliberate|back at|mad\b|angry|dominat|guilty|manipulat|punishing me|get even/,
         lead: '{name} isn’t getting back at you. This is closer to a panic attack than a choice, and the “guilty” look is a response to your face and voice.',
-        detail:
-          'The {symptoms} you described is what that fear looks like from outside.',
+        detail: 'That fear is what’s behind the {symptoms} you described.',
         step: 'When you come home to trouble, say a calm hello and clean up without comment.',
       },
       affection: {
         pattern:
           /spoil|bed\b|cuddl|coddl|babied|too much (love|attention)|couch|sofa|furniture|loved/,
+        more: 'Comfort can’t reward fear, because {name} isn’t choosing to feel it. A dog who trusts you to respond has less to worry about, and that makes learning to be alone easier.',
         lead: 'Loving {name} didn’t cause this. Plenty of dogs sleep on the bed and get endless attention, and are fine alone. Being cooler toward a worried dog doesn’t make them braver.',
         step: 'Keep the cuddles, and let the daily session do the teaching.',
       },
@@ -116,6 +116,11 @@ export const METHOD_GUIDANCE = {
           '[isRescue] Losing a home can leave a dog more sensitive, and that happened before you met.',
           'What you have done is show up for {sessionCount}.',
         ],
+        step: SESSION_STEPS,
+      },
+      history: {
+        pattern: /(old|previous|last|former) (owner|home|family)|abus|mistreat/,
+        lead: 'We can’t know, and it doesn’t take mistreatment. Simply losing a familiar home can leave a dog unsure that people come back. {name} can learn that you do, whatever the backstory.',
         step: SESSION_STEPS,
       },
       genetics: {
@@ -167,7 +172,7 @@ export const METHOD_GUIDANCE = {
         question: 'What counts as mild or distressed?',
         lead: 'Calm means {name} is relaxed, resting or just watching the door. Mild is a little worry that settles again, like a brief whine. Distressed is worry that keeps building or won’t stop.',
         detail:
-          'So a moment of {mainSign} that passes is different from some that grows.',
+          '[!hasPanic] So brief {mainSign} is mild, and nonstop {mainSign} is distress.',
         step: 'When you’re torn between two, log the worse one. An easier day costs very little.',
       },
       subtleSign: {

@@ -12,6 +12,20 @@ export const PACE_GUIDANCE = {
     relatedTopics: ['pattern', 'next-session', 'reading-signs'],
     guideId: 'setbacks',
     answers: {
+      recoveryTime: {
+        pattern: /how (long|quickly|fast) did/,
+        lead: '{recoveries}',
+        detail: 'That’s worth remembering on the next hard day.',
+        step: SESSION_STEPS,
+        attachments: ['chart'],
+      },
+      onset: {
+        pattern: /when did/,
+        lead: 'The hard sessions began {hardRunStartDay}. {name}’s best was {best}, set {bestDay}.',
+        detail: '{hardNotes}',
+        step: 'Think back to the day or two before: a long absence, a fright, a limp or a change at home. Share anything you find with your vet.',
+        attachments: ['chart'],
+      },
       sustained: {
         verdict: TREND_VERDICTS,
         lead: [
@@ -94,6 +108,15 @@ export const PACE_GUIDANCE = {
     relatedTopics: ['pattern', 'professional-help', 'must-leave'],
     guideId: 'plateau',
     answers: {
+      mistakes: {
+        pattern: /doing (something |it |this |anything )?wrong/,
+        lead: 'Probably not, but three things are worth checking: whether {name} is ever left longer than they can handle, whether you come back at the very first sign, and whether the steps are small enough.',
+        detail: [
+          '[hasFrequentSigns] With signs in {latestSignShare}, I’d start with smaller steps.',
+          '[isImproving] The log says you’re doing it right. {trend}',
+        ],
+        step: SESSION_STEPS,
+      },
       general: {
         verdict: TREND_VERDICTS,
         lead: [
@@ -134,11 +157,20 @@ export const PACE_GUIDANCE = {
     relatedTopics: ['forecast', 'sitters-and-daycare', 'reading-signs'],
     guideId: 'method',
     answers: {
+      safeWays: {
+        pattern: /how (do|can|could)|any way|a way|shortcut|what (can|would)/,
+        lead: '[canTrain] The safe ways to speed up are outside the session. Train five days a week, make sure {name} is never left longer than they can handle, and ask your vet whether anything medical is in the way.',
+        detail:
+          'Avoiding setbacks saves the most time, and you’ve had {hardSessionCount} lately.',
+        step: SESSION_STEPS,
+        fallback:
+          'Then {name} simply needs the time, and bigger steps would only add setbacks. Arrange cover for any deadline, and ask your vet whether medical help could make the learning easier.',
+      },
       overtime: {
         pattern: /asleep|sleeping|past the timer|stay out|timer (ends|goes)/,
         lead: '[!isDoorPractice !needsVet] Come back on time, even if {name} is asleep. Waking up alone well past anything they’ve practiced is how a good session turns into a setback.',
         detail: '[isImproving] The small steps are adding up. {trend}',
-        step: SESSION_STEPS,
+        step: 'Log it as calm, and the next one will be longer.',
       },
       general: {
         lead: [
@@ -162,103 +194,8 @@ export const PACE_GUIDANCE = {
     },
     reason:
       'Fear is learned much faster than calm. If {name} panics once, leaving becomes unpredictable again, and they start watching for it. Small steps also compound, so they get you further than they seem to.',
-    more: 'The safe ways to speed up are outside the session: train five days a week, make sure {name} is never left longer than they can handle, and ask your vet whether anything medical is in the way.',
+    more: 'Each calm step adds a share of the last, so {name}’s gains get bigger without any jumps. What slows most dogs down is setbacks, above all from real absences that run too long.',
     fallback:
       'If you already went longer and {name} was calm, no harm done. If it went badly, log it, take a day off and restart easier. For a deadline, arrange cover and let the training take its time.',
-  },
-
-  'missed-days': {
-    question: 'What if we miss a few days?',
-    relatedTopics: ['next-session', 'session-frequency', 'progress-summary'],
-    answers: {
-      resumeTarget: {
-        pattern:
-          /same (time|duration|target|level)|carry on|(what|which) (time|target)|drop the/,
-        lead: [
-          'After {breakLength} off, I’d restart {name} at {target}. An easy first session shows you how much has stuck, without risking a scare.',
-          '[hasSessions] After just a few days off, {name} can carry on with {target}. I suggest stepping back only after a week or more.',
-        ],
-        step: 'Watch the first easy steps closely, and stop there if you see worry.',
-        attachments: ['easierTarget'],
-      },
-      general: {
-        lead: [
-          '[!hasSessions] Nothing is lost, because {name} hasn’t started yet. Any day is a good day for the first session.',
-          'You don’t need to start over. It’s been {breakLength} since {name}’s last session, so expect a little rust and ease back in.',
-          'A few missed days won’t undo {name}’s progress, and the last session was only {lastDay}. After a week or more away, I’ll suggest an easier way back in.',
-        ],
-        detail: [
-          '[breakLength] {lastSession}',
-          'What matters during a break is that they aren’t left alone longer than they can handle.',
-        ],
-        step: SESSION_STEPS,
-        attachments: ['easierTarget'],
-      },
-    },
-    reason:
-      'Time off doesn’t teach {name} anything bad. Only frightening absences do that. Confidence fades a little without practice, which is why the first session back should be an easy one.',
-    more: 'Don’t make up for lost days with extra or longer sessions. One easy win gets {name} going again. The Daily reminder in Settings helps the habit stick.',
-    fallback:
-      'If the first session back is hard for {name}, end it early and log it. The plan will step back, and lost ground usually returns faster than it was first won.',
-  },
-
-  'session-frequency': {
-    question: 'How often should we train?',
-    relatedTopics: ['missed-days', 'next-session', 'exercise'],
-    answers: {
-      stressfulDay: {
-        pattern:
-          /firework|storm|thunder|unwell|sick|stressful|vet visit|groomer|vaccin|upset stomach/,
-        lead: 'I’d skip it. On a day when {name} is already stressed or off color, even an easy step can go badly, and a rest day costs nothing.',
-        step: [
-          ...VET_STEPS,
-          'Keep them company, and pick up with {target} once they’re back to normal.',
-        ],
-      },
-      fewerDays: {
-        pattern:
-          /(twice|(two|three|four|[234]) ?(x|times|days)) (a|per) week|only (manage|train|do)/,
-        lead: 'Fewer days can still move {name} forward, only more slowly. About five a week is ideal, but a rhythm you can keep matters more.',
-        step: 'Spread the sessions out, so there are no more than two days between them.',
-      },
-      twiceDaily: {
-        pattern:
-          /twice|(two|2|three|3|multiple|several|more|extra) (sessions|times)|second session|another|more than on|only one|split|again today/,
-        lead: 'One session a day is right for {name}. Even calm practice takes effort, and a second round tends to start with a more watchful dog.',
-        detail: '[isImproving] One a day is working. {trend}',
-        step: 'Put the spare time into a sniffy walk or a nap, and save the next session for a new day.',
-      },
-      timeOfDay: {
-        pattern:
-          /what time|time of day|same time|best time|morning|evening|night|vary|shift|same hour|(before|after) work|time we train/,
-        question: 'What time of day should we train?',
-        lead: 'Start with the time when {name} is naturally sleepiest, often after a walk and a meal. Once that goes well, vary it, because dogs treat a morning exit and an evening one as different things.',
-        detail: [
-          '[hardTimeOfDay] {pattern}',
-          '[hardSessionCount !hardTimeOfDay] So far the log shows no time of day that is clearly harder.',
-        ],
-        step: 'Each week, include one session at the hour you’ll really need to leave.',
-      },
-      restDay: {
-        pattern: /off\b|rest|skip|break/,
-        lead: 'Rest days are good for {name}, and for you. Take about two a week. They don’t set the plan back, and one or two in a row keep your streak.',
-        detail: [
-          '[wasLastDistressed] After the hard session {lastDay}, a day off is just what I’d choose.',
-          'You’ve put in {streak} on this run, so you’ve earned one.',
-        ],
-        step: [...VET_STEPS, 'Pick up with {target} when you’re both ready.'],
-      },
-      general: {
-        lead: 'Aim for one session a day with {name}, about five days a week. The two days off are part of the training, and they won’t break your streak.',
-        detail: 'You’re on a run of {streak}.',
-        step: 'Choose this week’s rest days now, ideally your busiest ones.',
-      },
-    },
-    detail: ['You’re on a run of {streak}.'],
-    reason:
-      'Learning settles during rest, and stress takes time to wear off. Short, regular practice gives {name} a fresh start each time, and it’s a pace you can keep up for months.',
-    more: 'Skip the session when {name} is unwell, has had a fright, or has had a big day such as a vet visit. The same goes for days when you’re rushed.',
-    fallback:
-      'If five days is too many, three calm sessions a week will still move {name} forward, only more slowly. Tie them to something you already do, like your lunch break.',
   },
 } satisfies GuidanceByTopic;

@@ -1,4 +1,4 @@
-import { CURRENT_ABILITY, SESSION_STEPS, VET_STEPS } from './commonText';
+import { SESSION_STEPS, VET_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 const STEP_BACK_TEXTS = [
@@ -16,9 +16,17 @@ export const PLAN_GUIDANCE = {
     question: 'Why is this the plan?',
     relatedTopics: ['go-faster', 'reading-signs', 'forecast'],
     answers: {
+      resume: {
+        pattern: /unpause|resume/,
+        lead: '[isPaused] Open the vet advice on Today and confirm that you’ve read it. {name}’s plan can then move up again.',
+        step: 'I’d still book that checkup before making anything harder.',
+      },
       paused: {
         lead: '[isPaused] The plan is paused because {name} was distressed three days in a row. Pain or illness can be behind a run like that, so sessions won’t get harder until you confirm the vet advice on Today.',
-        detail: 'Meanwhile the plan is {planTarget}, and resting is fine too.',
+        detail: [
+          '[isDoorPractice] Meanwhile it offers door practice, which doesn’t leave them alone, and resting is fine too.',
+          'Meanwhile the plan is {planTarget}, and resting is fine too.',
+        ],
         step: VET_STEPS,
         reason:
           'One hard day is normal. Three in a row, even as the plan got easier, suggests something besides training is troubling {name}. Practicing through that would only rehearse the fear.',
@@ -31,8 +39,29 @@ export const PLAN_GUIDANCE = {
         step: SESSION_STEPS,
       },
       notPaused: {
-        pattern: /paused/,
+        pattern: /(un)?pause/,
         lead: '{name}’s plan isn’t paused now. It pauses after three distressed days in a row, until you confirm the vet advice on Today.',
+        step: SESSION_STEPS,
+      },
+      tooHard: {
+        pattern: /too (much|long|hard|big)|a lot|big jump/,
+        lead: [
+          '[!isDoorPractice suggestionReason] The plan’s {planTarget} could be a stretch, which is why I suggest {target}. {name} is comfortable for about {comfortableTime} right now.',
+          'You know {name} best, and {target} is only a ceiling. Going easier never does harm.',
+        ],
+        step: 'If it still feels like too much, stop early while they’re calm, and log what you did.',
+      },
+      choice: {
+        pattern: /which (one|time|target|should|do)/,
+        lead: [
+          '[suggestionReason] I’d pick {target} for {name}. It’s the likelier of the two to go calmly, and calm sessions are what move you forward.',
+          'There’s only one target for {name} {when}: {target}. I agree with the plan on this one.',
+        ],
+        step: '[suggestionReason] It’s marked “Coach’s pick” when you start.',
+      },
+      tomorrow: {
+        pattern: /tomorrow/,
+        lead: '[!isDoneToday] Tomorrow isn’t set until you log today’s {target}. If {name} stays calm, the plan will be {targetIfCalm}. Mild signs repeat the step, and distress makes it easier.',
         step: SESSION_STEPS,
       },
       pastStepBack: {
@@ -71,7 +100,7 @@ export const PLAN_GUIDANCE = {
       },
       suggestion: {
         pattern:
-          /suggest|recommend|your pick|coachs pick|two (different )?(times|targets|numbers)|which (one|time|target)/,
+          /suggest|recommend|your pick|coachs pick|two (different )?(times|targets|numbers)/,
         lead: [
           'I suggest level {targetLevel} in place of the plan’s level {level}. {suggestionReason}',
           'I suggest {target} in place of the plan’s {planTarget}. {suggestionReason}',
@@ -129,9 +158,22 @@ export const PLAN_GUIDANCE = {
     ],
     relatedTopics: ['plan-reason', 'distress-during-session', 'reading-signs'],
     answers: {
+      whetherToTrain: {
+        pattern:
+          /(should|can|shall) (i|we) (still |even )?(train|practi[cs]e|do a session)/,
+        lead: [
+          '[!canTrain] I’d let {name} rest today. Sessions can wait until you’ve had some advice, and time off loses nothing.',
+          '[isDoneToday] {name} has already had today’s session, and one is enough. Tomorrow’s is {target}.',
+          '[wasLastDistressed] Only if {name} seems fully back to normal after the hard session {lastDay}. If so, keep to {target}. A rest day is a good choice too.',
+          'Yes, as long as {name} is well and the house is calm. Today’s session is {target}, about {sessionLength} in all.',
+        ],
+      },
       tomorrow: {
         pattern: /tomorrow|after (this|that|today)/,
-        lead: '[!isDoneToday] Tomorrow depends on today’s session, which is {target}. If {name} stays calm, tomorrow’s plan will be {targetIfCalm}.',
+        lead: [
+          '[!isDoneToday repeatsIfCalm !isPaused] If {name} is calm today, tomorrow is level {targetLevel} again, since each level takes two calm sessions.',
+          '[!isDoneToday] Tomorrow depends on today’s session, which is {target}. If {name} stays calm, tomorrow’s plan will be {targetIfCalm}.',
+        ],
         detail:
           'Mild signs would repeat today’s step, and distress would make it easier.',
         step: [
@@ -169,103 +211,5 @@ export const PLAN_GUIDANCE = {
       '[!isDoorPractice] Set up your camera first, then leave the way you normally would. Watch {name} the whole time, tap “Mark first sign” if you see worry, and come back in quietly.',
     ],
     fallback: STEP_BACK_TEXTS,
-  },
-
-  forecast: {
-    question: [
-      '[goalDate] Will we reach our goal in time?',
-      'How long will this take?',
-    ],
-    relatedTopics: ['must-leave', 'go-faster', 'progress-summary'],
-    answers: {
-      overLimit: {
-        lead: '[isAskedOverLimit] I wouldn’t aim for {asked} in one stretch. {Limit} is the most {name} should be left, even once being alone feels easy.',
-        detail: CURRENT_ABILITY,
-        step: 'Plan a sitter or daycare for long days now. Later, a midday visit can split the day in two.',
-      },
-      vetFirst: {
-        lead: '[needsVet] I can’t give you an honest estimate while {name} is struggling, with signs in {latestSignShare}. Once sessions are calm and growing again, I can.',
-        detail:
-          '[goalDate] Arrange cover for {goalDate}, so the date puts no pressure on either of you.',
-        step: VET_STEPS,
-      },
-      alreadyReached: {
-        lead: [
-          '[isAskedComfortable] You’re already there. {name} is comfortable for about {comfortableTime}, which covers {asked}.',
-          '[isAskedWithinTarget] Very soon. {name}’s session {when} is {target}, so one calm result gets you to {asked}.',
-        ],
-        step: 'See it go calmly a few times on camera before you rely on it.',
-      },
-      duration: {
-        verdict: [
-          '[isDeadlineLikely] {deadline} looks realistic.',
-          '[isDeadlineUnlikely] {deadline} is very likely too soon.',
-          '[askedForecast] {deadline} is possible, but it could be close.',
-        ],
-        lead: [
-          '[isAskedEstimated] That takes about {asked} alone. At {name}’s recent pace, it’s roughly {askedForecast} away, though setbacks can stretch that.',
-          'At {name}’s recent pace, {asked} is roughly {askedForecast} away. That’s an estimate, and setbacks can stretch it.',
-          '[isDoorPractice] I can’t estimate {asked} until {name} is doing timed absences. You’re on level {level} of 6 in door practice, and about two weeks of absences after that will show the pace.',
-          '[isFlat] I can’t put a date on {asked} while {name}’s calm time is holding level. Once it grows again, I can give you a range.',
-          '[isDeclining] I can’t put a date on {asked} while {name}’s calm time is dipping. Once it grows again, I can give you a range.',
-          'It’s too early to say when {name} will reach {asked}. I need about two weeks of steadily growing absences to give you an honest range.',
-        ],
-        detail: [
-          '[!isDoorPractice] {trend}',
-          'A nearer milestone is {nextMilestone}, roughly {milestoneForecast} away.',
-        ],
-        step: [
-          '[deadline !isDeadlineLikely] Line up a sitter, daycare or a friend for that date, and keep the steps small.',
-          ...SESSION_STEPS,
-        ],
-      },
-      goal: {
-        pattern:
-          /goal|in time|on (track|course)|ready|office|work|deadline|make it/,
-        lead: [
-          '[isGoalOutOfReach] Probably not by {goalDate}. At {name}’s recent pace, {goal} is roughly {goalForecast} away, and rushing tends to cause setbacks.',
-          '[isFlat !isGoalOverLimit !isGoalOutOfReach !isGoalReached] It’s hard to say when {name} will reach {goal}, because progress has leveled off. Have backup care ready.',
-          '{goalAssessment}',
-        ],
-        detail: [
-          '[isImproving wasLastCalm] Meanwhile, the training is working. {trend}',
-          ...CURRENT_ABILITY,
-        ],
-        step: [
-          '[isGoalOutOfReach] Start arranging a sitter, daycare or friend from {goalDate}, so the date puts no pressure on either of you.',
-          '[isGoalOverLimit] Start arranging that cover now, and keep training toward a half day.',
-          ...SESSION_STEPS,
-        ],
-      },
-      deadline: {
-        lead: [
-          '[isImproving] By {deadline}, {name}’s recent pace points to somewhere between {slowMilestone} and {fastMilestone}. That’s an estimate, so plan around the low end.',
-          '[isImproving] By {deadline}, {name} might reach about {fastMilestone} if things go well. That’s an estimate, so don’t build plans on it.',
-          'I can’t yet say where {name} will be by {deadline}. Most dogs need months to reach whole hours, so I wouldn’t count on long absences by then.',
-        ],
-        detail: CURRENT_ABILITY,
-        step: 'If you’ll need to be out for longer by then, start lining up a sitter or daycare now.',
-      },
-      general: {
-        lead: [
-          'At {name}’s recent pace, the next milestone of {nextMilestone} is roughly {milestoneForecast} away. That’s enough to {nextActivity}. Whole hours usually take months, and no one can promise a date.',
-          '[isDoorPractice] Think in weeks to months. {name} is on level {level} of 6 in door practice, and timed absences come next. About two weeks of those will let me give you a range.',
-          '[isFlat] Most dogs need months. {name}’s calm time is holding level just now, so a date from me would be a guess.',
-          'Most dogs need weeks to months, and the first minutes are the slowest. After about two weeks of steadily growing absences, I can give you a range from {name}’s own pace.',
-        ],
-        detail: ['{goalAssessment}', '[!isDoorPractice] {trend}'],
-        step: [
-          '[!goal milestoneForecast] Set a goal in Settings, or name a time here, and I’ll estimate that too.',
-          ...SESSION_STEPS,
-        ],
-      },
-    },
-    reason: [
-      '[milestoneForecast] I take the rate at which {name}’s calm time has grown over recent weeks, hard days included, and allow for it running faster or slower. That’s why you get a range.',
-      '[!milestoneForecast] A forecast needs a steady upward run of timed absences, and {name}’s log doesn’t have one right now. Dogs vary too much for an average to help you.',
-    ],
-    more: 'Each step is a share of the last, so gains that start as seconds later become minutes. What helps {name} most is practicing about five days a week, with no frightening absences in between.',
-    fallback:
-      'If {name} isn’t ready when you need it, cover the gap with a sitter, daycare or a friend, and keep training. If progress stays slow for a month, ask your vet what else could help.',
   },
 } satisfies GuidanceByTopic;

@@ -1,4 +1,4 @@
-import { SESSION_STEPS, TREND_VERDICTS, VET_STEPS } from './commonText';
+import { SESSION_STEPS, TREND_VERDICTS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 export const PROGRESS_GUIDANCE = {
@@ -15,6 +15,15 @@ export const PROGRESS_GUIDANCE = {
         detail: ['{recurringSign}', '{lastHardSession}'],
         step: 'Settings has a fuller summary for the vet, ready to share.',
       },
+      calmRun: {
+        pattern: /(calm|good) .{0,12}in a row/,
+        lead: [
+          '{name} has had {calmRun} in a row.',
+          '[!wasLastCalm] The count starts again with the next one. {lastSession}',
+        ],
+        detail: '[wasLastCalm] The last one with any signs was {lastHardDay}.',
+        step: SESSION_STEPS,
+      },
       streak: {
         pattern: /streak|in a row/,
         lead: 'You and {name} are on a run of {streak}. A rest day or two won’t break it.',
@@ -22,26 +31,40 @@ export const PROGRESS_GUIDANCE = {
       },
       counts: {
         pattern:
-          /how many (sessions|times|days|were|have)|streak|percent|success rate/,
+          /how many (sessions|times|days|were|have|bad|hard|calm|good)|streak|percent|success rate/,
         lead: 'You’ve logged {sessionCount} with {name}, starting {firstDay}: {outcomeCounts}.',
         detail:
           'Your current run is {streak}, and a rest day or two won’t break it.',
         step: SESSION_STEPS,
       },
+      sinceStart: {
+        pattern:
+          /since (we|i|the) (start|beg)|when we (start|beg)|how far|day one/,
+        verdict: TREND_VERDICTS,
+        lead: '[isImproving] You started {firstDay} at {firstTarget}. After {sessionCount}, {name}’s best is {best}.',
+        detail: ['{recoveries}', 'That’s enough time to {reachedActivity}.'],
+        step: SESSION_STEPS,
+        attachments: ['chart'],
+      },
       comparedWithOthers: {
-        pattern: /normal|typical|average|other dogs|behind|should (we|s?he) be/,
+        pattern:
+          /normal|typical|average|other dogs|behind|should (we|s?he) be|slow/,
         lead: '[isImproving] There’s no normal speed, so the direction is what I’d judge by, and yours is good. {trend}',
         detail: '{recoveries}',
         step: SESSION_STEPS,
         attachments: ['chart'],
       },
       comparedWithRange: {
-        verdict: TREND_VERDICTS,
+        verdict: '[isNewBest asksIfImproving !breakLength] Yes.',
         lead: [
           '[isPastRange] {Range}, {name} was calm in {rangeCalmShare}, with a best of {rangeBest}.',
           '[isPastRange] {Range}, {name} was calm in {rangeCalmShare}, ending at {rangeLastTarget}.',
         ],
-        detail: ['In the past seven days: {week}', '{lastSession}'],
+        detail: [
+          '[isImproving] The best is now {best}, set {bestDay}.',
+          'For the past seven days: {week}',
+          '{lastSession}',
+        ],
         step: SESSION_STEPS,
         attachments: ['chart'],
       },
@@ -55,6 +78,15 @@ export const PROGRESS_GUIDANCE = {
         step: SESSION_STEPS,
         attachments: ['chart'],
       },
+      maintenance: {
+        lead: [
+          '[canTrain isGoalReached wasLastCalm !breakLength] You’ve reached your goal of {goal}. {name}’s best is now {best}, after {sessionCount}.',
+          '[canTrain isFlat !plateau !nextMilestone wasLastCalm !breakLength] {name} has reached {best}, which is as long as any dog should be left.',
+        ],
+        detail: 'You started at {firstTarget}.',
+        step: 'A few absences a week will keep it familiar.',
+        attachments: ['chart'],
+      },
       overall: {
         verdict: TREND_VERDICTS,
         lead: [
@@ -62,12 +94,14 @@ export const PROGRESS_GUIDANCE = {
           '[needsVet] {name} is having a hard time, with signs in {latestSignShare}. That’s more than an ordinary dip.',
           '{name} has been calm in {calmShare}, but the last one was {breakLength} ago, so the picture is out of date.',
           '{plateau} Overall, {calmShare} have been calm.',
+          '[isDeclining] {trend} There were signs in {latestSignShare}, so the steps have been too hard lately.',
           '[hasFrequentSigns] Progress has stalled, because {name} has shown signs in {latestSignShare}. The current step is a little too hard.',
           '{trend} In all, {calmShare} have been calm.',
           '{name} has been calm in {calmShare} so far. A few more will show a trend.',
         ],
         detail: [
           '[needsVet] {name} managed {best} {bestDay}, so something may have changed, and pain or illness is the first thing to rule out.',
+          '[isDeclining !needsVet] If easier sessions don’t turn it around this week, check with your vet.',
           '[isNewBest] The latest was a new best, enough time to {reachedActivity}.',
           '[!hasFrequentSigns !wasLastCalm !needsVet] {lastSession} One hard day doesn’t erase the rest.',
           '[isImproving !isDoorPractice] You’re still rebuilding toward the best of {best} after the setback {setbackDay}.',
@@ -81,6 +115,7 @@ export const PROGRESS_GUIDANCE = {
     reason:
       'I compare how {name} did at the start and end of the past month, and I don’t let one bad day decide it. Calm time counts only up to the first sign of worry, because that’s the part that teaches being alone is safe.',
     more: [
+      '[hasFrequentSigns canTrain] Give {name} two rest days, then aim for a week of sessions that feel too easy. Take my suggestion whenever there is one, come back at the very first sign, and avoid real absences in between.',
       'Looking at just the past seven days: {week}',
       '[!needsVet] {recoveries} Expect a line that wobbles on its way up.',
       'Minutes aren’t the only measure. Watch whether {name} lies down sooner, follows you to the door less, or greets you more calmly. Those often change first, so put them in your notes.',
@@ -93,6 +128,13 @@ export const PROGRESS_GUIDANCE = {
     question: 'What’s our longest calm time?',
     relatedTopics: ['forecast', 'progress-summary', 'next-session'],
     answers: {
+      milestone: {
+        pattern: /milestone/,
+        lead: '{name}’s next milestone is {nextMilestone}, enough time to {nextActivity}.',
+        detail:
+          'From the current best of {best}, that’s roughly {milestoneForecast} away.',
+        step: SESSION_STEPS,
+      },
       threshold: {
         pattern: /ever|past|yet|reached|hit|as far/,
         lead: [
@@ -134,152 +176,5 @@ export const PROGRESS_GUIDANCE = {
     more: 'A best time is what {name} can do on a good day. Before you rely on it for a real errand, see it go calmly a few times, at different times of day.',
     fallback:
       'It’s fine if {name} doesn’t match a best time every day. Dogs vary a lot from one day to the next. Come back at the first sign, log it, and the plan will adjust.',
-  },
-
-  'last-session': {
-    question: 'How did the last session go?',
-    relatedTopics: ['next-session', 'pattern', 'progress-summary'],
-    isRepeatable: true,
-    answers: {
-      range: {
-        lead: [
-          '{Range}, {name} was calm in {rangeCalmShare}, with a best of {rangeBest}.',
-          '{Range}, {name} was calm in {rangeCalmShare}, ending at {rangeLastTarget}.',
-          '{name} has no sessions logged {range}.',
-        ],
-        detail: [
-          '{rangeHardSession}',
-          '[isPastRange] For comparison, {lastSession}',
-        ],
-      },
-      session: {
-        lead: ['{session} Your note says {sessionNote}', '{session}'],
-        detail: [
-          '[wasSessionHard] {sessionEffect} {laterSessions}',
-          '[isSessionBest] It’s the longest calm absence so far. {sessionEffect}',
-          '{sessionEffect}',
-        ],
-        step: [
-          '[needsVet !laterSessions] Please book a vet check before you ask for more time alone.',
-          '[!laterSessions suggestionReason] I’d go a little gentler, with {target} {when}.',
-          '[!laterSessions] That’s your session for {when}.',
-        ],
-        attachments: ['askedSession'],
-        reason: [
-          '[wasSessionHard sessionNote] Your note is the best clue. Anything unsettling before or during a session leaves {name} with less in reserve, so an ordinary step can be too much that day. Next time, wait for a quiet half hour before you start.',
-          '[wasSessionHard needsVet] The log can’t show the cause, but {name} has had signs in {latestSignShare}. A run like that can come from pain, illness or a fright, which is why I’d start with your vet.',
-          '[wasSessionHard] The log doesn’t show a cause, since that session has no note. Usually the step was a little too big, or {name} was tired, hungry or unsettled by a noise. Add a line about the day next time and we can compare.',
-          '[session] {SessionTarget} was within what {name} could handle that day, so worry never took hold. Each session like that makes the next one a little easier.',
-        ],
-      },
-      missing: {
-        lead: [
-          '[hasSessionId] That session has no result logged, so it hasn’t changed {name}’s plan.',
-          '[asksAboutToday] {name} has no result logged yet today.',
-          '{name} has no session logged {askedDay}.',
-          '{name} hasn’t had a session yet.',
-        ],
-        detail: 'Before that, {earlierSession}',
-        step: [
-          '[!hasSessions] Start with {target} {when}, and log what you see.',
-          '[asksAboutToday] Next up is {target}.',
-        ],
-      },
-    },
-    reason:
-      'I can see only the sessions that are logged for {name}. If something looks wrong, open it in Progress, under History, and edit it.',
-    more: [
-      'In the session before that, {earlierSession}',
-      '{laterSessions}',
-      'The most useful things to log for {name} are when the first sign came and what was different that day. I use the first to set the pace.',
-    ],
-    fallback:
-      'If the next one is hard for {name}, come back right away and log it as it was. Mild signs repeat the step, and distress moves the plan back to something easier.',
-  },
-
-  pattern: {
-    question: 'Is there a pattern in the bad days?',
-    relatedTopics: ['reading-signs', 'background-noise', 'next-session'],
-    answers: {
-      noEvidence: {
-        lead: [
-          '[!hasSessions] There’s nothing in {name}’s log to compare yet. Patterns usually take a few weeks of sessions to show.',
-          '[!hardSessionCount] There are no bad days to compare: {name}’s recent sessions have all been calm.',
-        ],
-        step: 'Vary the time of day and add a short note to each session, so we have something to go on later.',
-      },
-      firstSignTimes: {
-        pattern:
-          /same (minute|point|mark)|how (soon|far|long) in|when (do|does) .{0,20}(start|begin)|at what point|first signs?/,
-        lead: 'In {name}’s latest harder sessions, oldest first, the signs began at {firstSignTimes}.',
-
-        step: 'If the times bunch together, check what happens then, such as your car starting or the elevator arriving.',
-      },
-      signs: {
-        pattern:
-          /signs?\b|behavio|symptom|how (often|many times)|most (often|common)|(usually|mostly) do|do(es)? most|showing up|more (frequent|than)/,
-        question: '[recurringSign] Which sign do I log most often?',
-        lead: [
-          '{askedSign}',
-          '{recurringSign}',
-          'No sign has come up often enough to call it {name}’s usual one. {lastHardSession}',
-        ],
-        step: 'Watch for what comes just before the {mainSign}, such as lip licking or going stiff, and make that your cue to stop.',
-      },
-      notes: {
-        pattern: /notes?\b|wrote|written/,
-        lead: [
-          'Here’s what you wrote on {name}’s harder days. {hardNotes}',
-          'None of {name}’s harder days has a note. {notes}',
-          'You haven’t added notes to {name}’s recent sessions.',
-        ],
-        step: 'Keep noting noises, exercise and who left. Those are the causes that the numbers can’t show.',
-      },
-      found: {
-        lead: 'One thing stands out. {pattern}',
-        detail: ['{hardNotes}', '{recurringSign}'],
-        step: [
-          ...VET_STEPS,
-          'Train at another time for a week, then bring {hardTimeOfDay} sessions back with easier steps.',
-          '[hasBreakPattern] Take rest days one at a time, and go gently on the first day back.',
-          '[hasWeekdayPattern] Think about what’s different on that day, or simply make it your rest day.',
-        ],
-      },
-      timing: {
-        pattern:
-          /morning|evening|afternoon|night|time of day|weekend|(which|certain|what) days?|days? of the week|\w{3,6}days\b|(mon|tues|wednes|thurs|fri|satur|sun)day|particular days|certain time|later|early/,
-        lead: 'The log doesn’t show that the day or time matters for {name}. With {hardSessionCount} to go on, any difference could be chance.',
-        detail: [
-          '[needsVet] What does stand out is how recent they are: signs in {latestSignShare}.',
-          '{hardNotes}',
-        ],
-        step: [
-          ...VET_STEPS,
-          'Keep varying when you train, and ask me again in a couple of weeks.',
-        ],
-      },
-      none: {
-        lead: [
-          '[needsVet] What stands out is how recent the bad days are. {name} showed signs in {latestSignShare}, which points to a change in health or at home.',
-          'Nothing reliable so far. I checked {name}’s {hardSessionCount} against time of day, weekday and days off, and none stands out.',
-        ],
-        detail: [
-          'Your notes may hold a clue, though. {hardNotes}',
-          '{recurringSign}',
-          '{lastHardSession}',
-        ],
-        step: [
-          ...VET_STEPS,
-          '[noiseNote] Try a quieter time, with a fan or radio to soften outside sounds.',
-          'After a hard session, note any noise, visitors or missed walk, so we can compare.',
-        ],
-        attachments: ['chart'],
-      },
-    },
-    reason:
-      'A few bad days can line up by pure chance, and I don’t want you rearranging {name}’s life around a coincidence. I name a pattern only when there are enough sessions on both sides and the gap is clear.',
-    more: 'Stress adds up. A poor night, a visitor and a noisy street may each be fine for {name} alone, and too much together. On a day like that, rest or keep the session short.',
-    fallback:
-      'Some bad days never get an explanation, and {name} can improve without one. Keep the steps small. If hard days start to outnumber calm ones, ask your vet to check for pain.',
   },
 } satisfies GuidanceByTopic;

@@ -1,4 +1,4 @@
-import { CURRENT_ABILITY, VET_STEPS } from './commonText';
+import { VET_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 export const SESSION_GUIDANCE = {
@@ -13,6 +13,14 @@ export const SESSION_GUIDANCE = {
         question: 'Does going back in reward the barking?',
         lead: 'Going back won’t teach {name} to make a fuss. The noise comes from fear, and waiting for silence only lets the fear grow. Once the fear is gone, there’s nothing to make noise about.',
         step: 'Walk in calmly as soon as it starts, and aim to be back before that point next time.',
+      },
+      immediate: {
+        pattern:
+          /(the second|the moment|as soon as) (i|we|the door)|immediately when/,
+        lead: 'Worry that starts the moment the door closes means even the shortest absence is too much for {name} today. Go straight back in, calmly.',
+        detail:
+          '[!isDoorPractice] After two distressed sessions in a row, the plan switches to door practice, which works on exactly that moment.',
+        step: 'Log it as distressed, with the time of the first sign.',
       },
       retry: {
         pattern: /try again|another go|redo|end on a/,
@@ -37,10 +45,7 @@ export const SESSION_GUIDANCE = {
         step: 'If they can’t settle, tap “Dog distressed” and log it. The next session will be easier.',
       },
     },
-    detail: [
-      '[!needsVet] For reference, {lastHardSession}',
-      'The sign to watch for with {name} is {mainSign}.',
-    ],
+    detail: ['The sign to watch for with {name} is {mainSign}.'],
     reason:
       'The training works only while {name} feels safe. Past that point, each extra second teaches that being alone really is frightening. Stopping early protects what you’ve built.',
     more: 'Once you’re back, be ordinary: a quiet hello, then sit down. It’s fine to comfort {name}. If it takes more than a few minutes for them to settle, make tomorrow a rest day.',
@@ -64,6 +69,11 @@ export const SESSION_GUIDANCE = {
         detail:
           'You have {warmUps} {when}, and they drop away as the target grows.',
         step: 'If you’re short of time, take a rest day instead of rushing.',
+      },
+      restActivities: {
+        pattern: /play|treats?\b|talk|pet\b|cuddle/,
+        lead: 'Keep the rests dull. A quiet word is fine, but play or treats wind {name} up just before you leave again.',
+        step: 'Tidy or read between steps, and save the fun for after the session.',
       },
       rests: {
         pattern:
@@ -98,10 +108,16 @@ export const SESSION_GUIDANCE = {
     guideId: 'departureCues',
     answers: {
       levels: {
-        pattern: /levels|what is door practice|whats door practice/,
+        pattern:
+          /levels|what is door practice|whats door practice|(whats|what is|comes) (after|next)/,
         question: '[isDoorPractice] What are the levels of door practice?',
         lead: 'The six levels are keys, shoes, touching the handle, opening the door, stepping out, and closing the door behind you. Two calm sessions move {name} up, and one calm session at the last level starts timed absences.',
         step: 'You’re on level {level} {when}: “{cue}.”',
+      },
+      relapse: {
+        pattern: /was (fine|ok)|again|is back/,
+        lead: 'That happens. What {name} can handle shifts from day to day, and it doesn’t mean the earlier practice is lost.',
+        step: 'Stop for today and log what you saw, so the plan can repeat or lower the level.',
       },
       repetitions: {
         pattern: /all day|how (many|often)|throughout|random/,
@@ -152,6 +168,12 @@ export const SESSION_GUIDANCE = {
         lead: 'Let {name} see you go. Sneaking out may work once, but discovering you’ve vanished teaches a dog to keep watch all the time.',
         step: 'Say one quiet phrase, like “back soon,” and walk out normally.',
       },
+      franticGreeting: {
+        pattern:
+          /(goes|going) (mental|crazy|nuts|wild|berserk)|frantic|all over me|so excited|jumps/,
+        lead: 'A wild welcome is often relief. Don’t ignore or scold {name} for it. Say a soft hello, keep your hands low, and walk on into the room.',
+        step: 'Time how long it takes to fade. More than a couple of minutes suggests the absence was too long.',
+      },
       greeting: {
         pattern:
           /ignore|home|greet|hello|hi\b|(get|come|walk|coming|im) back|return|excited|jump|afterward|arriv|welcome|(get|walk) in|happy to see/,
@@ -177,65 +199,5 @@ export const SESSION_GUIDANCE = {
     more: 'Ask everyone at home to come and go the same quiet way. If {name} is bouncy at the door, keep your hands low and your voice soft, and walk on into the room.',
     fallback:
       'If your goodbye phrase starts to worry {name}, drop it. If greetings stay frantic, make the absences shorter, since the greeting is only a symptom.',
-  },
-
-  punishment: {
-    question: 'Should I tell my dog off for barking?',
-    relatedTopics: ['distress-during-session', 'neighbours', 'how-it-works'],
-    guideId: 'method',
-    answers: {
-      regret: {
-        pattern:
-          /i (just |have |already )?(yelled|shouted|screamed|scolded|snapped|lost|told|smacked|hit|punished)/,
-        lead: 'Scolding doesn’t help, so let that be the last time, but one bad moment won’t ruin things with {name}. It’s a sign of how much strain you’re under.',
-        step: 'Do something you both enjoy today and skip the session. Next time, take a breath outside the door before you go in.',
-      },
-      devices: {
-        pattern:
-          /collar|shock|citronella|ultrasonic|spray|squirt|debark|muzzle|device|zap/,
-        lead: 'Please don’t use that on {name}. Anything that hurts, startles or silences adds a new fear to being alone. A dog may go quiet while the panic gets worse.',
-        detail: '{askedSign}',
-        step: 'Stop the noise by arranging company for real absences. If neighbors are the worry, Settings has a note you can send them.',
-      },
-      general: {
-        lead: 'Please don’t scold or correct {name}. The behavior comes from fear, and punishment adds a reason to dread both your leaving and your return.',
-        detail: 'Treat the {mainSign} as a message that the step was too big.',
-        step: 'Come back calmly, log what happened, and let the plan make it easier.',
-      },
-    },
-    detail: ['The {mainSign} will fade as the fear does.'],
-    reason:
-      '{name} isn’t choosing to panic, so there’s no choice to correct. Punishment can hide the signs you rely on while the fear grows. Veterinary behaviorists and welfare groups advise against it.',
-    more: 'If a trainer suggests corrections, or says {name} needs to be shown who’s boss, find another. Look for someone who uses reward-based methods and specializes in separation anxiety.',
-    fallback:
-      'If gentle training feels too slow, the next step for {name} is your vet, who has humane ways to help. Harsher methods would set you both back.',
-  },
-
-  'cry-it-out': {
-    question: 'Can I just let my dog cry it out?',
-    relatedTopics: ['how-it-works', 'must-leave', 'distress-during-session'],
-    guideId: 'method',
-    answers: {
-      eventuallyStops: {
-        pattern: /stops? (after|on)|tire|gives? up|wear|goes quiet/,
-        lead: 'Going quiet after a long cry is usually exhaustion. {name} would still have spent that time afraid, and would start the next absence expecting the same.',
-        detail: '[isImproving] Staying under the limit is working. {trend}',
-        step: 'Come back at the first sign, and build from there.',
-      },
-      general: {
-        lead: 'Leaving {name} to cry is likely to make it worse. Dogs get used to things that are mildly odd, but they grow more sensitive to things that terrify them.',
-        detail: [
-          '[isPuppy] That goes for puppies too, whose early experiences of being alone tend to stick.',
-          '[isImproving] Staying under the limit is working. {trend}',
-        ],
-        step: 'Keep every absence short enough that the crying never starts.',
-      },
-    },
-    detail: [...CURRENT_ABILITY],
-    reason:
-      'Ignoring works on behavior that’s meant to get something. {name}’s crying is fear, and fear doesn’t need an audience. Each long, frightening absence confirms that being alone is dangerous.',
-    more: 'If people tell you you’re being soft on {name}, compare it to a fear of water: you’d start in the shallow end. Welfare groups give the same advice.',
-    fallback:
-      'If {name} has been left to cry before, don’t dwell on it. It’s very common advice. Start from a step that’s easy now, and trust can be rebuilt.',
   },
 } satisfies GuidanceByTopic;

@@ -59,6 +59,20 @@ export function getMonthEnd(date: LocalDate): LocalDate {
   return addDays(getMonthStart(addDays(getMonthStart(date), 31)), -1);
 }
 
+/** Returns the valid dates with `day` in the month before, of and after `currentDate`. */
+export function listMonthlyDates(
+  day: string,
+  currentDate: LocalDate,
+): LocalDate[] {
+  return [
+    addDays(getMonthStart(currentDate), -1),
+    currentDate,
+    addDays(getMonthEnd(currentDate), 1),
+  ]
+    .map(date => date.slice(0, 8) + day.padStart(2, '0'))
+    .filter(isLocalDate);
+}
+
 /** Pairs a pattern with the function that converts its capture groups. */
 export type DateRule<Result> = [
   source: string,

@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween, type CoachTopic } from '@doorstep/core';
-import type { Elaboration } from '../guidance/types';
+import { ELABORATIONS, type Elaboration } from '../guidance/types';
 import { MONTH_SOURCE, WEEKDAY_SOURCE } from './calendar';
+import { parseDuration } from './durations';
 import type { Period } from './periods';
 import { NUMBER_SOURCE } from './text';
 import type { Query } from './types';
@@ -10,25 +11,43 @@ const LEADING_FILLER =
 const TRAILING_FILLER =
   /( (then|though|tho|please|exactly|instead|now|either))+$/;
 
-const ELABORATION_PATTERNS: readonly [Elaboration, RegExp][] = [
-  [
-    'reason',
-    /^(why( not| so| is that| does (that|it) (matter|help|work)| do you (say|think) (that|so)| would that help)?|whys that|how come|really|are you sure|how do you know( that)?|(can you )?explain( that| why)?|what do you mean|i dont (understand|get it))$/,
+const ELABORATION_PATTERNS: Record<Elaboration, readonly RegExp[]> = {
+  reason: [
+    /^(why( not| so| is that)?|whys that|how come|really|are you sure)$/,
+    /^why (does|would) (that|it) (matter|help|work)$/,
+    /^(why do you (say|think) (that|so)|how do you know( that)?)$/,
+    /^why was (that|it)( one)?( so)? (bad|hard|worse)$/,
+    /^why did (that|it) (happen|go wrong)$/,
+    /^what (went wrong|(was that|were they) about|caused (it|that))$/,
+    /^((can you )?explain( that| why)?|what do you mean)$/,
+    /^i dont (understand|get it)$/,
   ],
-  [
-    'fallback',
-    /^((what )?if (that|it|this) (still )?(doesnt|does not|wont|fails|goes (badly|wrong))( work| help)?|(what )?if (not|i cant( do that)?|s?he cant( do (it|that))?)|(i |we |ive |weve |have |already )*tried (that|it|this)( already)?.{0,30}|(that|it) (didnt|doesnt|did not|wont) (work|help)|i cant do that|thats not (possible|an option))$/,
+  fallback: [
+    /^(what )?if (that|it|this) (still )?(doesnt|does not|wont)( work| help)?$/,
+    /^(what )?if (not|(that|it|this) (fails|goes badly|goes wrong))$/,
+    /^(what )?if ((s?hes|were|its) not|(s?he|we) (isnt|arent|doesnt|dont))( ready)?$/,
+    /^(what )?if (i|s?he) cant( do (it|that))?$/,
+    /^(i |we |ive |weve |have |already )*tried (that|it|this)\b/,
+    /^(that|it) (didnt|doesnt|did not|wont) (work|help)$/,
+    /^(i cant do that|thats not (possible|an option))$/,
   ],
-  [
-    'more',
-    /^((can you )?(tell me|say) more( about (that|it|this))?|more( details?| info)?|go on|what else( can (i|we) (do|try))?|anything else( (i|we) (can|should) (do|try|know))?|any (other|more) (tips|ideas|advice)|(can you )?elaborate|how( do (i|we) do (that|it))?|like what|for example|such as|and|what (should|do|can) (i|we) do( about (it|that|this)| differently)?|now what|what)$/,
+  more: [
+    /^(can you )?((tell me|say) more( about (that|it|this))?|elaborate)$/,
+    /^(more( details?| info)?|go on|and|what|now what)$/,
+    /^(like what|for example|such as|any (other|more) (tips|ideas|advice))$/,
+    /^what else( can (i|we) (do|try))?$/,
+    /^anything else( (i|we) (can|should) (do|try|know))?$/,
+    /^how( do (i|we) do (that|it))?$/,
+    /^what (should|do|can) (i|we) do( about (it|that|this)| differently)?$/,
   ],
-];
+};
 
 /** Matches a message that consists only of a date or a duration, such as "what about an hour". */
 const BARE_REFERENCE = new RegExp(
   `^((what|how) about )?((${NUMBER_SOURCE}|${MONTH_SOURCE}|${WEEKDAY_SOURCE}|(yester|to)days?|tomorrows?|(day|week|month|hour|hr|minute|min|second|sec)s?|weekend|night|morning|the|on|in|by|for|of|just|only|maybe|even|last|next|this|that|one|half|and|ago|before|after|st|nd|rd|th|[hms])( |$|(?<=\\d)))+$`,
 );
+const WHEN_QUESTION =
+  /^(when( (can|could|will) (i|we|s?he)( be (able to|ready))?)?|how long( (until|till) (i|we|s?he) can)?)$/;
 const MAX_FOLLOW_UP_LENGTH = 60;
 
 const DURATION_TOPICS: readonly CoachTopic[] = [
@@ -49,6 +68,15 @@ function shiftPeriod(
   };
 }
 
+/** Reads "how about 20?" in the unit that the previous question used. */
+function parseBareNumber(query: Query, previous?: Query): number | undefined {
+  const amount = /(?:^|about |and )(\d+)\W*$/.exec(query.text)?.[1];
+  const unit = /(?<![a-z])(hour|hr|min|sec)/.exec(previous?.text ?? '')?.[1];
+  return amount && unit && previous?.durationSec
+    ? parseDuration(`${amount} ${unit}`)
+    : undefined;
+}
+
 function resolveBareReference(
   query: Query,
   previous?: Query,
@@ -58,14 +86,18 @@ function resolveBareReference(
     return { ...query, topic: 'next-session' };
   }
   if (query.deadline && previous?.topic === 'forecast') {
-    const durationSec = query.durationSec ?? previous.durationSec;
-    return { ...query, topic: 'forecast', durationSec };
+    return {
+      ...query,
+      topic: 'forecast',
+      durationSec: query.durationSec ?? previous.durationSec,
+    };
   }
-  if (query.durationSec) {
+  const durationSec = query.durationSec ?? parseBareNumber(query, previous);
+  if (durationSec) {
     const topic = DURATION_TOPICS.find(
       candidate => candidate === previous?.topic,
     );
-    return { ...query, topic: topic ?? 'must-leave' };
+    return { ...query, topic: topic ?? 'must-leave', durationSec };
   }
   if (query.period) {
     const isAboutPlan =
@@ -96,10 +128,22 @@ export function resolveFollowUp(
     .trim()
     .replace(LEADING_FILLER, '')
     .replace(TRAILING_FILLER, '');
-  const [elaboration] =
-    ELABORATION_PATTERNS.find(([, pattern]) => pattern.test(phrase)) ?? [];
+  const elaboration = ELABORATIONS.find(kind =>
+    ELABORATION_PATTERNS[kind].some(pattern => pattern.test(phrase)),
+  );
   if (elaboration && previous) {
     return { ...previous, elaboration };
+  }
+  if (previous?.deadline && query.text.includes('by then')) {
+    return { ...query, topic: 'forecast', deadline: previous.deadline };
+  }
+  if (previous?.durationSec && WHEN_QUESTION.test(phrase)) {
+    return {
+      ...previous,
+      topic: 'forecast',
+      text: query.text,
+      elaboration: undefined,
+    };
   }
   return BARE_REFERENCE.test(phrase)
     ? resolveBareReference(query, previous)

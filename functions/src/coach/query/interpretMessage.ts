@@ -1,4 +1,4 @@
-import type { CoachTopic, LocalDate, SafetyAssessment } from '@doorstep/core';
+import type { CoachTopic, SafetyAssessment } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { GUIDANCE } from '../guidance';
 import {
@@ -8,8 +8,10 @@ import {
 } from '../routing';
 import { replaceDogName } from '../routing/replaceDogName';
 import type { OwnerMessage } from '../types';
+import { findContinuationTopic } from './continuations';
 import { estimateActivityDuration, parseDuration } from './durations';
 import { resolveFollowUp } from './followUpQuery';
+import { findSessionByNote } from './noteSearch';
 import { parseDeadline, parsePeriod } from './periods';
 import { matchesWords, normalizeText } from './text';
 import { findTopicOverride, isTopicPlausible } from './topicOverrides';
@@ -47,15 +49,16 @@ function selectSafetyQuestions({
 
 function parseQuery(
   question: RoutedQuestion,
-  dogName: string,
-  currentDate: LocalDate,
+  { dog, currentDate, countedSessions }: CoachContext,
+  sessionId?: string,
 ): Query {
-  const text = normalizeText(replaceDogName(question.text, dogName));
+  const text = normalizeText(replaceDogName(question.text, dog.name));
   const statedSec = parseDuration(text);
   const estimatedSec = statedSec ? undefined : estimateActivityDuration(text);
   return {
     topic: question.topic,
     text,
+    sessionId: sessionId ?? findSessionByNote(text, countedSessions)?.id,
     period: parsePeriod(text, currentDate),
     deadline: parseDeadline(text, currentDate),
     durationSec: statedSec ?? estimatedSec,
@@ -78,41 +81,48 @@ function findCoveringTopic(
     );
 }
 
+function selectTopic(
+  query: Query,
+  question: RoutedQuestion,
+  previous?: Query,
+): CoachTopic | undefined {
+  const isConfident = question.isConfident && isTopicPlausible(query);
+  return (
+    findContinuationTopic(query, previous) ??
+    findTopicOverride(query, isConfident) ??
+    (isConfident ? query.topic : findCoveringTopic(query, previous)) ??
+    question.nearestTopics.find(topic => topic === previous?.topic)
+  );
+}
+
 function resolveQuery(
   query: Query,
-  isRouteConfident: boolean,
+  question: RoutedQuestion,
   previous?: Query,
 ): Query | undefined {
-  const isConfident = isRouteConfident && isTopicPlausible(query);
-  const topic =
-    findTopicOverride(query, isConfident) ??
-    (isConfident ? query.topic : findCoveringTopic(query, previous));
+  const topic = selectTopic(query, question, previous);
   return resolveFollowUp(query, previous) ?? (topic && { ...query, topic });
 }
 
 export function interpretMessage(
-  { dog, currentDate, recentMessages }: CoachContext,
+  context: CoachContext,
   { message, sessionId }: OwnerMessage,
 ): Interpretation {
-  const { safety, questions } = routeMessage(message, { dogName: dog.name });
-  const previousState = recentMessages
+  const { safety, questions } = routeMessage(message, {
+    dogName: context.dog.name,
+  });
+  const previousState = context.recentMessages
     .filter(stored => stored.role === 'coach')
     .map(reply => reply.state)
     .findLast(({ query }) => query && query.topic !== 'small-talk');
-  const toQuery = (question: RoutedQuestion): Query => ({
-    ...parseQuery(question, dog.name, currentDate),
-    sessionId,
-  });
+  const toQuery = (question: RoutedQuestion): Query =>
+    parseQuery(question, context, sessionId);
   // No later rule may replace a topic that the safety rules selected.
   const queries = hasSafetyConcern(safety)
     ? selectSafetyQuestions({ safety, questions }).map(toQuery)
     : questions.flatMap(
         question =>
-          resolveQuery(
-            toQuery(question),
-            question.isConfident,
-            previousState?.query,
-          ) ?? [],
+          resolveQuery(toQuery(question), question, previousState?.query) ?? [],
       );
   const inheritedSafety = queries[0]?.elaboration && previousState?.safety;
   return {

@@ -7,6 +7,7 @@ import {
   getMonthEnd,
   getMonthStart,
   listAnnualDates,
+  listMonthlyDates,
   MONTH_SOURCE,
   parseMonth,
   WEEKDAY_SOURCE,
@@ -54,15 +55,6 @@ function findFutureDate(
   );
 }
 
-function findPastDayOfMonth(
-  day: string,
-  currentDate: LocalDate,
-): LocalDate | undefined {
-  return [currentDate, addDays(getMonthStart(currentDate), -1)]
-    .map(date => date.slice(0, 8) + day.padStart(2, '0'))
-    .find(date => isLocalDate(date) && date <= currentDate);
-}
-
 /** Specific references come first: "was today better than Monday?" is about Monday. */
 const PERIOD_RULES: readonly DateRule<Period>[] = [
   [
@@ -87,7 +79,10 @@ const PERIOD_RULES: readonly DateRule<Period>[] = [
   ],
   [
     'the (\\d{1,2})(?:st|nd|rd|th)(?! (?:session|time|rep|warm|one|day|week|level))',
-    ([day = ''], date) => toSingleDay(findPastDayOfMonth(day, date)),
+    ([day = ''], date) =>
+      toSingleDay(
+        listMonthlyDates(day, date).findLast(candidate => candidate <= date),
+      ),
   ],
   [
     `(${NUMBER_SOURCE}) (day)s? ago`,
@@ -106,6 +101,14 @@ const PERIOD_RULES: readonly DateRule<Period>[] = [
   [
     `(?<!next )(${WEEKDAY_SOURCE})s?`,
     ([weekday = ''], date) => toSingleDay(findLatestWeekday(weekday, date)),
+  ],
+  [
+    'new years(?: day)?(?! eve)',
+    (_, date) => toSingleDay(findPastDate(1, 1, date)),
+  ],
+  [
+    'on christmas|christmas day',
+    (_, date) => toSingleDay(findPastDate(12, 25, date)),
   ],
   ['day before yesterday', (_, date) => toSingleDay(addDays(date, -2))],
   [
@@ -179,6 +182,11 @@ const DEADLINE_RULES: readonly DateRule<LocalDate>[] = [
     `by (?:next )?(${WEEKDAY_SOURCE})`,
     ([weekday = ''], date) =>
       findLatestWeekday(weekday, addDays(date, DAYS_PER_WEEK)),
+  ],
+  [
+    'by the (\\d{1,2})(?:st|nd|rd|th)',
+    ([day = ''], date) =>
+      listMonthlyDates(day, date).find(candidate => candidate > date),
   ],
   ['christmas|xmas', (_, date) => findFutureDate(12, 25, date)],
 ];

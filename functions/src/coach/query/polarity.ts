@@ -2,7 +2,7 @@ import type { TrendDirection } from '@doorstep/core';
 import { matchesWords } from './text';
 
 const YES_NO_QUESTION =
-  /(?:^|[.,?!:] ?|\b(?:so|but|and|honestly|like) )((?:is|are|am|has|have|did|do|does|was|can|could|will|would|any) [^.?!]*)/g;
+  /(?:^|[.,?!:] ?|\b(?:so|but|and|honestly|like) |\b(?<!(?:how|why|where|what|when|long|much) )(?=are we |is s?he |can i ))((?:is|are|am|has|have|did|do|does|was|can|could|will|would|should|any) [^.?!]*)/g;
 
 const DIRECTION_PATTERNS: readonly [TrendDirection, RegExp][] = [
   [
@@ -11,7 +11,7 @@ const DIRECTION_PATTERNS: readonly [TrendDirection, RegExp][] = [
   ],
   [
     'declining',
-    /backward|worse|regress|backslid|slipping|los(t|ing) |declin|square one|undo|ruin/,
+    /backward|worse|regress|backslid|slipping|los(t|ing) |declin|square one|undo|ruin|set us back|worry|be worried/,
   ],
   ['flat', /stuck|plateau|stall/],
 ];

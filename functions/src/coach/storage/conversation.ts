@@ -19,7 +19,10 @@ export interface Turn {
   reply: StoredReply;
 }
 
-function getMessages(firestore: Firestore, uid: string): CollectionReference {
+function getMessageCollection(
+  firestore: Firestore,
+  uid: string,
+): CollectionReference {
   return firestore.collection(getCollectionPath(uid, 'coachMessages'));
 }
 
@@ -43,7 +46,7 @@ export async function readRecentMessages(
   uid: string,
   dogId: string,
 ): Promise<StoredMessage[]> {
-  const { docs } = await getMessages(firestore, uid)
+  const { docs } = await getMessageCollection(firestore, uid)
     .where('dogId', '==', dogId)
     .orderBy('createdAt', 'desc')
     .limit(RECENT_MESSAGE_COUNT)
@@ -57,7 +60,7 @@ export function saveTurn(
   uid: string,
   turn: Turn,
 ): Promise<Turn> {
-  const messages = getMessages(firestore, uid);
+  const messages = getMessageCollection(firestore, uid);
   const questionReference = messages.doc(turn.question.id);
   const replyReference = messages.doc(turn.reply.id);
   return firestore.runTransaction(async transaction => {
