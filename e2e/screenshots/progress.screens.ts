@@ -99,6 +99,17 @@ test('captures no points and one point', async ({
   await captureScreen('progress-unsynced');
 });
 
+for (const [loginId, screenName] of [
+  ['apartment', 'progress-10-points'],
+  ['office', 'progress-goal'],
+]) {
+  test(`captures ${screenName}`, async ({ device, captureScreen }) => {
+    await device.signIn(loginId);
+    await device.tapControl('Progress');
+    await captureScreen(screenName);
+  });
+}
+
 test('captures door practice', async ({ device, captureScreen }) => {
   await device.signIn('rescue');
   await device.tapControl('Progress');

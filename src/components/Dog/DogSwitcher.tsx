@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useActiveDog } from '../../hooks/useActiveDog';
 import { useDogs } from '../../hooks/useRecords';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -9,6 +9,8 @@ import { DogAvatar } from './DogAvatar';
 import { DogSwitcherSheet } from './DogSwitcherSheet';
 
 const COMPACT_AVATAR_SIZE = 28;
+/** Below this window width divided by the font scale, the name needs the avatar's space. */
+const MIN_AVATAR_WINDOW_WIDTH = 340;
 
 interface Props {
   /** The compact variants render nothing while the account has one dog. */
@@ -21,6 +23,8 @@ export function DogSwitcher({ variant, caption }: Props): ReactElement | null {
   const dog = useActiveDog();
   const dogCount = useDogs().length;
   const sheet = useSheet();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const isCompact = variant !== 'header';
   const isOnHero = variant === 'compactOnHero';
   const color = isOnHero ? 'onHero' : 'text';
@@ -36,10 +40,13 @@ export function DogSwitcher({ variant, caption }: Props): ReactElement | null {
         style={[
           styles.control,
           isCompact ? styles.compact : styles.header,
+          isCompact && !hasAvatar && styles.compactWithoutAvatar,
           isOnHero && styles.onHero,
         ]}
       >
-        <DogAvatar size={isCompact ? COMPACT_AVATAR_SIZE : undefined} />
+        {hasAvatar && (
+          <DogAvatar size={isCompact ? COMPACT_AVATAR_SIZE : undefined} />
+        )}
         <Column style={styles.text}>
           {caption !== undefined && (
             <Text variant="caption" color="textSecondary">
@@ -81,6 +88,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  compactWithoutAvatar: { paddingLeft: spacing.lg },
   onHero: { borderColor: colors.transparent, backgroundColor: colors.heroFill },
   text: { flexShrink: 1 },
 });

@@ -47,7 +47,7 @@ export function MilestoneCard({ dog, insights }: Props): ReactElement {
   const sheet = useSheet();
   const { milestones } = insights;
   const { next } = milestones;
-  const heading = next ? 'Next milestone' : 'Every milestone';
+  const heading = next ? 'Next milestone' : 'All milestones';
   const title = next
     ? `${formatDuration(next.durationSec)}: ${next.label}`
     : `${dog.name} has stayed calm for four hours`;

@@ -38,6 +38,9 @@ export function ProgressChart({
     PLOT_HEIGHT,
   );
   const { markers } = geometry;
+  // Without a line, a single marker is easy to miss.
+  const cursorSessionId =
+    points.length === 1 ? points[0]?.sessionId : selectedSessionId;
 
   function selectNearestPoint({ x }: { x: number }): void {
     const marker = findNearestMarker(markers, x);
@@ -88,7 +91,7 @@ export function ProgressChart({
                   <ChartPlot geometry={geometry} />
                   <ChartCursor
                     geometry={geometry}
-                    sessionId={selectedSessionId}
+                    sessionId={cursorSessionId}
                   />
                 </FadeIn>
               )}

@@ -1,8 +1,9 @@
 import type { LocalDate } from '@doorstep/core';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressChart } from '../../components/Progress/ProgressChart';
-import { Card } from '../../components/ui';
+import { Banner, Card } from '../../components/ui';
 import { useServices } from '../../services/Services';
 import { ChartHeadline } from './ChartHeadline';
 import { PointReadout } from './PointReadout';
@@ -50,6 +51,9 @@ export function ChartCard({
         selectedSessionId={selectedSessionId}
         onSelect={selectSession}
       />
+      {period.points.length === 1 && (
+        <Banner icon={TrendingUp} message="One more session starts the line." />
+      )}
     </Card>
   );
 }

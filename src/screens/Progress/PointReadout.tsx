@@ -17,7 +17,7 @@ interface Props {
 /** Covers its parent, so that selecting a point does not move the chart under the finger. */
 export function PointReadout({ point, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
-  const caption = `${formatDate(point.date, 'medium')} · ${OUTCOME_LABELS[point.outcome]}`;
+  const caption = `${formatDate(point.date, 'short')} · ${OUTCOME_LABELS[point.outcome]}`;
   const value = formatPointValue(point);
   return (
     <Row align="flex-start" style={[StyleSheet.absoluteFill, styles.readout]}>

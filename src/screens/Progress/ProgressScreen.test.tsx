@@ -83,7 +83,7 @@ it('lists a session that has no outcome', async () => {
 it('opens the session nearest to a tap on the chart', async () => {
   await renderProgress(RECENT_SESSIONS);
   await tapChart(245);
-  await pressControl(/^Open session: Tue, Mar 31 · Mild signs/);
+  await pressControl(/^Open session: Mar 31 · Mild signs/);
   expect(screen.getByText('Tuesday, March 31')).toBeOnTheScreen();
 });
 

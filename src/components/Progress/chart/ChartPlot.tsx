@@ -1,3 +1,4 @@
+import { OUTCOMES } from '@doorstep/core';
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
@@ -31,6 +32,10 @@ function UnmemoizedChartPlot({
           point.outcome !== 'calm' || !isOnLine || index === markers.length - 1,
       )
     : markers;
+  // Worse outcomes are drawn last, so that they stay visible where markers overlap.
+  const orderedMarkers = OUTCOMES.flatMap(outcome =>
+    visibleMarkers.filter(({ point }) => point.outcome === outcome),
+  );
 
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
@@ -51,7 +56,7 @@ function UnmemoizedChartPlot({
         strokeDasharray="1 5"
         strokeOpacity={0.7}
       />
-      {visibleMarkers.map(({ point, x, y, isOnLine }) => (
+      {orderedMarkers.map(({ point, x, y, isOnLine }) => (
         <OutcomeMarker
           key={point.sessionId}
           testID="chart-point"
