@@ -2,7 +2,11 @@ import { parseCoachMessage, toLocalDate } from '@doorstep/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { ApiError, describeApiError } from '../../api/ApiError';
+import {
+  ApiError,
+  describeApiError,
+  type ApiErrorCode,
+} from '../../api/ApiError';
 import { useServices } from '../../services/Services';
 import { saveCoachMessages } from '../../store/coachMessages';
 import {
@@ -17,6 +21,12 @@ import { useApiMutation } from '../useApiMutation';
 import { useAuthSession } from '../useAuthSession';
 
 const MUTATION_KEY = ['coachReply'];
+/** A sync without valid credentials fails with `permissionDenied`. */
+const ACCESS_ERROR_CODES: readonly ApiErrorCode[] = [
+  'unauthenticated',
+  'permissionDenied',
+  'subscriptionRequired',
+];
 
 export type SendQuestion = (input: QuestionInput) => void;
 
@@ -25,9 +35,10 @@ function shouldResume(
   { errorCode }: OutboxQuestion,
   hasAccess: boolean,
 ): boolean {
-  const isAccessError =
-    errorCode === 'unauthenticated' || errorCode === 'subscriptionRequired';
-  return errorCode === undefined || (isAccessError && hasAccess);
+  return (
+    errorCode === undefined ||
+    (hasAccess && ACCESS_ERROR_CODES.includes(errorCode))
+  );
 }
 
 /**

@@ -53,8 +53,12 @@ function getTurnDate({ question }: CoachTurn): LocalDate {
 export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
   const { store } = useAccount();
   const currentDate = useCurrentDate();
-  const { listRef, handleListLayout, handleResponseLayout } =
-    useResponseScroll();
+  const {
+    listRef,
+    handleListLayout,
+    handleResponseLayout,
+    handleScrollBeginDrag,
+  } = useResponseScroll();
   const { turns, hasEarlierPage } = conversation;
 
   function renderTurn({
@@ -116,6 +120,7 @@ export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onLayout={handleListLayout}
+      onScrollBeginDrag={handleScrollBeginDrag}
       contentContainerStyle={styles.content}
     />
   );

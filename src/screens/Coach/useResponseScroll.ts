@@ -9,13 +9,15 @@ interface ResponseScroll {
   listRef: RefObject<FlatList<CoachTurn> | null>;
   handleListLayout(event: LayoutChangeEvent): void;
   handleResponseLayout(event: LayoutChangeEvent): void;
+  handleScrollBeginDrag(): void;
 }
 
 /** Scrolls an inverted list to the newest response, or to its start when it is taller than the list. */
 export function useResponseScroll(): ResponseScroll {
   const listRef = useRef<FlatList<CoachTurn>>(null);
-  const listHeightRef = useRef(Infinity);
+  const listHeightRef = useRef(0);
   const responseHeightRef = useRef(0);
+  const hasOwnerScrolledRef = useRef(false);
 
   function scrollToResponse(): void {
     const overflow =
@@ -30,15 +32,20 @@ export function useResponseScroll(): ResponseScroll {
   return {
     listRef,
     handleListLayout({ nativeEvent }) {
-      // Later resizes come from the keyboard, and must keep the reading position.
-      if (listHeightRef.current === Infinity) {
+      // The list grows on its first layout, and as the keyboard closes after sending.
+      const hasGrown = nativeEvent.layout.height > listHeightRef.current;
+      if (hasGrown && !hasOwnerScrolledRef.current) {
         requestAnimationFrame(scrollToResponse);
       }
       listHeightRef.current = nativeEvent.layout.height;
     },
     handleResponseLayout({ nativeEvent }) {
       responseHeightRef.current = nativeEvent.layout.height;
+      hasOwnerScrolledRef.current = false;
       requestAnimationFrame(scrollToResponse);
+    },
+    handleScrollBeginDrag() {
+      hasOwnerScrolledRef.current = true;
     },
   };
 }
