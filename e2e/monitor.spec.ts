@@ -75,7 +75,7 @@ test.describe('with a second phone in Monitor Mode', () => {
   });
 });
 
-test('an attached video is read, and its timeline seeks to the sign', async ({
+test('an attached video is read, and its timeline seeks', async ({
   device,
 }, testInfo) => {
   const filePath = testInfo.outputPath('barking.mp4');
@@ -89,4 +89,8 @@ test('an attached video is read, and its timeline seeks to the sign', async ({
   await expect(device.getControl('Play clip')).toBeVisible();
   await device.tapControl('Play from Barking at 0:05');
   expect(await getPlaybackPositionSec(device)).toBeGreaterThanOrEqual(5);
+
+  // A tap on the center of the 20 s clip's seek bar.
+  await device.tapLocator(device.page.getByRole('slider'));
+  expect(await getPlaybackPositionSec(device)).toBeGreaterThan(9.5);
 });

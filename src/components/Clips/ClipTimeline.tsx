@@ -3,10 +3,11 @@ import {
   formatTimer,
   type ClipTimeline as Timeline,
 } from '@doorstep/core';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { Row, Text, Touchable } from '../ui';
+import { Pill, Row, Text, Touchable } from '../ui';
 import { ActivityBars } from './ActivityBars';
 
 interface Props {
@@ -21,36 +22,33 @@ export function ClipTimeline({ timeline, ...seekProps }: Props): ReactElement {
   return (
     <View style={styles.timeline}>
       <ActivityBars bars={timeline?.bars ?? []} {...seekProps} />
-      <Row gap="md" style={styles.labels}>
-        <Text variant="caption" color="textSecondary" style={styles.time}>
+      <Row justify="space-between" style={styles.times}>
+        <Text variant="caption" color="textSecondary">
           {formatTimer(Math.floor(positionSec))}
         </Text>
-        <ScrollView horizontal contentContainerStyle={styles.events}>
-          {timeline?.events.map(event => (
-            <Touchable
-              key={`${event.sign}-${event.startSec}`}
-              accessibilityLabel={`Play from ${describeClipEvent(event)}`}
-              onPress={() => onSeek(event.startSec)}
-              style={styles.event}
-            >
-              <Text variant="label" color="mild">
-                {describeClipEvent(event)}
-              </Text>
-            </Touchable>
-          ))}
-        </ScrollView>
-        <Text variant="caption" color="textSecondary" style={styles.time}>
+        <Text variant="caption" color="textSecondary">
           {formatTimer(durationSec)}
         </Text>
       </Row>
+      <ScrollView horizontal contentContainerStyle={styles.events}>
+        {timeline?.events.map(event => (
+          <Touchable
+            key={`${event.sign}-${event.startSec}`}
+            accessibilityLabel={`Play from ${describeClipEvent(event)}`}
+            onPress={() => onSeek(event.startSec)}
+            style={styles.event}
+          >
+            <Pill tone="mild" icon={Play} label={describeClipEvent(event)} />
+          </Touchable>
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.sm },
-  labels: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
-  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-  events: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  times: { paddingTop: spacing.sm },
+  events: { gap: spacing.sm },
   event: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import Video, { ViewType, type VideoRef } from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import { useClipThumbnail } from '../../hooks/clips/useClipThumbnail';
 import { colors, radii, spacing } from '../../theme';
 import { IconButton } from '../ui';
@@ -55,8 +55,6 @@ export function VideoPlayer({ clip, url, onError }: Props): ReactElement {
             paused={!isPlaying || !isFocused}
             resizeMode="contain"
             ignoreSilentSwitch="ignore"
-            // Android's default SurfaceView ignores the frame's rounded corners.
-            viewType={ViewType.TEXTURE}
             // A streamed WebM file declares no duration.
             onLoad={({ duration }) =>
               setLoadedDurationSec(isFinite(duration) ? duration : 0)

@@ -21,7 +21,7 @@ export const CLIP_STATUS_CONTENT: Record<ClipStatus, ClipStatusContent> = {
     icon: WifiOff,
     tone: 'mild',
     title: 'Needs connection',
-    subtitle: 'The clip is read once online.',
+    subtitle: 'We’ll read the clip once online.',
   },
   waitingForDevice: {
     icon: Smartphone,

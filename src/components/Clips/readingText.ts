@@ -1,5 +1,6 @@
 import {
-  describeClipEvent,
+  formatTimer,
+  SIGN_LABELS,
   type ClipReading,
   type Outcome,
 } from '@doorstep/core';
@@ -16,18 +17,22 @@ export function getReadingTitle({ outcome }: ClipReading): string {
   return outcome ? READING_TITLES[outcome] : 'The clip can’t tell us';
 }
 
-/** Returns "Barking at 2:20 · fairly sure". */
+/** Returns "Barking after 2:20 · fairly sure", counted from the departure as in the log. */
 export function getReadingSubtitle({
   outcome,
   confidence,
+  firstSignSec,
   timeline,
 }: ClipReading): string {
   if (outcome === null) {
     return 'Go by what you noticed.';
   }
   const [firstEvent] = timeline.events;
-  return [
-    firstEvent ? describeClipEvent(firstEvent) : 'No barking or pacing',
-    confidence >= MIN_FAIRLY_SURE_CONFIDENCE ? 'fairly sure' : 'not very sure',
-  ].join(' · ');
+  const finding =
+    firstEvent && firstSignSec !== null
+      ? `${SIGN_LABELS[firstEvent.sign]} after ${formatTimer(firstSignSec)}`
+      : 'No barking or pacing';
+  const certainty =
+    confidence >= MIN_FAIRLY_SURE_CONFIDENCE ? 'fairly sure' : 'not sure';
+  return `${finding} · ${certainty}`;
 }

@@ -39,7 +39,7 @@ export function MonitorPickerSheet({
     <Sheet
       controller={controller}
       title={hasLinks ? 'Choose a monitor' : 'Set up a monitor'}
-      description="A monitor shows you a live picture while you’re out, and records a clip that we check for barking and pacing."
+      description="See a live picture while you’re out, and get a clip that we check for barking and pacing."
     >
       {!isOnline && (
         <Banner

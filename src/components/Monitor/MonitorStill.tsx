@@ -37,7 +37,11 @@ export function MonitorStill({
       {assignment && <LinkLostNotice deviceName={assignment.deviceName} />}
       {links.length > 0 && (
         <LinkMonitorButton
-          label={assignment ? 'Start the clip over' : 'Link monitor device'}
+          label={
+            assignment
+              ? 'Link again and restart the clip'
+              : 'Link monitor device'
+          }
           sessionId={session.id}
           links={links}
         />

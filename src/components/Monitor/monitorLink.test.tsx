@@ -69,6 +69,6 @@ it('offers a new clip when the monitor is live but stopped recording', async () 
   monitors[0].obeysCommands = false;
   await advanceTimers(15_000);
   expect(screen.getByText(/^We lost the link/)).toBeOnTheScreen();
-  await pressControl('Start the clip over');
+  await pressControl('Link again and restart the clip');
   expect(getCommandedLinkIds()).toHaveLength(2);
 });

@@ -37,6 +37,23 @@ export function isCommandCancelled(
   );
 }
 
+async function startRecording(
+  { camera, fileSystem }: DeviceContext,
+  job: UploadJob,
+  maxDurationSec: number,
+): Promise<Recording> {
+  const filePath = getClipFilePath(fileSystem, job);
+  await fileSystem.ensureClipDirectory();
+  try {
+    return await withTimeout(
+      camera.startRecording({ filePath, maxDurationSec }),
+    );
+  } catch (error) {
+    await fileSystem.removeFile(filePath);
+    throw error;
+  }
+}
+
 async function waitUntilFinished(
   store: AccountStore,
   recording: Recording,
@@ -60,7 +77,7 @@ export async function recordClip(
   context: DeviceContext,
   options: RecordClipOptions,
 ): Promise<void> {
-  const { store, camera, clock, fileSystem } = context;
+  const { store, clock } = context;
   const { command, clockOffsetMs, signal, onStart } = options;
   const jobs = getUploadJobs(store);
   const job: UploadJob = {
@@ -70,13 +87,7 @@ export async function recordClip(
     durationSec: 0,
   };
 
-  await fileSystem.ensureClipDirectory();
-  const recording = await withTimeout(
-    camera.startRecording({
-      filePath: getClipFilePath(fileSystem, job),
-      maxDurationSec: command.maxDurationSec,
-    }),
-  );
+  const recording = await startRecording(context, job, command.maxDurationSec);
   const startedAt = clock.getNow();
   const startOffsetSec = getSessionElapsedSec(
     command,

@@ -70,6 +70,8 @@ export function CameraPreview({
       resizeMode="cover"
       // Android's default SurfaceView ignores the parent's rounded corners.
       implementationMode="compatible"
+      // Before iOS 18 a photo cannot opt out of the shutter, which is a system sound.
+      allowHapticsAndSystemSoundsPlayback={false}
       onStarted={handleStarted}
       onStopped={() => setIsStarted(false)}
       onInterruptionStarted={() => setIsInterrupted(true)}

@@ -66,7 +66,7 @@ export function LiveMonitor(): ReactElement {
         <MicrophoneNote />
         <MonitorNote
           icon={PlugZap}
-          message="Keep this phone plugged in, with the app open."
+          message="Keep it plugged in, on silent, with the app open."
         />
       </MonitorLayout>
       <RenameSheet

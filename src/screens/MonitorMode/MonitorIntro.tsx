@@ -2,12 +2,14 @@ import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DogSleeping } from '../../assets/illustrations/DogSleeping';
-import { Button, IconTile, type IconComponent } from '../../components/ui';
+import { Button, Icon, type IconComponent } from '../../components/ui';
 import { colors, radii, spacing } from '../../theme';
 import { MonitorLayout } from './MonitorLayout';
 import { MonitorNote } from './MonitorNote';
+
+const MAX_DOG_WIDTH = 260;
 
 interface Props {
   icon: IconComponent;
@@ -25,12 +27,11 @@ export function MonitorIntro({
   actionLabel,
   onAction,
 }: Props): ReactElement {
+  const { height } = useWindowDimensions();
   const picture = (
     <View style={styles.picture}>
-      <DogSleeping width={220} />
-      <View style={styles.badge}>
-        <IconTile icon={icon} tone="hero" size={44} isRound />
-      </View>
+      <Icon icon={icon} size={32} color="accent" />
+      <DogSleeping width={Math.min(MAX_DOG_WIDTH, height * 0.3)} />
     </View>
   );
   return (
@@ -57,9 +58,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xxl,
+    padding: spacing.lg,
     borderRadius: radii.hero,
     backgroundColor: colors.heroFill,
   },
-  badge: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

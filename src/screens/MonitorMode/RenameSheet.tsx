@@ -38,7 +38,7 @@ export function RenameSheet({
     <Sheet
       controller={controller}
       title="Name this monitor"
-      description="You’ll see the name on your main phone when you link it."
+      description="You’ll see this name on your main phone."
     >
       <TextField
         label="Monitor name"
