@@ -1,5 +1,5 @@
 import { buildSession } from '@doorstep/core/testing';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTimers,
   pressControl,
@@ -118,4 +118,22 @@ it('offers vet advice for a red flag in a recent imported note', async () => {
   await openPreview(`${VALID_LOG}She refuses to eat her meals`);
   await pressControl('Import 1 session');
   expect(screen.getByLabelText('See vet advice')).toBeOnTheScreen();
+});
+
+it('opens after setup for an owner who keeps a spreadsheet', async () => {
+  await renderApp({ dogs: [] });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Scout');
+  for (const answer of [/^Adult/, 'Barks', /^Later on/]) {
+    await pressControl(answer);
+    await pressControl('Continue');
+  }
+  for (const label of [
+    '60 s',
+    /^I keep a spreadsheet/,
+    'Continue',
+    'Create the plan',
+  ]) {
+    await pressControl(label);
+  }
+  expect(screen.getByLabelText('Choose a file')).toBeOnTheScreen();
 });
