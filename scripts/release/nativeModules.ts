@@ -13,11 +13,15 @@ interface CliConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
+function hasNativeCode(packageName: string): boolean {
+  return readdirSync(path.join('node_modules', packageName)).some(
+    entryName => entryName === 'android' || entryName.endsWith('.podspec'),
+  );
+}
+
 function listNativeDependencies(): string[] {
-  return Object.keys(appPackage.dependencies).filter(packageName =>
-    readdirSync(path.join('node_modules', packageName)).some(
-      entryName => entryName === 'android' || entryName.endsWith('.podspec'),
-    ),
+  return Object.keys(appPackage.dependencies).filter(
+    packageName => packageName !== 'react-native' && hasNativeCode(packageName),
   );
 }
 
