@@ -11,16 +11,12 @@ import {
   type SyncedCollection,
   type User,
 } from '@doorstep/core';
+import type { ObjectSchema } from 'yup';
 import type { KeyValueStore } from '../services/device';
+import { memoizeSchema } from './memoizeSchema';
 import { createSyncedRowSchema } from './syncedRow';
 import { createSyncedTable, type SyncedTable } from './syncedTable';
-import {
-  openTable,
-  type Row,
-  type RowSchema,
-  type Table,
-  type TableDefinition,
-} from './table';
+import { openTable, type Row, type Table, type TableDefinition } from './table';
 
 /** Everything that this device stores for one account. */
 export interface AccountStore {
@@ -58,12 +54,12 @@ export function openAccountStore(
 
   function openSyncedTable<T extends Row>(
     name: SyncedCollection,
-    recordSchema: RowSchema<T>,
+    recordSchema: ObjectSchema<T>,
   ): SyncedTable<T> {
     return createSyncedTable(
       openTable({
         name,
-        schema: createSyncedRowSchema(recordSchema),
+        schema: createSyncedRowSchema(memoizeSchema(recordSchema)),
         keyValueStore,
         keyPrefix,
         // A full pull restores the server's copy of the damaged record.
