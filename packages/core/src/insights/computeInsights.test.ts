@@ -250,3 +250,27 @@ it('survives a JSON round trip for any history', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+describe('after early progress', () => {
+  const progress = [30, 40, 50, 60, 80, 100, 120, 150];
+  const mildResults = Array(6).fill({ plannedSec: 170, outcome: 'mild' });
+  const distressedResults = Array(3).fill({
+    plannedSec: 170,
+    outcome: 'distressed',
+  });
+
+  it('reports six mild results in a row as a plateau', () => {
+    expect(computeInsightsAfter([...progress, ...mildResults]).plateau).toEqual(
+      { type: 'absence', durationSec: 170, sessionCount: 6 },
+    );
+  });
+
+  it.each([
+    ['repeated mild results', mildResults],
+    ['a sustained decline', distressedResults],
+  ])('has no growth to forecast from after %s', (_cause, results) => {
+    expect(
+      computeInsightsAfter([...progress, ...results]).growth.dailyRate,
+    ).toBe(0);
+  });
+});

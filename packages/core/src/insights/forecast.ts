@@ -2,6 +2,8 @@ import { MAX_TARGET_SEC, MIN_TARGET_SEC } from '../model/limits';
 import type { LocalDate, LoggedSession } from '../model/records';
 import { countDaysBetween, getDayNumber } from '../time/localDate';
 import { getCalmSec, isMeasuredAbsence } from './calmTime';
+import { detectSustainedDecline } from './decline';
+import { endsWithRepeatedMild } from './plateau';
 import { filterRecentDays } from './recentDays';
 import { computeSlope } from './statistics';
 import { computeTrend } from './trend';
@@ -60,9 +62,13 @@ export function computeGrowth(
       y: Math.log(Math.max(MIN_TARGET_SEC, getCalmSec(absence))),
     })),
   );
+  const isImproving =
+    trend.direction === 'improving' &&
+    !endsWithRepeatedMild(absences) &&
+    !detectSustainedDecline(countedSessions, currentDate);
   return {
     currentCalmSec: trend.toSec,
-    dailyRate: trend.direction === 'improving' ? Math.max(0, slope) : 0,
+    dailyRate: isImproving ? Math.max(0, slope) : 0,
   };
 }
 

@@ -30,6 +30,15 @@ function countFinalSessionsAtLevel(
   );
 }
 
+/** Mild results repeat the target, so they are a plateau however the first sign's time varies. */
+export function endsWithRepeatedMild(
+  sessions: readonly LoggedSession[],
+): boolean {
+  return sessions
+    .slice(-MIN_PLATEAU_SESSION_COUNT)
+    .every(session => session.outcome === 'mild');
+}
+
 export function detectPlateau(
   dog: Dog,
   countedSessions: readonly LoggedSession[],
@@ -50,17 +59,20 @@ export function detectPlateau(
   const trend = computeTrend(sessions);
   // A dip followed by a steady recovery also ends where it started.
   const finalTrend = computeTrend(sessions.slice(-MIN_PLATEAU_SESSION_COUNT));
+  const isFlat =
+    trend?.direction === 'flat' && finalTrend?.direction === 'flat';
+  const plateauTrend = isFlat ? trend : finalTrend;
   if (
-    trend?.direction !== 'flat' ||
-    finalTrend?.direction !== 'flat' ||
-    trend.sessionCount < MIN_PLATEAU_SESSION_COUNT ||
-    trend.toSec >= getMaintenanceSec(dog)
+    !plateauTrend ||
+    !(isFlat || endsWithRepeatedMild(sessions)) ||
+    plateauTrend.sessionCount < MIN_PLATEAU_SESSION_COUNT ||
+    plateauTrend.toSec >= getMaintenanceSec(dog)
   ) {
     return undefined;
   }
   return {
     type: 'absence',
-    durationSec: trend.toSec,
-    sessionCount: trend.sessionCount,
+    durationSec: plateauTrend.toSec,
+    sessionCount: plateauTrend.sessionCount,
   };
 }
