@@ -25,9 +25,9 @@ export function DiscardGuard({
   return (
     <ConfirmSheet
       controller={sheet}
-      title="Leave without saving?"
+      title="Discard your changes?"
       description="What you entered here will be lost."
-      confirmLabel="Leave without saving"
+      confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       isDestructive
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}

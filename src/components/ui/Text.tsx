@@ -16,6 +16,7 @@ import {
 
 interface Props extends TextProps {
   variant?: TextVariant;
+  maxFontSizeMultiplier?: number;
   color?: ColorName;
   align?: 'center' | 'right';
 }

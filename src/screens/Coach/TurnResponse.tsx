@@ -1,11 +1,8 @@
 import {
   assessSafety,
-  describeEmergency,
-  describeRedFlag,
+  getVetAdvice,
   OWNER_CRISIS_TEXT,
   type Dog,
-  type SafetyAssessment,
-  type VetAdvice,
 } from '@doorstep/core';
 import { useMemo, type ReactElement } from 'react';
 import { Text } from '../../components/ui';
@@ -20,22 +17,12 @@ interface Props {
   turn: CoachTurn;
 }
 
-function getVetAdvice(
-  { isEmergency, redFlags }: SafetyAssessment,
-  dogName: string,
-): VetAdvice | undefined {
-  const reason = isEmergency
-    ? describeEmergency(dogName)
-    : redFlags.map(redFlag => describeRedFlag(redFlag, dogName)).join(' ');
-  return reason ? { reason, isEmergency } : undefined;
-}
-
 /** The reply, or until it arrives the safety advice that needs no server. */
 export function TurnResponse({ dog, turn }: Props): ReactElement {
   const { question, reply } = turn;
   const safety = useMemo(
-    () => (reply ? undefined : assessSafety(question.text)),
-    [reply, question.text],
+    () => (reply ? undefined : assessSafety(question.text, dog.name)),
+    [dog.name, reply, question.text],
   );
   const vetAdvice = safety ? getVetAdvice(safety, dog.name) : reply?.vetAdvice;
   const vetCard = vetAdvice && (

@@ -101,7 +101,7 @@ it('asks before discarding edits', async () => {
   await renderEditDog();
   await enterName('Mabel');
   await pressControl('Back');
-  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('closes an edited form when another device deletes the dog', async () => {

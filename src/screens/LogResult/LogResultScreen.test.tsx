@@ -94,5 +94,5 @@ it('asks before closing over a typed note', async () => {
   await openLog();
   await enterNote('A delivery came');
   await pressControl('Close');
-  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import {
   assessSafety,
-  describeEmergency,
-  describeRedFlag,
+  getVetAdvice,
   MAX_NOTE_LENGTH,
   type SessionLog,
 } from '@doorstep/core';
@@ -45,20 +44,22 @@ export function LogResultScreen({
   const [savedLog, setSavedLog] = useState<SessionLog>();
   const { control } = form;
 
-  const { redFlags, isEmergency } = useMemo(
-    () => assessSafety(savedLog?.note ?? '', dog.name),
+  const vetAdvice = useMemo(
+    () =>
+      savedLog?.note
+        ? getVetAdvice(assessSafety(savedLog.note, dog.name), dog.name)
+        : undefined,
     [dog.name, savedLog],
   );
-  const needsVetAdvice = isEmergency || redFlags.length > 0;
 
   // Navigates after the render in which `DiscardGuard` is released.
   useEffect(() => {
-    if (needsVetAdvice) {
+    if (vetAdvice) {
       vetSheet.open();
     } else if (savedLog) {
       navigation.goBack();
     }
-  }, [navigation, needsVetAdvice, savedLog, vetSheet]);
+  }, [navigation, savedLog, vetAdvice, vetSheet]);
 
   function saveLog(log: SessionLog): void {
     saveSessionLog(store, session.id, log);
@@ -133,20 +134,15 @@ export function LogResultScreen({
       />
       <AttachVideoRow session={session} />
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !savedLog} />
-      <VetAdviceSheet
-        controller={vetSheet}
-        dogName={dog.name}
-        isEmergency={isEmergency}
-        reason={
-          isEmergency
-            ? describeEmergency(dog.name)
-            : redFlags
-                .map(redFlag => describeRedFlag(redFlag, dog.name))
-                .join(' ')
-        }
-        summaryParams={{ dogId: dog.id }}
-        onClose={navigation.goBack}
-      />
+      {vetAdvice && (
+        <VetAdviceSheet
+          controller={vetSheet}
+          dogName={dog.name}
+          summaryParams={{ dogId: dog.id }}
+          onClose={navigation.goBack}
+          {...vetAdvice}
+        />
+      )}
     </Screen>
   );
 }

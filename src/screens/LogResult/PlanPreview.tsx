@@ -1,6 +1,8 @@
 import {
   computePlan,
+  describePlanChange,
   describePlanTarget,
+  getPlanTarget,
   logSession,
   type Dog,
   type Session,
@@ -8,6 +10,7 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { formatTarget } from '../../components/Session/formatTarget';
 import { Icon, Row, Text } from '../../components/ui';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { usePlan } from '../../hooks/usePlan';
@@ -32,7 +35,7 @@ export function PlanPreview({
   });
   const currentDate = useCurrentDate();
   const sessions = useSessions(dog.id);
-  const currentTarget = describePlanTarget(usePlan(dog));
+  const currentPlan = usePlan(dog);
   if (!outcome) {
     return null;
   }
@@ -41,30 +44,23 @@ export function PlanPreview({
     { ...session, status: 'completed' },
     { outcome, actualSec, firstSignSec: firstSignSec ?? undefined, signs: [] },
   );
-  const nextTarget = describePlanTarget(
-    computePlan(
-      dog,
-      sessions.map(other => (other.id === session.id ? loggedSession : other)),
-    ),
+  const nextPlan = computePlan(
+    dog,
+    sessions.map(other => (other.id === session.id ? loggedSession : other)),
   );
-  const isUnchanged = nextTarget === currentTarget;
+  const isRepeat =
+    formatTarget(getPlanTarget(nextPlan)) === formatTarget(session);
   const isFirstLogToday =
     session.date === currentDate && session.outcome === undefined;
-
-  function describeEffect(): string {
-    if (isFirstLogToday) {
-      return `Tomorrow: ${nextTarget}${isUnchanged ? ' again' : ''}`;
-    }
-    return isUnchanged
-      ? `The next session stays at ${nextTarget}`
-      : `The next session changes from ${currentTarget} to ${nextTarget}`;
-  }
+  const effect = isFirstLogToday
+    ? `Tomorrow: ${describePlanTarget(nextPlan)}${isRepeat ? ' again' : ''}`
+    : describePlanChange(currentPlan, nextPlan);
 
   return (
     <Row justify="center" aria-live="polite">
       <Icon icon={CalendarDays} size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary">
-        {describeEffect()}
+        {effect}
       </Text>
     </Row>
   );

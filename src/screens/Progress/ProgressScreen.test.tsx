@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { buildHistory, buildSession } from '@doorstep/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';

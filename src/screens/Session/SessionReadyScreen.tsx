@@ -106,10 +106,10 @@ export function SessionReadyScreen({
         </Column>
       )}
       <FirstSessionNotice dog={dog} />
-      <ReadyChecklist dogName={dog.name} sessionType={target.type} />
-      {isAbsence && <MonitorLinkRow />}
-      {isAbsence && <TimerAlertHint />}
       <RunnerAdvice dog={dog} target={target} />
+      {isAbsence && <MonitorLinkRow />}
+      <ReadyChecklist dogName={dog.name} sessionType={target.type} />
+      {isAbsence && <TimerAlertHint />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { buildSession } from '@doorstep/core/testing';
 import { act, screen } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../testing/renderApp';

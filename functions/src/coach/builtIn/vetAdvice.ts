@@ -1,9 +1,9 @@
 import {
-  describeEmergency,
   describeRedFlag,
   describeSustainedDecline,
   filterRecentDays,
   findNoteRedFlags,
+  getVetAdvice,
   type CoachTopic,
   type VetAdvice,
 } from '@doorstep/core';
@@ -57,16 +57,18 @@ export function selectVetAdvice(
   { safety, queries }: Interpretation,
 ): VetAdvice | undefined {
   const { name, redFlags: profileRedFlags } = context.dog;
-  if (safety.isEmergency) {
-    return { reason: describeEmergency(name), isEmergency: true };
-  }
   const topics = queries.map(({ topic }) => topic);
-  const [redFlag] = [
-    ...safety.redFlags,
-    ...(topics.includes('professional-help') ? profileRedFlags : []),
-  ];
-  if (redFlag) {
-    return { reason: describeRedFlag(redFlag, name), isEmergency: false };
+  const asksForReferral =
+    safety.redFlags.length === 0 && topics.includes('professional-help');
+  const redFlagAdvice = getVetAdvice(
+    {
+      ...safety,
+      redFlags: asksForReferral ? profileRedFlags : safety.redFlags,
+    },
+    name,
+  );
+  if (redFlagAdvice) {
+    return redFlagAdvice;
   }
   if (topics.includes('urgent-safety')) {
     return {

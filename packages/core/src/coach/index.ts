@@ -6,3 +6,4 @@ export * from './messageSchemas';
 export * from './openingTopics';
 export * from './splitDurations';
 export * from './suggestedQuestions';
+export * from './vetAdvice';

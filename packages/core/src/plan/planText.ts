@@ -52,3 +52,11 @@ export function describePlanTarget(plan: Plan): string {
     ? formatDuration(plan.currentAbsenceSec)
     : `door practice, level ${plan.predepartureLevel}`;
 }
+
+export function describePlanChange(currentPlan: Plan, nextPlan: Plan): string {
+  const currentTarget = describePlanTarget(currentPlan);
+  const nextTarget = describePlanTarget(nextPlan);
+  return nextTarget === currentTarget
+    ? `The next session stays at ${nextTarget}`
+    : `The next session changes from ${currentTarget} to ${nextTarget}`;
+}

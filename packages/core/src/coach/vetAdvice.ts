@@ -1,0 +1,17 @@
+import {
+  describeEmergency,
+  describeRedFlag,
+  type SafetyAssessment,
+} from '../safety';
+import type { VetAdvice } from './messages';
+
+/** Returns undefined when `safety` gives no reason to see a vet. */
+export function getVetAdvice(
+  { isEmergency, redFlags }: Pick<SafetyAssessment, 'isEmergency' | 'redFlags'>,
+  dogName: string,
+): VetAdvice | undefined {
+  const reason = isEmergency
+    ? describeEmergency(dogName)
+    : redFlags.map(redFlag => describeRedFlag(redFlag, dogName)).join(' ');
+  return reason ? { reason, isEmergency } : undefined;
+}
