@@ -1,6 +1,10 @@
 import type { Device } from '../support/device';
 import { test } from '../support/fixtures';
-import { completeDogSetup, completeSession } from '../support/flows';
+import {
+  beginSession,
+  completeDogSetup,
+  completeSession,
+} from '../support/flows';
 
 async function scrollToText(device: Device, text: string | RegExp) {
   await device
@@ -47,6 +51,27 @@ test('captures the Paywall', async ({ device, captureScreen, dogName }) => {
   await device.page.unrouteAll();
   await device.getText('You’re all set').waitFor();
   await captureScreen('paywall-success');
+});
+
+test('captures the Paywall without a dog and with an open free session', async ({
+  device,
+  captureScreen,
+  dogName,
+}) => {
+  await device.signIn('new');
+  await device.tapControl('Your account');
+  await device.tapControl(/^Not subscribed/);
+  await device.runDevControl('network', 'offline');
+  await device.tapControl('See subscriptions');
+  await captureScreen('paywall-no-dog-offline');
+  await device.runDevControl('network', 'online');
+  await device.launchApp();
+  await completeDogSetup(device, { name: dogName });
+  await beginSession(device);
+  await device.runDevControl('nextDay');
+  await device.launchApp();
+  await device.tapControl('Start session');
+  await captureScreen('paywall-open-session');
 });
 
 test('captures the subscription and account deletion', async ({

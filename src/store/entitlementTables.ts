@@ -60,11 +60,15 @@ export function cacheEntitlement(
 }
 
 /** Compares the subscription's state, because a store can sign the same state into a new receipt. */
-export function hasStoreEntitlementChanged(
+export function needsVerification(
   store: AccountStore,
   { active, expiresAt }: StoreEntitlement,
 ): boolean {
   const row = getReceiptTable(store).getRow(CURRENT_ROW_ID);
+  // An outdated answer from the store must not replace an unverified purchase.
+  if (row?.isPending && !active) {
+    return false;
+  }
   return row?.active !== active || row.expiresAt !== expiresAt;
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   getObjectKeyPrefix,
   getTombstonePath,
@@ -9,7 +10,7 @@ import {
   openAccount,
   testDependencies,
 } from '../billing/testing/billingAccounts';
-import { deleteAccount } from './deleteAccount';
+import { assertDeletionAllowed, deleteAccount } from './deleteAccount';
 
 const { auth, firestore } = testDependencies;
 
@@ -129,6 +130,27 @@ describe('deleteAccount', () => {
         [uid, other.uid].map(backend.account.getDeletionStatus),
       ),
     ).toEqual(['none', 'none']);
+  });
+});
+
+describe('assertDeletionAllowed', () => {
+  function checkOldToken(uid: string) {
+    return assertDeletionAllowed(testDependencies, uid, {
+      uid,
+      auth_time: Date.now() / 1000 - 301,
+    });
+  }
+
+  it('refuses to start with an authentication older than 300 s', async () => {
+    await expect(checkOldToken(randomUUID())).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+  });
+
+  it('allows an old authentication to resume a deletion', async () => {
+    const uid = randomUUID();
+    await firestore.doc(getTombstonePath(uid)).set({ deletedAt: 1 });
+    await expect(checkOldToken(uid)).resolves.toBeUndefined();
   });
 });
 

@@ -4,8 +4,12 @@ import {
   getUserPath,
   type DeletionStatus,
 } from '@doorstep/core';
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { HttpsError } from 'firebase-functions/v2/https';
 import { getClaimsQuery } from '../billing/receiptClaims';
 import type { Dependencies } from '../dependencies';
+
+const MAX_AUTHENTICATION_AGE_SEC = 300;
 
 export async function readDeletionStatus(
   { firestore }: Dependencies,
@@ -16,6 +20,30 @@ export async function readDeletionStatus(
     return 'none';
   }
   return tombstone.get('completedAt') === undefined ? 'started' : 'completed';
+}
+
+/** Starting a deletion needs a recent authentication; resuming one does not. */
+export async function assertDeletionAllowed(
+  dependencies: Dependencies,
+  uid: string,
+  token: DecodedIdToken,
+): Promise<void> {
+  if (uid !== token.uid) {
+    throw new HttpsError(
+      'permission-denied',
+      `uid must be ${token.uid}, received ${uid}`,
+    );
+  }
+  const ageSec = dependencies.getNow() / 1000 - token.auth_time;
+  if (
+    ageSec > MAX_AUTHENTICATION_AGE_SEC &&
+    (await readDeletionStatus(dependencies, uid)) === 'none'
+  ) {
+    throw new HttpsError(
+      'unauthenticated',
+      `auth_time must be at most ${MAX_AUTHENTICATION_AGE_SEC} s old`,
+    );
+  }
 }
 
 async function deleteAuthUser(

@@ -3,7 +3,11 @@ import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { object } from 'yup';
 import { createCallable } from '../callable/createCallable';
 import type { Dependencies } from '../dependencies';
-import { deleteAccount, readDeletionStatus } from './deleteAccount';
+import {
+  assertDeletionAllowed,
+  deleteAccount,
+  readDeletionStatus,
+} from './deleteAccount';
 
 const requestSchema = object({ uid: idSchema.required() }).required();
 
@@ -16,13 +20,8 @@ export function createAccountFunctions(
       rateLimit: { name: 'deleteAccount', maxCallCount: 10, windowSec: 600 },
       options: { timeoutSeconds: 540 },
       allowsDeletedAccount: true,
-      async handleRequest(request, uid) {
-        if (request.uid !== uid) {
-          throw new HttpsError(
-            'permission-denied',
-            `uid must be ${uid}, received ${request.uid}`,
-          );
-        }
+      async handleRequest(request, uid, token) {
+        await assertDeletionAllowed(dependencies, request.uid, token);
         await deleteAccount(dependencies, uid);
       },
     }),

@@ -34,7 +34,8 @@ const NOTICES: Record<CheckoutResult, ComponentProps<typeof Banner>> = {
   },
   nothingToRestore: {
     icon: Info,
-    message: `We found no active subscription in ${STORE_NAME}. Check that this phone uses the store account you paid with.`,
+    message:
+      'Nothing to restore. Is this phone using the store account you paid with?',
   },
   offline: {
     tone: 'mild',

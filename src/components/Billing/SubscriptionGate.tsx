@@ -4,8 +4,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useSubscriptionStatus } from '../../hooks/billing/useEntitlement';
-import { Banner, Button, Card, IconTile, Row, Text } from '../ui';
+import { Banner, Button, Text } from '../ui';
 import { RunningSessionNotice } from './RunningSessionNotice';
+import { TitledCard } from './TitledCard';
 
 function LockedCard({
   title,
@@ -16,20 +17,14 @@ function LockedCard({
 }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={Lock} />
-        <Text role="heading" variant="cardTitle">
-          {title}
-        </Text>
-      </Row>
+    <TitledCard icon={Lock} title={title}>
       <Text color="textSecondary">{description}</Text>
       <Button
         label="See subscriptions"
         size="small"
         onPress={() => navigation.navigate('Paywall')}
       />
-    </Card>
+    </TitledCard>
   );
 }
 

@@ -1,5 +1,7 @@
 import type { ProductId } from '@doorstep/core';
+import { useNavigation } from '@react-navigation/native';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { toApiError, type ApiErrorCode } from '../../api/ApiError';
 import { BillingError, type StoreEntitlement } from '../../services/billing';
 import { useServices, type Services } from '../../services/Services';
@@ -77,10 +79,11 @@ export function useIsCheckoutRunning(): boolean {
 }
 
 export function useCheckout(): Checkout {
+  const navigation = useNavigation();
   const services = useServices();
   const { store } = useAccount();
   const isRunning = useIsCheckoutRunning();
-  const { mutate, data } = useMutation({
+  const { mutate, data, reset } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (request: CheckoutRequest) =>
       runCheckout(services, store, request),
@@ -89,6 +92,12 @@ export function useCheckout(): Checkout {
         result === 'subscribed' ? 'success' : 'warning',
       ),
   });
+  // A purchase on another screen would outdate the result.
+  useEffect(
+    () => data && navigation.addListener('blur', reset),
+    [data, navigation, reset],
+  );
+
   return {
     startCheckout(request) {
       if (!isRunning) {

@@ -1,8 +1,10 @@
 import {
   createEmptyEntitlement,
-  getAccessStatus,
+  getUnsubscribedStatus,
+  isSubscriptionActive,
   type AccessStatus,
   type Entitlement,
+  type Session,
 } from '@doorstep/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -17,6 +19,7 @@ import { useAccount } from '../useAccount';
 import { useAuthSession } from '../useAuthSession';
 import { useClockValue } from '../useClockValue';
 import { useIsOnline } from '../useIsOnline';
+import { useDogs } from '../useRecords';
 
 const EXPIRY_POLL_INTERVAL_MS = 1_000;
 
@@ -38,26 +41,42 @@ export function usePendingReceipt(): ReceiptRow | undefined {
   return useStore(getReceiptTable(store).rows, () => findPendingReceipt(store));
 }
 
+/** Omits a deleted dog's unfinished sessions, which the owner can neither complete nor discard. */
+export function useAccountSessions(): Session[] {
+  const rows = useStore(useAccount().store.sessions.rows);
+  const dogs = useDogs();
+  return useMemo(
+    () =>
+      Array.from(rows.values(), row => row.record).filter(
+        ({ status, dogId }) =>
+          status === 'completed' || dogs.some(dog => dog.id === dogId),
+      ),
+    [dogs, rows],
+  );
+}
+
 /** Returns `loading` on a new phone, where the history can arrive before the entitlement. */
 export function useAccessStatus(): AccessStatus | 'loading' {
-  const { store, uid } = useAccount();
+  const { uid } = useAccount();
   const entitlement = useCachedEntitlement();
   const canReachServer = useCanReachServer();
-  const rows = useStore(store.sessions.rows);
-  const sessions = useMemo(
-    () => Array.from(rows.values(), row => row.record),
-    [rows],
-  );
-  const status = useClockValue(
-    now =>
-      getAccessStatus(
-        entitlement ?? createEmptyEntitlement(uid),
-        sessions,
-        now,
-      ),
+  const sessions = useAccountSessions();
+  const isSubscribed = useClockValue(
+    now => entitlement !== undefined && isSubscriptionActive(entitlement, now),
     EXPIRY_POLL_INTERVAL_MS,
   );
-  return !entitlement && canReachServer ? 'loading' : status;
+  const unsubscribedStatus = useMemo(
+    () =>
+      getUnsubscribedStatus(
+        entitlement ?? createEmptyEntitlement(uid),
+        sessions,
+      ),
+    [entitlement, sessions, uid],
+  );
+  if (!entitlement && canReachServer) {
+    return 'loading';
+  }
+  return isSubscribed ? 'subscribed' : unsubscribedStatus;
 }
 
 export type SubscriptionStatus = AccessStatus | 'loading' | 'verifying';

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { useServices } from '../../services/Services';
 import {
   cacheEntitlement,
-  hasStoreEntitlementChanged,
+  needsVerification,
   queueReceipt,
 } from '../../store/entitlementTables';
 import { retryWithBackoff } from '../account/retryWithBackoff';
@@ -53,10 +53,7 @@ function useStoreChanges(): void {
   const checkStore = useCallback(async () => {
     // An unreachable store changes nothing, and the next check repeats the request.
     const storeEntitlement = await billing.getEntitlement().catch(() => null);
-    if (
-      storeEntitlement &&
-      hasStoreEntitlementChanged(store, storeEntitlement)
-    ) {
+    if (storeEntitlement && needsVerification(store, storeEntitlement)) {
       queueReceipt(store, storeEntitlement);
     }
   }, [billing, store]);

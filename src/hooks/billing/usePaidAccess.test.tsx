@@ -17,7 +17,11 @@ import { createTestServices, TEST_DATE } from '../../testing/testServices';
 import { createBillingServices } from './testing/billingServices';
 
 const PAYWALL_TITLE = 'Keep Maple’s plan going';
-const DOGS = [buildDog(), buildDog({ id: 'dog-2', name: 'Biscuit' })];
+const DOGS = [
+  buildDog(),
+  buildDog({ id: 'dog-2', name: 'Biscuit' }),
+  buildDog({ id: 'deleted-dog', deletedAt: 1 }),
+];
 const RUNNING = { status: 'running', outcome: undefined };
 const YESTERDAY = addDays(TEST_DATE, -1);
 
@@ -43,6 +47,11 @@ async function restartOffline(services) {
 
 it.each([
   ['an abandoned session', FREE_SESSION_UNUSED, [{ status: 'abandoned' }]],
+  [
+    'a deleted dog’s unfinished session',
+    FREE_SESSION_UNUSED,
+    [{ ...RUNNING, dogId: 'deleted-dog' }],
+  ],
   ['an import', FREE_SESSION_UNUSED, [{ importedAt: 1 }]],
   [
     'a subscriber’s unlogged session',

@@ -1,5 +1,5 @@
 import { buildSession } from '@doorstep/core/testing';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '../../api/ApiError';
 import { setOnline } from '../../hooks/billing/testing/billingServices';
 import { pressControl, renderApp } from '../../testing/renderApp';
@@ -47,6 +47,14 @@ it('erases the store and signs out', async () => {
   expect(services.backend.account.deleteAccount).toHaveBeenCalledWith(TEST_UID);
   expect(getAccountKeys(services)).toEqual([]);
   expect(screen.getByLabelText('Sign in with Apple')).toBeOnTheScreen();
+});
+
+it('asks for a sign-in first when Firebase has dropped it', async () => {
+  const { services } = await renderDeleteAccount();
+  const [setFirebaseUid] = services.backend.auth.subscribeToUid.mock.lastCall;
+  await act(async () => setFirebaseUid(null));
+  expect(screen.getByText(/sign in again first/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Delete my account')).toBeNull();
 });
 
 it('persists no write that arrives after the erasure', async () => {

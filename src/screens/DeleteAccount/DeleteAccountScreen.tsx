@@ -7,14 +7,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { STORE_NAME } from '../../components/Billing/billingText';
 import { ManageSubscriptionButton } from '../../components/Billing/ManageSubscriptionButton';
+import { TitledCard } from '../../components/Billing/TitledCard';
 import {
   Banner,
   Button,
-  Card,
   Column,
   ConfirmSheet,
-  IconTile,
-  Row,
   Screen,
   ScreenHeader,
   Text,
@@ -106,18 +104,16 @@ export function DeleteAccountScreen(): ReactElement {
         </Text>
       </Column>
       <DeletedDataList />
-      <Card>
-        <Row gap="md">
-          <IconTile icon={CreditCard} tone="mild" />
-          <Text role="heading" variant="cardTitle">
-            This doesn’t cancel a subscription
-          </Text>
-        </Row>
+      <TitledCard
+        icon={CreditCard}
+        tone="mild"
+        title="This doesn’t cancel a subscription"
+      >
         <Text color="textSecondary">
           If you have one, cancel it in {STORE_NAME}, or it will keep renewing.
         </Text>
         <ManageSubscriptionButton />
-      </Card>
+      </TitledCard>
       <ConfirmSheet
         controller={confirmSheet}
         title="Delete your account for good?"

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
+import { TitledCard } from '../../components/Billing/TitledCard';
 import {
-  Card,
   HeroCard,
-  IconTile,
-  Row,
   Screen,
   ScreenHeader,
   Text,
@@ -36,19 +34,17 @@ export function LegalDocument({
         <Text color="onHeroSecondary">{summary}</Text>
       </HeroCard>
       {sections.map(section => (
-        <Card key={section.title}>
-          <Row gap="md">
-            <IconTile icon={section.icon} />
-            <Text role="heading" variant="cardTitle">
-              {section.title}
-            </Text>
-          </Row>
+        <TitledCard
+          key={section.title}
+          icon={section.icon}
+          title={section.title}
+        >
           {section.paragraphs.map(paragraph => (
             <Text key={paragraph} color="textSecondary" selectable>
               {paragraph}
             </Text>
           ))}
-        </Card>
+        </TitledCard>
       ))}
     </Screen>
   );

@@ -14,7 +14,7 @@ const SECTIONS: LegalSection[] = [
     icon: UserRound,
     title: 'Signing in',
     paragraphs: [
-      'Apple gives us an identifier for your account, along with any name or email address you choose to share. We never see your Apple password.',
+      'Apple gives us an identifier for your account, and your email address or a private relay address, as you choose. We never see your Apple password.',
     ],
   },
   {

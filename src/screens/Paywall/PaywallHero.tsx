@@ -10,6 +10,8 @@ import { useDayStatus } from '../../hooks/useDayStatus';
 import { usePlan } from '../../hooks/usePlan';
 import { radii, spacing } from '../../theme';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 function Headline({
   title,
   subtitle,
@@ -19,7 +21,12 @@ function Headline({
 }): ReactElement {
   return (
     <>
-      <Text role="heading" variant="title" color="onHero" align="center">
+      <Text
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        color="onHero"
+        align="center"
+      >
         {title}
       </Text>
       <Text color="onHeroSecondary" align="center">

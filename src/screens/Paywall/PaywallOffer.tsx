@@ -4,6 +4,7 @@ import {
   type ProductId,
 } from '@doorstep/core';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { BenefitList } from '../../components/Billing/BenefitList';
 import {
   formatPrice,
@@ -20,12 +21,17 @@ import { PaywallLayout } from './PaywallLayout';
 import { ProductOption } from './ProductOption';
 import { ProductsFallback } from './ProductsFallback';
 
+/** In a shorter window the products come first, so that both are seen before buying. */
+const FULL_LAYOUT_MIN_HEIGHT = 760;
+
 export function PaywallOffer({
   checkout,
 }: {
   checkout: Checkout;
 }): ReactElement {
   const status = useAccessStatus();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
   const productsQuery = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
   const products = productsQuery.data ?? [];
@@ -58,7 +64,7 @@ export function PaywallOffer({
   return (
     <PaywallLayout footer={footer}>
       {status === 'freeSessionRunning' && <RunningSessionNotice />}
-      <BenefitList />
+      {!isCompact && <BenefitList />}
       {selected ? (
         <Column gap="md" role="radiogroup" aria-label="Subscription term">
           {products.map(product => (
@@ -74,6 +80,7 @@ export function PaywallOffer({
       ) : (
         <ProductsFallback query={productsQuery} />
       )}
+      {isCompact && <BenefitList />}
       <Text variant="caption" color="textSecondary" align="center">
         {RENEWAL_TERMS}
       </Text>

@@ -71,9 +71,7 @@ describe('products', () => {
 
   it('reports a build without a Billing adapter', async () => {
     await renderPaywall(unavailableBilling);
-    expect(
-      screen.getByText('Subscriptions aren’t available right now'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Subscriptions are unavailable')).toBeOnTheScreen();
   });
 });
 
@@ -167,11 +165,7 @@ describe('restore', () => {
       async () => buildStoreEntitlement(),
       SUCCESS_TITLE,
     ],
-    [
-      'no subscription',
-      async () => ({ active: false }),
-      /no active subscription/,
-    ],
+    ['no subscription', async () => ({ active: false }), /^Nothing to restore/],
     [
       'an unreachable store',
       () => Promise.reject(new Error('timeout')),

@@ -3,15 +3,8 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { STORE_NAME } from '../../components/Billing/billingText';
-import {
-  Button,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Skeleton,
-  Text,
-} from '../../components/ui';
+import { TitledCard } from '../../components/Billing/TitledCard';
+import { Button, Column, Skeleton, Text } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { BillingError } from '../../services/billing';
 
@@ -25,7 +18,7 @@ const FAILURES = {
   },
   unavailable: {
     icon: Store,
-    title: 'Subscriptions aren’t available right now',
+    title: 'Subscriptions are unavailable',
     description:
       'Please check back later. Your history, export and vet advice stay free.',
   },
@@ -62,11 +55,7 @@ export function ProductsFallback({
   const { icon, title, description } =
     FAILURES[isOnline ? storeFailure : 'offline'];
   return (
-    <Card aria-live="polite">
-      <Row gap="md">
-        <IconTile icon={icon} tone="mild" />
-        <Text variant="cardTitle">{title}</Text>
-      </Row>
+    <TitledCard aria-live="polite" icon={icon} tone="mild" title={title}>
       <Text color="textSecondary">{description}</Text>
       {isOnline && (
         <Button
@@ -76,6 +65,6 @@ export function ProductsFallback({
           onPress={() => query.refetch()}
         />
       )}
-    </Card>
+    </TitledCard>
   );
 }

@@ -9,6 +9,7 @@ import {
   ListRow,
   Screen,
   ScreenHeader,
+  useAnnouncement,
 } from '../../components/ui';
 import { useOptionalActiveDog } from '../../hooks/useActiveDog';
 
@@ -20,6 +21,9 @@ export function PurchaseConfirmation({
   const navigation = useNavigation();
   const dogName = useOptionalActiveDog()?.name ?? 'Your dog';
   const summary = useSubscriptionSummary();
+  const title = isVerified ? 'You’re all set' : 'Almost there';
+  useAnnouncement(title);
+
   return (
     <Screen
       header={<ScreenHeader leadingAction="close" />}
@@ -28,7 +32,7 @@ export function PurchaseConfirmation({
       {!isVerified && <ConnectionBanner />}
       <EmptyState
         pose={isVerified ? 'sitting' : 'sleeping'}
-        title={isVerified ? 'You’re all set' : 'Almost there'}
+        title={title}
         description={
           isVerified
             ? `${dogName}’s daily plan, the coach and the dog camera are unlocked. Thank you for sticking with it.`

@@ -26,6 +26,16 @@ it.each([
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
+it('shows the result of a restore until the owner leaves Settings', async () => {
+  await renderApp();
+  await pressControl('Settings');
+  await pressControl('Restore purchases');
+  expect(screen.getByText(/^Nothing to restore/)).toBeOnTheScreen();
+  await pressControl('Today');
+  await pressControl('Settings');
+  expect(screen.queryByText(/^Nothing to restore/)).toBeNull();
+});
+
 it('shows the renewal date', async () => {
   await renderActiveSubscription();
   expect(screen.getByText('Renewal date: Mar 17, 2027')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
 import { BenefitList } from '../../components/Billing/BenefitList';
 import {
@@ -9,9 +9,9 @@ import { CheckoutLinks } from '../../components/Billing/CheckoutLinks';
 import { CheckoutNotice } from '../../components/Billing/CheckoutNotice';
 import { ManageSubscriptionButton } from '../../components/Billing/ManageSubscriptionButton';
 import { useSubscriptionSummary } from '../../components/Billing/useSubscriptionSummary';
+import { TitledCard } from '../../components/Billing/TitledCard';
 import {
   Button,
-  Card,
   Column,
   HeroCard,
   IconTile,
@@ -45,23 +45,6 @@ function StatusHero(): ReactElement {
   );
 }
 
-function TitledCard({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Card>
-      <Text role="heading" variant="cardTitle">
-        {title}
-      </Text>
-      {children}
-    </Card>
-  );
-}
-
 export function SubscriptionScreen({
   navigation,
 }: StackScreenProps<'Subscription'>): ReactElement {
@@ -89,8 +72,8 @@ export function SubscriptionScreen({
       {status === 'subscribed' && expiresAt !== undefined && (
         <TitledCard title={`Renewal date: ${formatExpiryDate(expiresAt)}`}>
           <Text color="textSecondary">
-            It renews automatically unless you cancel at least 24 hours before.
-            If you cancel, you keep everything until that date.
+            It renews unless it’s been canceled at least 24 hours before. Either
+            way, you keep everything until that date.
           </Text>
         </TitledCard>
       )}

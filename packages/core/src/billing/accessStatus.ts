@@ -1,9 +1,5 @@
 import type { Session } from '../model/records';
-import {
-  isSubscriptionActive,
-  usesFreeSession,
-  type Entitlement,
-} from './entitlement';
+import { usesFreeSession, type Entitlement } from './entitlement';
 
 export type AccessStatus =
   | 'subscribed'
@@ -17,15 +13,11 @@ export function isRunningSession({ status, deletedAt }: Session): boolean {
   return status === 'running' && deletedAt === undefined;
 }
 
-/** `sessions` are those of all the account's dogs, deleted ones included. */
-export function getAccessStatus(
+/** The status without an active subscription. `sessions` are those of all the account's dogs, deleted ones included. */
+export function getUnsubscribedStatus(
   entitlement: Entitlement,
   sessions: readonly Session[],
-  now: number,
-): AccessStatus {
-  if (isSubscriptionActive(entitlement, now)) {
-    return 'subscribed';
-  }
+): Exclude<AccessStatus, 'subscribed'> {
   if (entitlement.freeSessionUsed || sessions.some(usesFreeSession)) {
     return entitlement.productId ? 'expired' : 'freeSessionUsed';
   }
