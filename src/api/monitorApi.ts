@@ -31,6 +31,12 @@ export type Heartbeat = Pick<
   'id' | 'deviceName' | 'recordingClipId'
 >;
 
+export interface StoredStill {
+  jpegBase64: string;
+  /** Server time. */
+  capturedAt: number;
+}
+
 /** Requests time out after 20 s. Subscriptions report server data only, and outlast errors. */
 export interface MonitorApi {
   sendHeartbeat(uid: string, heartbeat: Heartbeat): Promise<void>;
@@ -47,12 +53,21 @@ export interface MonitorApi {
   ): Unsubscribe;
   putStill(uid: string, clipId: string, jpegBase64: string): Promise<void>;
   removeStill(uid: string, clipId: string): Promise<void>;
-  /** Omits a still from before the subscription, whose age is unknown. */
-  subscribeToStills(
+  readStill(uid: string, clipId: string): Promise<StoredStill | undefined>;
+  subscribeToStill(
     uid: string,
     clipId: string,
-    listener: (jpegBase64: string) => void,
+    listener: (still: StoredStill | undefined) => void,
   ): Unsubscribe;
+}
+
+function toStill(data: DocumentData | undefined): StoredStill | undefined {
+  return (
+    data && {
+      jpegBase64: data.jpegBase64,
+      capturedAt: data.capturedAt.toMillis(),
+    }
+  );
 }
 
 function toMonitorLink(data: DocumentData): MonitorLink {
@@ -139,24 +154,24 @@ export function createMonitorApi({
 
     removeStill: (uid, clipId) => withTimeout(deleteDoc(getStill(uid, clipId))),
 
-    subscribeToStills: (uid, clipId, listener) =>
-      resubscribeOnError(onError => {
-        let wasUpToDate = false;
-        return onSnapshot(
+    readStill: async (uid, clipId) =>
+      toStill((await withTimeout(getDoc(getStill(uid, clipId)))).data()),
+
+    subscribeToStill: (uid, clipId, listener) =>
+      resubscribeOnError(onError =>
+        onSnapshot(
           getListenerDocument(
             listenerFirestore,
             getMonitorStillPath(uid, clipId),
           ),
           { includeMetadataChanges: true },
           snapshot => {
-            const isUpToDate = !snapshot.metadata.fromCache;
-            if (wasUpToDate && isUpToDate && snapshot.exists()) {
-              listener(snapshot.get('jpegBase64'));
+            if (!snapshot.metadata.fromCache) {
+              listener(toStill(snapshot.data()));
             }
-            wasUpToDate = isUpToDate;
           },
           onError,
-        );
-      }),
+        ),
+      ),
   };
 }

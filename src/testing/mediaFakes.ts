@@ -76,7 +76,7 @@ function createFakeMonitorApi() {
   return {
     updateLink,
     getLinks: () => Object.values(links.getState()).filter(Boolean),
-    getStill: clipId => stills.getState()[clipId],
+    getStill: clipId => stills.getState()[clipId]?.jpegBase64,
     sendHeartbeat: jest.fn(async (userId, heartbeat) =>
       updateLink(heartbeat.id, {
         recordingClipId: undefined,
@@ -99,14 +99,16 @@ function createFakeMonitorApi() {
       return links.subscribe(reportLinks);
     }),
     putStill: jest.fn(async (_uid, clipId, jpegBase64) =>
-      stills.setState({ [clipId]: jpegBase64 }),
+      stills.setState({ [clipId]: { jpegBase64, capturedAt: Date.now() } }),
     ),
     removeStill: jest.fn(async (_uid, clipId) =>
       stills.setState({ [clipId]: undefined }),
     ),
-    subscribeToStills: jest.fn((_uid, clipId, listener) =>
-      stills.subscribe(state => state[clipId] && listener(state[clipId])),
-    ),
+    readStill: jest.fn(async (_uid, clipId) => stills.getState()[clipId]),
+    subscribeToStill: jest.fn((_uid, clipId, listener) => {
+      listener(stills.getState()[clipId]);
+      return stills.subscribe(state => listener(state[clipId]));
+    }),
   };
 }
 

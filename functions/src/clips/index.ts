@@ -52,7 +52,11 @@ export function createClipFunctions(
     }),
 
     processClip: onDocumentWritten(
-      { document: 'users/{uid}/clips/{clipId}', ...ANALYSIS_OPTIONS },
+      {
+        document: 'users/{uid}/clips/{clipId}',
+        retry: true,
+        ...ANALYSIS_OPTIONS,
+      },
       ({ params, data }) =>
         handleClipChange(dependencies, params.uid, toRecordChange(data)),
     ),

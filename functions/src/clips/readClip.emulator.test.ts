@@ -1,4 +1,5 @@
 import { getMonitorStillPath, getTombstonePath } from '@doorstep/core';
+import { logger } from 'firebase-functions/logger';
 import { createClipDirectory, generateBarkingClip } from './analysis/testing';
 import { readClip } from './readClip';
 import { createClipAccount } from './testing/clipAccount';
@@ -105,13 +106,14 @@ describe('handleClipChange', () => {
     expect(account.clipStorage.downloadObject).not.toHaveBeenCalled();
   });
 
-  it('refuses an account without paid access', async () => {
-    const { runTrigger } = await createAccount({
+  it('stores a failure in place of a reading without paid access', async () => {
+    jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
+    const { runTrigger, readStoredClip, clipStorage } = await createAccount({
       entitlement: { freeSessionUsed: true },
     });
-    await expect(runTrigger()).rejects.toMatchObject({
-      code: 'failed-precondition',
-    });
+    await runTrigger();
+    expect(clipStorage.downloadObject).not.toHaveBeenCalled();
+    expect(await readStoredClip()).toHaveProperty('readingFailedAt');
   });
 
   it('writes nothing once the account has a tombstone', async () => {

@@ -8,6 +8,7 @@ import {
   type Session,
 } from '@doorstep/core';
 import { FieldValue } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
 import type { Dependencies } from '../dependencies';
 import { updateClipRecords, type RecordUpdates } from './clipRecords';
 import { createReading } from './readClip';
@@ -49,7 +50,10 @@ export async function handleClipChange(
   }
   const wasReadable = before !== undefined && isClipReadable(before);
   if (!wasReadable && isClipReadable(clip) && !clip.reading) {
-    await createReading(dependencies, uid, clip);
+    // Not rethrown: the failure is stored, and the owner decides on a retry.
+    await createReading(dependencies, uid, clip).catch(error =>
+      logger.error(`reading clip ${clip.id} failed`, error),
+    );
   }
 }
 

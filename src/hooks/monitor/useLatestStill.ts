@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { watchStills } from '../../monitor/owner/watchStills';
 import { useServices } from '../../services/Services';
 import { useAccount } from '../useAccount';
 
@@ -13,7 +14,7 @@ export function useLatestStill(clipId: string): Still | undefined {
   const [still, setStill] = useState<Still>();
   useEffect(
     () =>
-      backend.monitor.subscribeToStills(uid, clipId, jpegBase64 =>
+      watchStills(backend.monitor, uid, clipId, jpegBase64 =>
         setStill({
           uri: `data:image/jpeg;base64,${jpegBase64}`,
           receivedAt: clock.getNow(),

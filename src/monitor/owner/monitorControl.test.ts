@@ -96,6 +96,14 @@ it('restores the clip when the link returns', async () => {
   });
 });
 
+it('keeps the link by polling while its listener is hung', async () => {
+  const { api, advanceTime, getSession } = await startRecordedSession();
+  const { value: silenceListener } = api.subscribeToLinks.mock.results[0];
+  silenceListener();
+  await advanceTime(30);
+  expect(getSession().monitorLostAt).toBeUndefined();
+});
+
 it('does not count a suspension of this app as a lost link', async () => {
   const { monitor, clock, advanceTime, getSession } =
     await startRecordedSession();

@@ -20,6 +20,7 @@ import {
   getLiveMonitors,
   trackLiveMonitors,
 } from './liveMonitors';
+import { POLL_INTERVAL_SEC } from './watchStills';
 
 /** Covers a session that begins before the first heartbeat after a launch. */
 const AUTO_ASSIGN_WINDOW_MS = 2 * HEARTBEAT_INTERVAL_SEC * 1000;
@@ -44,6 +45,8 @@ export function startMonitorControl({
   const sendingClipIds = new Set<string>();
   // Counted in timer ticks, so that time during which this app is suspended is not a link loss.
   const silentSecByClipId = new Map<string, number>();
+  const lastSeenAtByLinkId = new Map<string, number>();
+  let isStopped = false;
 
   function assignSelectedMonitor(sessionId: string): void {
     const session = store.sessions.findRecord(sessionId);
@@ -97,19 +100,36 @@ export function startMonitorControl({
     }
   }
 
-  function confirmRecording({ recordingClipId }: MonitorLink): void {
+  function confirmRecording(link: MonitorLink): void {
+    lastSeenAtByLinkId.set(link.id, link.lastSeenAt);
     for (const { id, clipId } of assignments.getAllRows()) {
-      if (clipId === recordingClipId) {
+      if (clipId === link.recordingClipId) {
         silentSecByClipId.delete(clipId);
         store.sessions.updateRecord(id, { clipId, monitorLostAt: undefined });
       }
     }
   }
 
+  async function pollLink(linkId: string): Promise<void> {
+    const link = await api.readLink(store.uid, linkId).catch(() => undefined);
+    if (!link || isStopped) {
+      return;
+    }
+    const lastSeenAt = lastSeenAtByLinkId.get(linkId);
+    if (lastSeenAt === undefined) {
+      lastSeenAtByLinkId.set(linkId, link.lastSeenAt);
+    } else if (link.lastSeenAt > lastSeenAt) {
+      confirmRecording(link);
+    }
+  }
+
   function detectLinkLoss(): void {
-    for (const { id, clipId } of assignments.getAllRows()) {
+    for (const { id, linkId, clipId } of assignments.getAllRows()) {
       const silentSec = (silentSecByClipId.get(clipId) ?? 0) + 1;
       silentSecByClipId.set(clipId, silentSec);
+      if (silentSec % POLL_INTERVAL_SEC === 0) {
+        pollLink(linkId);
+      }
       if (silentSec === LINK_TIMEOUT_SEC) {
         store.sessions.updateRecord(id, {
           clipId: undefined,
@@ -128,6 +148,7 @@ export function startMonitorControl({
     trackLiveMonitors(store, api, confirmRecording),
   ];
   return () => {
+    isStopped = true;
     clearInterval(timer);
     subscriptions.forEach(unsubscribe => unsubscribe());
   };
