@@ -10,9 +10,13 @@ import {
   collection,
   deleteField,
   doc,
+  documentId,
   getDoc,
   getDocs,
+  limit,
+  orderBy,
   query,
+  startAfter,
   where,
   writeBatch,
   type DocumentData,
@@ -20,9 +24,12 @@ import {
 import type { Unsubscribe } from '../services/device';
 import type { FirebaseClients } from './firebaseClients';
 
+export const PULL_PAGE_SIZE = 500;
+
 export interface RemoteRecord {
   /** Not validated yet. */
   record: { id: string };
+  revision: number;
   appliedEditIds: string[];
 }
 
@@ -36,10 +43,12 @@ export interface RecordWrite {
 
 export interface SyncApi {
   readRevision(uid: string): Promise<number>;
+  /** Returns up to `PULL_PAGE_SIZE` records, continuing after `previousRecord`. */
   readChanges(
     uid: string,
     collectionName: SyncedCollection,
     cursor: number,
+    previousRecord?: RemoteRecord,
   ): Promise<RemoteRecord[]>;
   /** Atomic. The rules accept it only when `revision` is the counter plus one. */
   commitWrites(
@@ -56,10 +65,10 @@ export interface SyncApi {
 }
 
 function toRemoteRecord(id: string, data: DocumentData): RemoteRecord {
-  const { appliedEditIds, ...fields } = data;
-  delete fields.revision;
+  const { revision, appliedEditIds, ...fields } = data;
   return {
     record: { ...fields, id },
+    revision,
     appliedEditIds: Array.isArray(appliedEditIds) ? appliedEditIds : [],
   };
 }
@@ -76,7 +85,7 @@ export function createSyncApi({
       return snapshot.get('revision') ?? 0;
     },
 
-    async readChanges(uid, collectionName, cursor) {
+    async readChanges(uid, collectionName, cursor, previousRecord) {
       if (collectionName === 'users') {
         const snapshot = await getDoc(doc(firestore, getUserPath(uid)));
         return snapshot.exists()
@@ -87,8 +96,20 @@ export function createSyncApi({
         firestore,
         getCollectionPath(uid, collectionName),
       );
+      const changes = query(
+        records,
+        where('revision', '>', cursor),
+        orderBy('revision'),
+        orderBy(documentId()),
+        limit(PULL_PAGE_SIZE),
+      );
       const { docs } = await getDocs(
-        query(records, where('revision', '>', cursor)),
+        previousRecord
+          ? query(
+              changes,
+              startAfter(previousRecord.revision, previousRecord.record.id),
+            )
+          : changes,
       );
       return docs.map(snapshot => toRemoteRecord(snapshot.id, snapshot.data()));
     },

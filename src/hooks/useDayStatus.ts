@@ -1,7 +1,7 @@
 import {
   getDayStatus,
   isOpenSession,
-  isResumable,
+  isSessionInProgress,
   toLocalDate,
   type DayStatus,
 } from '@doorstep/core';
@@ -27,7 +27,7 @@ export function useDayStatus(dogId: string): DayStatus {
       [
         toLocalDate(now),
         ...openSessions.map(session =>
-          isResumable(session, runs.get(session.id), now),
+          isSessionInProgress(session, runs.get(session.id), now),
         ),
       ].join(),
     1_000,

@@ -37,7 +37,7 @@ it('erases only the named account', () => {
 });
 
 it.each(['{"id":', 'null', '{"id":"bad","record":{"id":"bad"}}'])(
-  'sets the damaged record %s aside and loads the others',
+  'quarantines the damaged record %s and loads the others',
   json => {
     const { keyValueStore } = createPopulatedStore();
     keyValueStore.set('accounts/user-1/sessions/bad', json);
@@ -47,6 +47,16 @@ it.each(['{"id":', 'null', '{"id":"bad","record":{"id":"bad"}}'])(
     ).toBe(json);
   },
 );
+
+it('resets the cursor when a quarantined record has become valid', () => {
+  const { keyValueStore, store } = createPopulatedStore();
+  store.setCursor(9);
+  keyValueStore.set(
+    'accounts/user-1/damaged/sessions/later',
+    JSON.stringify(store.sessions.getRow(SESSIONS[0].id)),
+  );
+  expect(openAccountStore(keyValueStore, 'user-1').getCursor()).toBe(0);
+});
 
 it('writes nothing when one record of a save is invalid', () => {
   const { keyValueStore, store } = createPopulatedStore();

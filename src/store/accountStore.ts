@@ -62,8 +62,8 @@ export function openAccountStore(
         schema: createSyncedRowSchema(memoizeSchema(recordSchema)),
         keyValueStore,
         keyPrefix,
-        // A full pull restores the server's copy of the damaged record.
-        onDamagedRow: () => keyValueStore.remove(cursorKey),
+        // A full pull restores the server's copy of the record.
+        onMissingRow: () => keyValueStore.remove(cursorKey),
       }),
     );
   }

@@ -48,7 +48,7 @@ function updateRun(
  * Completes a session whose target elapsed while the runner was closed. The
  * time of return is unknown, so the departure ends at its deadline.
  */
-export function completeElapsedSession(
+function completeElapsedSession(
   store: AccountStore,
   sessionId: string,
   now: number,
@@ -137,9 +137,11 @@ export function saveSessionLog(
   log: SessionLog,
 ): void {
   const session = store.sessions.getRecord(sessionId);
+  const measurements = getSessionMeasurements(store, session);
+  // The log also applies when another device discarded the session while the form was open.
   closeSession(
     store,
-    logSession({ ...session, ...getSessionMeasurements(store, session) }, log),
+    logSession({ ...session, ...measurements, status: 'completed' }, log),
   );
 }
 

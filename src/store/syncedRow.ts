@@ -102,5 +102,9 @@ export function mergeRemoteRecord(
       pendingValues[field] = [...new Set([...remoteItems, ...localItems])];
     }
   }
+  // `completed` is final, so a discard from a device that was behind cannot undo a log.
+  if (remoteValues.status === 'completed') {
+    delete pendingValues.status;
+  }
   return { ...row, record: { ...remoteRecord, ...pendingValues } };
 }

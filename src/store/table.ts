@@ -22,7 +22,7 @@ export interface Table<T extends Row> {
   getAllRows(): T[];
   /** Throws before writing anything when one of `rows` fails the schema. */
   putRows(rows: readonly T[]): void;
-  /** Skips each of `rows` that fails the schema. */
+  /** Quarantines each of `rows` that fails the schema. */
   putValidRows(rows: readonly T[]): void;
   removeRow(id: string): void;
   /** Reads stay current during `writeChunks`, but subscribers are notified once, when it settles. */
@@ -32,7 +32,8 @@ export interface Table<T extends Row> {
 interface TableOptions<T extends Row> extends TableDefinition<T> {
   keyValueStore: KeyValueStore;
   keyPrefix: string;
-  onDamagedRow?(): void;
+  /** Called while loading when a row is damaged, or when a quarantined row has become valid. */
+  onMissingRow?(): void;
 }
 
 export function openTable<T extends Row>({
@@ -40,24 +41,44 @@ export function openTable<T extends Row>({
   schema,
   keyValueStore,
   keyPrefix,
-  onDamagedRow,
+  onMissingRow,
 }: TableOptions<T>): Table<T> {
   const rowKeyPrefix = `${keyPrefix}${name}/`;
+  const quarantineKeyPrefix = `${keyPrefix}damaged/${name}/`;
+
+  function readRow(key: string): T | undefined {
+    try {
+      return schema.validateSync(
+        JSON.parse(keyValueStore.getString(key) ?? ''),
+        { strict: true },
+      );
+    } catch {
+      return undefined;
+    }
+  }
 
   function loadRows(): Map<string, T> {
+    const keys = keyValueStore.getAllKeys();
     const loadedRows = new Map<string, T>();
-    for (const key of keyValueStore
-      .getAllKeys()
-      .filter(storedKey => storedKey.startsWith(rowKeyPrefix))) {
-      const json = keyValueStore.getString(key) ?? '';
-      try {
-        const row = schema.validateSync(JSON.parse(json), { strict: true });
+    // An earlier release quarantines the records that only a later schema accepts.
+    for (const key of keys.filter(
+      storedKey =>
+        storedKey.startsWith(quarantineKeyPrefix) && readRow(storedKey),
+    )) {
+      onMissingRow?.();
+      keyValueStore.remove(key);
+    }
+    for (const key of keys.filter(storedKey =>
+      storedKey.startsWith(rowKeyPrefix),
+    )) {
+      const row = readRow(key);
+      if (row) {
         loadedRows.set(row.id, row);
-      } catch {
-        onDamagedRow?.();
+      } else {
+        onMissingRow?.();
         keyValueStore.set(
-          `${keyPrefix}damaged/${key.slice(keyPrefix.length)}`,
-          json,
+          key.replace(rowKeyPrefix, quarantineKeyPrefix),
+          keyValueStore.getString(key) ?? '',
         );
         keyValueStore.remove(key);
       }
@@ -105,7 +126,15 @@ export function openTable<T extends Row>({
       changedRows.forEach(row => schema.validateSync(row, { strict: true }));
       writeRows(changedRows);
     },
-    putValidRows: changedRows => writeRows(changedRows.filter(isValidRow)),
+    putValidRows(changedRows) {
+      const validRows = new Set(changedRows.filter(isValidRow));
+      writeRows([...validRows]);
+      changedRows
+        .filter(row => !validRows.has(row))
+        .forEach(row =>
+          keyValueStore.set(quarantineKeyPrefix + row.id, JSON.stringify(row)),
+        );
+    },
     async batchNotifications(writeChunks) {
       openBatchCount += 1;
       try {

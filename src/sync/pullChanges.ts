@@ -1,5 +1,9 @@
-import { SYNCED_COLLECTIONS } from '@doorstep/core';
-import type { RemoteRecord, SyncApi } from '../api/syncApi';
+import { SYNCED_COLLECTIONS, type SyncedCollection } from '@doorstep/core';
+import {
+  PULL_PAGE_SIZE,
+  type RemoteRecord,
+  type SyncApi,
+} from '../api/syncApi';
 import { withTimeout } from '../api/withTimeout';
 import type { AccountStore } from '../store/accountStore';
 import { mergeRemoteRecord, type SyncedRow } from '../store/syncedRow';
@@ -37,6 +41,29 @@ function applyRemoteRecords(
   );
 }
 
+/** Each page has its own timeout, so a long history also restores on a slow connection. */
+async function readAllChanges(
+  context: SyncContext,
+  collectionName: SyncedCollection,
+  cursor: number,
+): Promise<RemoteRecord[]> {
+  const records: RemoteRecord[] = [];
+  let page: RemoteRecord[];
+  do {
+    page = await awaitResponse(
+      context,
+      context.api.readChanges(
+        context.store.uid,
+        collectionName,
+        cursor,
+        records.at(-1),
+      ),
+    );
+    records.push(...page);
+  } while (page.length === PULL_PAGE_SIZE);
+  return records;
+}
+
 /** Resolves to whether the server's revision differed from the cursor. */
 export async function pullChanges(context: SyncContext): Promise<boolean> {
   const { store, api } = context;
@@ -46,14 +73,11 @@ export async function pullChanges(context: SyncContext): Promise<boolean> {
   if (revision === cursor) {
     return false;
   }
-  const changes = await awaitResponse(
-    context,
-    Promise.all(
-      SYNCED_COLLECTIONS.map(async name => ({
-        name,
-        remoteRecords: await api.readChanges(store.uid, name, cursor),
-      })),
-    ),
+  const changes = await Promise.all(
+    SYNCED_COLLECTIONS.map(async name => ({
+      name,
+      remoteRecords: await readAllChanges(context, name, cursor),
+    })),
   );
   // The user is stored last, because its presence marks the first restore as complete.
   for (const { name, remoteRecords } of changes.reverse()) {

@@ -1,6 +1,7 @@
 import { buildDog, buildHistory, buildSession } from '@doorstep/core/testing';
 import { writeRecords } from '../../dev/server/emulatorAdmin';
 import { createTestAccount } from '../../dev/server/testAccount';
+import { PULL_PAGE_SIZE } from '../api/syncApi';
 import { isSynced } from '../store/syncedRow';
 import { createSimulatedDevice } from './testing/simulatedDevice';
 import { countUnsyncedRecords, subscribeToRecords } from './unsyncedRecords';
@@ -76,6 +77,17 @@ describe('merging', () => {
     expect(getSession(first).deletedAt).toBe(5);
   });
 
+  it('keeps a completed session that a device which was behind discards', async () => {
+    first.store.sessions.saveRecords([
+      buildSession({ id: 'open', status: 'running' }),
+    ]);
+    await syncInOrder(first, second);
+    first.store.sessions.updateRecord('open', { status: 'completed' });
+    second.store.sessions.updateRecord('open', { status: 'abandoned' });
+    await syncInOrder(first, second, first);
+    expect(first.store.sessions.getRecord('open').status).toBe('completed');
+  });
+
   it('keeps vet advice acknowledgements from both devices', async () => {
     first.store.dogs.updateRecord('dog-1', { vetAdviceAcknowledgedAt: [1] });
     second.store.dogs.updateRecord('dog-1', { vetAdviceAcknowledgedAt: [2] });
@@ -112,6 +124,15 @@ describe('merging', () => {
     await syncInOrder(second, first);
     expect(getSession(first).note).toBe('later');
   });
+});
+
+it('restores records of one revision that span several pages', async () => {
+  const dogs = Array.from({ length: PULL_PAGE_SIZE + 1 }, (_, index) =>
+    buildDog({ id: `dog-${index}`, userId: account.uid }),
+  );
+  await writeRecords(account.uid, { dogs });
+  await syncInOrder(second);
+  expect(second.store.dogs.getAllRecords()).toHaveLength(dogs.length);
 });
 
 describe('isolation', () => {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
 import { formatTarget } from '../../components/Session/formatTarget';
 import { Button } from '../../components/ui';
+import { useSessionRun } from '../../hooks/useRecords';
 import { StatusCard } from './StatusCard';
 
 export function RunningCard({
@@ -15,20 +16,34 @@ export function RunningCard({
   session: Session;
 }): ReactElement {
   const navigation = useNavigation();
+  const isOnThisDevice = useSessionRun(session.id) !== undefined;
+  const hint = isOnThisDevice
+    ? 'Pick up right where you left off.'
+    : 'It was started on another phone.';
   return (
     <StatusCard
       illustration={<DogSitting width={96} />}
       title={`${dog.name}’s session is running`}
-      description={`${SESSION_TYPE_LABELS[session.type]} · ${formatTarget(session)}. Pick up right where you left off.`}
+      description={`${SESSION_TYPE_LABELS[session.type]} · ${formatTarget(session)}. ${hint}`}
     >
-      <Button
-        label="Resume session"
-        variant="heroPrimary"
-        icon={Play}
-        onPress={() =>
-          navigation.navigate('SessionRunner', { sessionId: session.id })
-        }
-      />
+      {isOnThisDevice ? (
+        <Button
+          label="Resume session"
+          variant="heroPrimary"
+          icon={Play}
+          onPress={() =>
+            navigation.navigate('SessionRunner', { sessionId: session.id })
+          }
+        />
+      ) : (
+        <Button
+          label="Log it here instead"
+          variant="heroSecondary"
+          onPress={() =>
+            navigation.navigate('LogResult', { sessionId: session.id })
+          }
+        />
+      )}
     </StatusCard>
   );
 }

@@ -68,3 +68,20 @@ it.each([{ status: 'abandoned' }, { deletedAt: 1 }])(
     ).toBeUndefined();
   },
 );
+
+it.each([
+  [5, 'runningSession'],
+  [120, 'unloggedSession'],
+])(
+  'reports another device’s session after %i minutes as %s',
+  (minuteCount, field) => {
+    const session = buildSession({ status: 'running', outcome: undefined });
+    expect(
+      getDayStatus(
+        [session],
+        new Map(),
+        session.startedAt + minuteCount * MINUTE_MS,
+      )[field],
+    ).toBe(session);
+  },
+);

@@ -1,17 +1,18 @@
 import type { LocalDate, Session } from '../model/records';
 import { compareSessions, isCompletedSession } from '../plan/countedSessions';
 import { toLocalDate } from '../time/localDate';
+import { buildSessionSteps } from './buildSessionSteps';
 import {
   getStepDeadline,
   hasTargetElapsed,
   type SessionRun,
 } from './sessionRun';
 
-/** A run from an earlier date stays resumable for this long past its step's deadline. */
+/** A run on another device, or from an earlier date, stays in progress for this long past its deadline. */
 const RUN_IDLE_TIMEOUT_MS = 60 * 60 * 1000;
 
 export interface DayStatus {
-  /** A session that the runner can resume. */
+  /** A session that is in progress, on this device or another. */
   runningSession?: Session;
   /** The latest session of any date that ended without a log. */
   unloggedSession?: Session;
@@ -20,16 +21,20 @@ export interface DayStatus {
 }
 
 /** A running session has no `run` on a device other than the one that started it. */
-export function isResumable(
+export function isSessionInProgress(
   session: Session,
   run: SessionRun | undefined,
   now: number,
 ): boolean {
-  if (
-    session.status !== 'running' ||
-    !run ||
-    hasTargetElapsed(session, run, now)
-  ) {
+  if (session.status !== 'running') {
+    return false;
+  }
+  if (!run) {
+    const estimatedEndAt =
+      session.startedAt + buildSessionSteps(session).estimatedTotalSec * 1000;
+    return now < estimatedEndAt + RUN_IDLE_TIMEOUT_MS;
+  }
+  if (hasTargetElapsed(session, run, now)) {
     return false;
   }
   return (
@@ -70,10 +75,10 @@ export function getDayStatus(
     .reverse();
   return {
     runningSession: openSessions.find(session =>
-      isResumable(session, runs.get(session.id), now),
+      isSessionInProgress(session, runs.get(session.id), now),
     ),
     unloggedSession: openSessions.find(
-      session => !isResumable(session, runs.get(session.id), now),
+      session => !isSessionInProgress(session, runs.get(session.id), now),
     ),
     completedSession: findCompletedSession(sessions, toLocalDate(now)),
   };
