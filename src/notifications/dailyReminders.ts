@@ -2,8 +2,9 @@ import {
   addDays,
   computePlan,
   describePlanTarget,
-  findCompletedSession,
   formatList,
+  isCompletedSession,
+  isRunningSession,
   toLocalDate,
   toTimestamp,
   type Dog,
@@ -46,7 +47,11 @@ export function buildDailyReminders({
     return {
       dog,
       text: describeNextSession(dog, dogSessions),
-      isDoneToday: findCompletedSession(dogSessions, currentDate) !== undefined,
+      hasStartedToday: dogSessions.some(
+        session =>
+          session.date === currentDate &&
+          (isCompletedSession(session) || isRunningSession(session)),
+      ),
     };
   });
 
@@ -55,7 +60,7 @@ export function buildDailyReminders({
   ).flatMap(date => {
     const fireAt = toTimestamp(date, user.reminderTime);
     const dueEntries = entries.filter(
-      entry => date !== currentDate || !entry.isDoneToday,
+      entry => date !== currentDate || !entry.hasStartedToday,
     );
     const [firstEntry] = dueEntries;
     if (!firstEntry || fireAt <= now) {

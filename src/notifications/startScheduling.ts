@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../services/device';
 import type { ScheduledNotification } from '../services/notifier';
 import type { Services } from '../services/Services';
 import type { AccountStore } from '../store/accountStore';
+import { loadCurrentUid } from '../store/currentUid';
 import { subscribeToRecords } from '../sync/unsyncedRecords';
 import { buildDailyReminders } from './dailyReminders';
 import { writeSchedule } from './scheduleWriter';
@@ -40,10 +41,14 @@ function buildSchedule(
   return [...timers, ...reminders];
 }
 
-/** Keeps the schedule in step with `store`. The returned function stops that and cancels every notification. */
+/** Keeps the schedule in step with `store`. The returned function stops that and, after a sign-out, cancels every notification. */
 export function startScheduling(
   store: AccountStore,
-  { notifier, clock }: Pick<Services, 'notifier' | 'clock'>,
+  {
+    notifier,
+    clock,
+    keyValueStore,
+  }: Pick<Services, 'notifier' | 'clock' | 'keyValueStore'>,
 ): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isInBackground = AppState.currentState === 'background';
@@ -70,6 +75,9 @@ export function startScheduling(
     clearTimeout(timer);
     unsubscribeFromRecords();
     appStateSubscription.remove();
-    writeSchedule(notifier, []);
+    // Android also unmounts the app when it destroys the activity, and the schedule must outlive that.
+    if (loadCurrentUid(keyValueStore) !== store.uid) {
+      writeSchedule(notifier, []);
+    }
   };
 }

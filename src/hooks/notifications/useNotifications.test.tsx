@@ -80,6 +80,19 @@ describe('daily reminder', () => {
     expect(services.notifier.scheduled.size).toBe(0);
   });
 
+  it('stays scheduled when the app unmounts', async () => {
+    await renderApp({ services });
+    await advanceTimers();
+    screen.unmount();
+    await advanceTimers();
+    expect(services.notifier.scheduled.has(TODAY_REMINDER_ID)).toBe(true);
+  });
+
+  it('is cancelled for today while a session is running', async () => {
+    await renderRunningAbsence();
+    expect(services.notifier.scheduled.has(TODAY_REMINDER_ID)).toBe(false);
+  });
+
   it('is cancelled on sign-out', async () => {
     await renderApp({ services });
     for (const label of ['Settings', 'Sign out', 'Yes, sign out']) {

@@ -10,13 +10,14 @@ import { useNotificationStatus } from './useNotificationStatus';
 /** Schedules the account's notifications, and opens the screen that a pressed one is about. */
 export function useNotifications(): void {
   const navigation = useNavigation();
-  const { clock, notifier } = useServices();
+  const services = useServices();
+  const { notifier } = services;
   const { store } = useAccount();
   const isAllowed = useNotificationStatus().permission === 'granted';
 
   useEffect(
-    () => (isAllowed ? startScheduling(store, { clock, notifier }) : undefined),
-    [clock, isAllowed, notifier, store],
+    () => (isAllowed ? startScheduling(store, services) : undefined),
+    [isAllowed, services, store],
   );
 
   const openTarget = useEffectEvent(
