@@ -8,6 +8,7 @@ import { isPortInUse } from './ports';
 export const DATA_DIRECTORY = '.dev-data';
 
 const START_TIMEOUT_MS = 180_000;
+const STOP_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 250;
 
 export interface ServerDefinition {
@@ -22,6 +23,8 @@ export interface ServerDefinition {
 
 export interface ServerProcess {
   waitUntilReady(): Promise<void>;
+  /** Rejects when the server exits. */
+  watchForExit(): Promise<never>;
   stopProcess(): Promise<void>;
 }
 
@@ -62,10 +65,20 @@ export function spawnServer({
         await sleep(POLL_INTERVAL_MS);
       }
     },
+    async watchForExit() {
+      await once(child, 'exit');
+      throw new Error(`${name} stopped. See ${logPath}.`);
+    },
     async stopProcess() {
-      if (child.pid !== undefined && !hasExited()) {
-        process.kill(-child.pid, 'SIGINT');
+      const { pid } = child;
+      if (pid !== undefined && !hasExited()) {
+        const killTimer = setTimeout(
+          () => process.kill(-pid, 'SIGKILL'),
+          STOP_TIMEOUT_MS,
+        );
+        process.kill(-pid, 'SIGINT');
         await once(child, 'exit');
+        clearTimeout(killTimer);
       }
     },
   };

@@ -76,7 +76,12 @@ export async function runWithStack(
     if (definitions.includes(PREVIEW_METRO)) {
       await buildPreviewBundle();
     }
-    await stopStack(await runTask());
+    await stopStack(
+      await Promise.race([
+        runTask(),
+        ...servers.map(server => server.watchForExit()),
+      ]),
+    );
   } catch (error) {
     if (!isStopping) {
       console.error(error instanceof Error ? error.message : error);
