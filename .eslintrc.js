@@ -36,10 +36,12 @@ module.exports = {
     'no-restricted-imports': [
       'error',
       {
-        paths: ['lucide-react-native', 'date-fns'].map(name => ({
-          name,
-          message: 'Metro does not tree-shake; import the single module.',
-        })),
+        paths: [
+          {
+            name: 'lucide-react-native',
+            message: 'Metro does not tree-shake; import the single icon.',
+          },
+        ],
       },
     ],
   },
