@@ -3,13 +3,10 @@ rules_version = '2';
 // Every path without a match is denied. The limits mirror packages/core/src.
 service cloud.firestore {
   match /databases/{database}/documents {
-    function isSignedInAs(uid) {
-      return request.auth != null && request.auth.uid == uid;
-    }
-
     // A deleted user's ID token stays valid for up to an hour, hence the tombstone check.
     function isOwner(uid) {
-      return isSignedInAs(uid)
+      return request.auth != null
+        && request.auth.uid == uid
         && !exists(/databases/$(database)/documents/deletedAccounts/$(uid));
     }
 
@@ -193,11 +190,6 @@ service cloud.firestore {
         && isText(data.jpegBase64, 1, 100000)
         && data.jpegBase64.matches('[A-Za-z0-9+/]+={0,2}')
         && data.capturedAt == request.time;
-    }
-
-    // Readable so that the owner's other devices learn of the deletion.
-    match /deletedAccounts/{uid} {
-      allow get: if isSignedInAs(uid);
     }
 
     // Synced records allow no delete: deletion is the `deletedAt` field.

@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
-import { registerBackgroundNotificationHandler } from './src/platform/notifier';
+import { registerNotificationHandlers } from './src/platform/notifier';
 import { createProductionServices } from './src/platform/productionServices';
 
 const services = createProductionServices();
@@ -12,5 +12,5 @@ function ProductionApp() {
   return <App services={services} />;
 }
 
-registerBackgroundNotificationHandler();
+registerNotificationHandlers();
 AppRegistry.registerComponent(appName, () => ProductionApp);

@@ -13,10 +13,10 @@ const READABLE_DOCUMENTS = [
     'a coach message',
     uid => `${getCollectionPath(uid, 'coachMessages')}/message-1`,
   ],
-  ['the tombstone', getTombstonePath],
 ];
 
 const PRIVATE_DOCUMENTS = [
+  ['the tombstone', getTombstonePath],
   ['a rate limit', uid => `${getCollectionPath(uid, 'rateLimits')}/coachReply`],
   [
     'an unknown subcollection',

@@ -45,6 +45,14 @@ export const browserFileSystem: FileSystem = {
     await removeFile(sourcePath);
   },
   removeFile,
+  async clearCache() {
+    const requests = await (await caches.open(CACHE_NAME)).keys();
+    await Promise.all(
+      requests
+        .filter(({ url }) => url.includes('/cache/'))
+        .map(({ url }) => removeFile(url)),
+    );
+  },
   getUrl: async path => URL.createObjectURL(await readBlob(path)),
 };
 

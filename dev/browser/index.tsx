@@ -1,8 +1,9 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
-import { clearKeyValueStore, connectToStack } from '../connectToStack';
+import { connectToStack } from '../connectToStack';
 import { createControlRegistry } from '../controls/controlRegistry';
+import { addRestartControls } from '../controls/restartControls';
 import { createDevServices } from '../createDevServices';
 import { createAdjustableClock } from '../fakes/adjustableClock';
 import { LoginChooser } from '../fakes/LoginChooser';
@@ -26,21 +27,7 @@ async function startPreview(): Promise<void> {
     authPersistence: browserLocalPersistence,
   });
 
-  registry.addAction({
-    id: 'restartApp',
-    group: 'Device',
-    label: 'Restart the app',
-    runAction: () => window.location.reload(),
-  });
-  registry.addAction({
-    id: 'reinstallApp',
-    group: 'Device',
-    label: 'Reinstall the app',
-    runAction() {
-      clearKeyValueStore(keyValueStore);
-      window.location.reload();
-    },
-  });
+  addRestartControls(registry, keyValueStore, () => window.location.reload());
   Object.assign(window, { devControls: registry.controls });
   renderControlPanel(registry);
 

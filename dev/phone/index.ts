@@ -2,10 +2,10 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
-import { registerBackgroundNotificationHandler } from '../../src/platform/notifier';
+import { registerNotificationHandlers } from '../../src/platform/notifier';
 import { DevApp } from './DevApp';
 import { connectPhone } from './stackConnection';
 
-registerBackgroundNotificationHandler();
+registerNotificationHandlers();
 connectPhone();
 AppRegistry.registerComponent(appName, () => DevApp);

@@ -4,11 +4,12 @@ import { withTimeout } from '../../src/api/withTimeout';
 import { createAuthPersistence } from '../../src/platform/authPersistence';
 import { createNativeDevice } from '../../src/platform/nativeDevice';
 import type { Services } from '../../src/services/Services';
-import { clearKeyValueStore, connectToStack } from '../connectToStack';
+import { connectToStack } from '../connectToStack';
 import {
   createControlRegistry,
   type ControlRegistry,
 } from '../controls/controlRegistry';
+import { addRestartControls } from '../controls/restartControls';
 import { createDevServices } from '../createDevServices';
 import type { LoginSummary, StackInfo } from '../devServerClient';
 import { createAdjustableClock } from '../fakes/adjustableClock';
@@ -35,24 +36,6 @@ export const stackConnection = createStore<StackConnection>(() => ({
 const device = createNativeDevice('doorstep-dev');
 const { keyValueStore } = device;
 
-function addRestartControls(registry: ControlRegistry): void {
-  registry.addAction({
-    id: 'restartApp',
-    group: 'Device',
-    label: 'Restart the app',
-    runAction: () => DevSettings.reload(),
-  });
-  registry.addAction({
-    id: 'reinstallApp',
-    group: 'Device',
-    label: 'Reinstall the app',
-    runAction() {
-      clearKeyValueStore(keyValueStore);
-      DevSettings.reload();
-    },
-  });
-}
-
 function createConnection({ logins }: StackInfo): StackConnection {
   const registry = createControlRegistry(keyValueStore);
   const clock = createAdjustableClock(keyValueStore, registry);
@@ -66,7 +49,7 @@ function createConnection({ logins }: StackInfo): StackConnection {
     registry,
     authPersistence: createAuthPersistence(keyValueStore),
   });
-  addRestartControls(registry);
+  addRestartControls(registry, keyValueStore, () => DevSettings.reload());
   return { status: 'connected', services, registry, logins };
 }
 

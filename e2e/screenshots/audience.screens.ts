@@ -26,16 +26,10 @@ async function chooseFile(device: Device, name: string, text: string) {
   await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(text) });
 }
 
-async function scrollToText(device: Device, text: string | RegExp) {
-  await device
-    .getText(text)
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
-
 test('captures an import', async ({ device, captureScreen }) => {
   await device.signIn('spreadsheet');
   await device.tapControl('Settings');
-  await scrollToText(device, 'Set a goal');
+  await device.scrollToText('Set a goal');
   await captureScreen('import-settings');
   await device.tapControl('Import a spreadsheet');
   await captureScreen('import-start');
@@ -59,7 +53,7 @@ test('captures an import', async ({ device, captureScreen }) => {
   await captureScreen('import-columns');
   await device.tapControl('Continue');
   await captureScreen('import-preview');
-  await scrollToText(device, '1–10 of 24');
+  await device.scrollToText('1–10 of 24');
   await captureScreen('import-preview-rows');
   await device.tapControl('Import 24 sessions');
   await captureScreen('import-done-red-flag');
@@ -83,17 +77,17 @@ test('captures an import', async ({ device, captureScreen }) => {
 test('captures the goal', async ({ device, captureScreen }) => {
   await device.signIn('office');
   await device.tapControl('Progress');
-  await scrollToText(device, 'Your goal');
+  await device.scrollToText('Your goal');
   await captureScreen('goal-card');
   await device.tapControl('Edit goal');
   await captureScreen('goal-edit');
   await device.tapControl(/^8\sh$/);
-  await scrollToText(device, 'Remove goal');
+  await device.scrollToText('Remove goal');
   await captureScreen('goal-over-four-hours');
   await device.tapControl('Remove goal');
   await captureScreen('goal-remove');
   await device.tapControl('Remove goal');
-  await scrollToText(device, 'Set a goal');
+  await device.scrollToText('Set a goal');
   await captureScreen('goal-invitation');
   await device.getText('Goal removed').waitFor({ state: 'hidden' });
   await device.tapControl(/^Set a goal/);
@@ -110,7 +104,7 @@ test('captures the neighbor note', async ({ device, captureScreen }) => {
   await device.getControl('Share note').waitFor();
   await captureScreen('note-neighbor');
   await device.tapControl('Landlord');
-  await scrollToText(device, 'Tips for talking to neighbors');
+  await device.scrollToText('Tips for talking to neighbors');
   await captureScreen('note-landlord');
   await device.fillField('Your note', 'Hello from 4B!');
   await device.tapControl('Back');
@@ -123,7 +117,7 @@ test('captures the vet summary', async ({ device, captureScreen }) => {
   await device.tapControl('Share a summary with my vet');
   await device.getControl('Share summary').waitFor();
   await captureScreen('vet-summary');
-  await scrollToText(device, 'Recent sessions');
+  await device.scrollToText('Recent sessions');
   await captureScreen('vet-summary-sessions');
 });
 
@@ -143,10 +137,10 @@ test('captures a new owner', async ({ device, captureScreen, dogName }) => {
 for (const loginId of ['puppy', 'rescue']) {
   test(`captures the ${loginId} guide`, async ({ device, captureScreen }) => {
     await device.signIn(loginId);
-    await scrollToText(device, 'Read the guide');
+    await device.scrollToText('Read the guide');
     await captureScreen(`guide-${loginId}-card`);
     await device.tapControl('Start session');
-    await scrollToText(device, /^Just for/);
+    await device.scrollToText(/^Just for/);
     await captureScreen(`guide-${loginId}-runner`);
   });
 }

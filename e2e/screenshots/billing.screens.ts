@@ -1,16 +1,9 @@
-import type { Device } from '../support/device';
 import { test } from '../support/fixtures';
 import {
   beginSession,
   completeDogSetup,
   completeSession,
 } from '../support/flows';
-
-async function scrollToText(device: Device, text: string | RegExp) {
-  await device
-    .getText(text)
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
 
 test('captures the Paywall', async ({ device, captureScreen, dogName }) => {
   async function subscribeWith(behavior: string) {
@@ -21,17 +14,17 @@ test('captures the Paywall', async ({ device, captureScreen, dogName }) => {
   await device.signIn('new');
   await completeDogSetup(device, { name: dogName });
   await completeSession(device);
-  await scrollToText(device, 'See subscriptions');
+  await device.scrollToText('See subscriptions');
   await captureScreen('billing-gate');
   await device.runDevControl('billing', 'unavailable');
   await device.tapControl('See subscriptions');
-  await scrollToText(device, 'Try again');
+  await device.scrollToText('Try again');
   await captureScreen('paywall-unavailable');
   await device.runDevControl('billing', 'slow');
   await device.tapControl('Try again');
   await captureScreen('paywall-loading');
   await device.getControl(/^Subscribe for/).waitFor();
-  await scrollToText(device, /^Your subscription is billed/);
+  await device.scrollToText(/^Your subscription is billed/);
   await captureScreen('paywall-offer-end');
   await device.tapControl('Close');
   await device.tapControl('See subscriptions');
@@ -71,7 +64,7 @@ test('captures the Paywall without a dog and with an open free session', async (
   await device.runDevControl('nextDay');
   await device.launchApp();
   await device.tapControl('Start session');
-  await captureScreen('paywall-open-session');
+  await captureScreen('today-open-free-session');
 });
 
 test('captures the subscription and account deletion', async ({
@@ -81,7 +74,7 @@ test('captures the subscription and account deletion', async ({
   await device.signIn('twoDogs');
   await device.tapControl('Settings');
   await device.tapControl('Restore purchases');
-  await scrollToText(device, 'Restore purchases');
+  await device.scrollToText('Restore purchases');
   await captureScreen('billing-settings');
   await device.tapControl(/^Three months/);
   await captureScreen('billing-active');
@@ -95,7 +88,7 @@ test('captures the subscription and account deletion', async ({
   await device.tapControl('Delete my account');
   await captureScreen('delete-account-confirm');
   await device.tapControl('Delete everything');
-  await scrollToText(device, /^Manage in/);
+  await device.scrollToText(/^Manage in/);
   await captureScreen('delete-account-offline');
   await device.runDevControl('network', 'online');
   await device.tapControl('Delete my account');
@@ -112,6 +105,6 @@ test('captures Terms and Privacy', async ({ device, captureScreen }) => {
   await device.tapControl('Back');
   await device.tapControl('Privacy Policy');
   await captureScreen('legal-privacy');
-  await scrollToText(device, /^Delete account, in Settings/);
+  await device.scrollToText(/^Delete account, in Settings/);
   await captureScreen('legal-privacy-end');
 });

@@ -8,14 +8,7 @@ import {
   saveLogAndOpenDetail,
   setUpMonitor,
 } from '../monitorFlows';
-import type { Device } from '../support/device';
 import { test } from '../support/fixtures';
-
-async function scrollToText(device: Device, text: string | RegExp) {
-  await device
-    .getText(text)
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
 
 test('captures the setup of a monitor', async ({ device, captureScreen }) => {
   await device.signIn('steady');
@@ -53,13 +46,13 @@ test('captures a monitored session', async ({
   await monitor.runDevControl('mediaStore', 'slow');
   await captureScreen('monitor-waiting', monitor);
   await device.tapControl('Start session');
-  await scrollToText(device, /will record$/);
+  await device.scrollToText(/will record$/);
   await captureScreen('link-ready');
   await device.tapControl(/^Link monitor device/);
   await captureScreen('link-picker');
   await device.tapControl(/^Spare phone/);
   await device.tapControl('Begin session');
-  await scrollToText(device, /^Recording ·/);
+  await device.scrollToText(/^Recording ·/);
   await captureScreen('link-still');
   await captureScreen('monitor-recording', monitor);
   await device.tapControl(/^Enlarge the picture/);
@@ -73,7 +66,7 @@ test('captures a monitored session', async ({
   await finishSessionEarly(device);
   await device.getText('Uploading the clip').waitFor();
   await captureScreen('clip-log-uploading');
-  await scrollToText(monitor, 'Uploading today’s clip');
+  await monitor.scrollToText('Uploading today’s clip');
   await captureScreen('monitor-uploading', monitor);
   await monitor.runDevControl('mediaStore', 'succeed');
   await device.tapControl('Accept');
@@ -94,7 +87,7 @@ test('captures a lost link and attached videos', async ({
   await setUpMonitor(monitor, 'steady');
   await beginMonitoredSession(device);
   await monitor.runDevControl('network', 'offline');
-  await scrollToText(device, /^We lost the link/);
+  await device.scrollToText(/^We lost the link/);
   await captureScreen('link-lost');
   await device.runDevControl('skipSession');
   await device.tapControl('Calm');

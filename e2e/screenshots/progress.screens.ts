@@ -14,10 +14,6 @@ function getChart(device: Device) {
   return device.page.getByRole('img', { name: / chart: / });
 }
 
-async function scrollToText(device: Device, text: string) {
-  await device.getText(text).evaluate(element => element.scrollIntoView());
-}
-
 /** Signs in to an empty account, writes one dog's history on the server and opens Progress. */
 async function openProgressWith(
   device: Device,
@@ -51,7 +47,7 @@ test('captures Progress and Session Detail', async ({
   await device.tapControl(/^Next milestone/);
   await captureScreen('progress-milestones');
   await device.tapControl('Close');
-  await scrollToText(device, 'Next milestone');
+  await device.scrollToText('Next milestone');
   await captureScreen('progress-history');
   await device.tapControl(/^2.min.*Mild signs$/);
   await captureScreen('detail-mild');
@@ -68,14 +64,14 @@ test('captures Settings and the dogs', async ({ device, captureScreen }) => {
   await device.tapControl(/, Today: 3/);
   await device.tapControl('Settings');
   await captureScreen('settings-top');
-  await scrollToText(device, 'About Doorstep');
+  await device.scrollToText('About Doorstep');
   await captureScreen('settings-bottom');
   await device.tapControl(/^Edit .*active$/);
   await captureScreen('dogs-edit');
   await device.tapControl(/^Within a minute/);
-  await scrollToText(device, 'Starting point');
+  await device.scrollToText('Starting point');
   await captureScreen('dogs-edit-starting-point');
-  await scrollToText(device, 'Signs for a vet');
+  await device.scrollToText('Signs for a vet');
   await captureScreen('dogs-edit-bottom');
   await device.tapControl('Delete this profile');
   await captureScreen('dogs-delete');
@@ -95,7 +91,7 @@ test('captures no points and one point', async ({
   await completeSession(device);
   await device.tapControl('Progress');
   await captureScreen('progress-one-point');
-  await scrollToText(device, 'History');
+  await device.scrollToText('History');
   await captureScreen('progress-unsynced');
 });
 
@@ -114,7 +110,7 @@ test('captures door practice', async ({ device, captureScreen }) => {
   await device.signIn('rescue');
   await device.tapControl('Progress');
   await captureScreen('progress-door-practice');
-  await scrollToText(device, 'History');
+  await device.scrollToText('History');
   await device.tapControl(/Yesterday/);
   await captureScreen('detail-door-practice');
 });
@@ -168,7 +164,7 @@ test('captures sessions that the plan does not count', async ({
       addDays(date, -2),
     ),
   ]);
-  await scrollToText(device, 'History');
+  await device.scrollToText('History');
   await captureScreen('progress-uncounted-rows');
   await device.tapControl(/Calm$/);
   await captureScreen('detail-imported');

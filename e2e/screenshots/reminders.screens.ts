@@ -5,6 +5,7 @@ test('captures the reminder states', async ({ device, captureScreen }) => {
   await device.getControl(/^Remind me at/).scrollIntoViewIfNeeded();
   await captureScreen('reminder-invitation');
   await device.runDevControl('notificationPermission', 'denied');
+  await device.tapControl(/^Remind me at/);
   await captureScreen('reminder-denied');
   await device.runDevControl('notificationPermission', 'granted');
   await device.tapControl('Settings');

@@ -46,6 +46,12 @@ export class Device {
     await this.tapLocator(this.getControl(name).last());
   }
 
+  async scrollToText(text: Label) {
+    await this.getText(text).evaluate(element =>
+      element.scrollIntoView({ block: 'center' }),
+    );
+  }
+
   async fillField(label: Label, text: string) {
     await this.page
       .getByRole('textbox', { name: label, exact: true })

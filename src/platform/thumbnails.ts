@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import type { Thumbnails } from '../services/media';
+import { FILE_SCHEME, toFilePath } from './files/fileUrl';
 
-const FILE_SCHEME = 'file://';
 const MAX_EDGE_PX = 854;
 /** The Android module converts the position to microseconds in a 32-bit integer. */
 const MAX_POSITION_SEC = 2_147;
@@ -10,7 +10,7 @@ const MAX_POSITION_SEC = 2_147;
 /** The iOS module takes a local file as a path, the Android module as a URL. */
 function toNativeSource(videoUrl: string): string {
   return Platform.OS === 'ios' && videoUrl.startsWith(FILE_SCHEME)
-    ? decodeURI(videoUrl.slice(FILE_SCHEME.length))
+    ? toFilePath(videoUrl)
     : videoUrl;
 }
 

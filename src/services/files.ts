@@ -12,6 +12,8 @@ export interface FileSystem {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Resolves also when `path` does not exist. */
   removeFile(path: string): Promise<void>;
+  /** Removes exports, thumbnails and copies of picked files. */
+  clearCache(): Promise<void>;
   /** Returns a URL of the file that `fetch`, images and the video player accept. */
   getUrl(path: string): Promise<string>;
 }

@@ -8,3 +8,28 @@ export function getRetryDelayMs(failureCount: number): number {
     INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1),
   );
 }
+
+/** Runs `operation` until it resolves. The returned function cancels further attempts. */
+export function retryWithBackoff(
+  operation: () => Promise<unknown>,
+): () => void {
+  let isCancelled = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function runAttempt(attemptNumber: number): void {
+    operation().catch(() => {
+      if (!isCancelled) {
+        timer = setTimeout(
+          () => runAttempt(attemptNumber + 1),
+          getRetryDelayMs(attemptNumber),
+        );
+      }
+    });
+  }
+
+  runAttempt(1);
+  return () => {
+    isCancelled = true;
+    clearTimeout(timer);
+  };
+}

@@ -14,6 +14,7 @@ function createFakeFileSystem() {
     readBase64: jest.fn(async path => btoa(files.get(path))),
     getSizeBytes: jest.fn(async path => files.get(path).length),
     hasFile: jest.fn(async path => files.has(path)),
+    clearCache: jest.fn(async () => {}),
     ensureClipDirectory: jest.fn(async () => {}),
     moveFile: jest.fn(async (sourcePath, destinationPath) => {
       files.set(destinationPath, files.get(sourcePath));

@@ -7,7 +7,7 @@ import {
 } from 'firebase-functions/v2/https';
 import { ValidationError, type Schema } from 'yup';
 import type { Dependencies } from '../dependencies';
-import { admitCall, type RateLimit } from './rateLimit';
+import { consumeRateLimit, type RateLimit } from './rateLimit';
 
 interface CallableDefinition<Request, Response> {
   schema: Schema<Request>;
@@ -55,7 +55,7 @@ export function createCallable<Request, Response>(
       );
     }
     const request = validateRequest(schema, data);
-    const { isAccountDeleted } = await admitCall(
+    const { isAccountDeleted } = await consumeRateLimit(
       dependencies,
       auth.uid,
       rateLimit,

@@ -13,7 +13,7 @@ export interface RateLimit {
  * Counts one call in the account's fixed window. The tombstone is read in the
  * same transaction, so that no counter is written after an account's deletion.
  */
-export async function admitCall(
+export async function consumeRateLimit(
   { firestore, getNow }: Dependencies,
   uid: string,
   { name, maxCallCount, windowSec }: RateLimit,

@@ -11,7 +11,7 @@ import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { assertPaidAccess } from '../billing/paidAccess';
-import { admitCall, type RateLimit } from '../callable/rateLimit';
+import { consumeRateLimit, type RateLimit } from '../callable/rateLimit';
 import type { Dependencies } from '../dependencies';
 import { analyzeClip } from './analysis';
 import { requireClip, requireSession, updateClipRecords } from './clipRecords';
@@ -61,7 +61,7 @@ export async function createReading(
     await updateClipRecords(dependencies, uid, clip, getStartUpdates);
     // Checked again because a client can set `uploadState` without `createUpload`.
     await assertPaidAccess(dependencies, uid, clip.sessionId);
-    await admitCall(dependencies, uid, ANALYSIS_RATE_LIMIT);
+    await consumeRateLimit(dependencies, uid, ANALYSIS_RATE_LIMIT);
     const reading = await analyzeStoredClip(dependencies, uid, clip);
     await updateClipRecords(dependencies, uid, clip, (storedClip, session) =>
       getResultUpdates(storedClip, session, reading),

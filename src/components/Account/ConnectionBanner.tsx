@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignIn } from '../../hooks/useSignIn';
 import { Banner } from '../ui';
 
-/** Says why sessions are not reaching the server, and renders nothing while they are. */
+/** Renders the offline or sign-in-required notice. */
 export function ConnectionBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const { isSignInRequired } = useAuthSession();

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Button, Card, ListGroup, Row } from '../ui';
-import { GoalOutlook } from './GoalOutlook';
+import { GoalForecast } from './GoalForecast';
 import { GoalRow } from './GoalRow';
 
 const FORECAST_LINK = {
@@ -39,7 +39,7 @@ export function GoalCard({
   const { label, question } = needsCover ? COVER_LINK : FORECAST_LINK;
   return (
     <Card style={styles.card}>
-      <GoalOutlook
+      <GoalForecast
         goal={goal}
         dogName={dog.name}
         currentCalmSec={currentCalmSec}

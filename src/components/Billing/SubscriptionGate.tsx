@@ -4,9 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useSubscriptionStatus } from '../../hooks/billing/useEntitlement';
-import { Banner, Button, Text } from '../ui';
-import { RunningSessionNotice } from './RunningSessionNotice';
-import { TitledCard } from './TitledCard';
+import { Banner, Button, Text, TitledCard } from '../ui';
 
 function LockedCard({
   title,
@@ -45,8 +43,6 @@ export function SubscriptionGate({ dog }: { dog: Dog }): ReactElement | null {
           description={`${dog.name}’s progress is safe. Subscribe to pick up where you left off.`}
         />
       );
-    case 'freeSessionRunning':
-      return <RunningSessionNotice />;
     case 'verifying':
       return (
         <Banner

@@ -2,7 +2,6 @@ import type { Clip, Session } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { useSessionClip, useUploadJob } from '../../hooks/clips/useClip';
 import { TextLink, useSheet } from '../ui';
-import { AttachVideoRow } from './AttachVideoRow';
 import { ClipPlayer } from './ClipPlayer';
 import { ClipStatusNotice } from './ClipStatusNotice';
 import { LateReadingNotice } from './LateReadingNotice';
@@ -41,10 +40,5 @@ export function ClipCard({ session }: { session: Session }): ReactElement {
   if (clip) {
     return <AttachedClip key={clip.id} session={session} clip={clip} />;
   }
-  return (
-    <>
-      <NoClipNotice session={session} />
-      <AttachVideoRow session={session} />
-    </>
-  );
+  return <NoClipNotice session={session} />;
 }

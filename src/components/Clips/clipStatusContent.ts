@@ -45,7 +45,7 @@ export const CLIP_STATUS_CONTENT: Record<ClipStatus, ClipStatusContent> = {
     icon: CloudOff,
     tone: 'mild',
     title: 'The clip didn’t upload',
-    subtitle: 'Your other phone has it and will try again.',
+    subtitle: 'It’s still safe on your other phone.',
   },
   subscriptionRequired: {
     icon: Lock,

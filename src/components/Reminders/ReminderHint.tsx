@@ -31,7 +31,7 @@ export function ReminderHint({ dog }: { dog: Dog }): ReactElement | null {
         <ListRow
           icon={Bell}
           title={`Remind me at ${formatTime(toTimestamp(currentDate, user.reminderTime))}`}
-          subtitle={`Only on days when ${dog.name} hasn’t practiced yet`}
+          subtitle={`Skipped once ${dog.name} has practiced`}
           onPress={enableNotifications}
         />
       )}

@@ -1,4 +1,4 @@
-import { padNumber } from '@doorstep/core';
+import { toLocalTime } from '@doorstep/core';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
@@ -40,7 +40,7 @@ export function ReminderRow(): ReactElement | null {
   function saveTime(date: Date): void {
     setIsPickerOpen(false);
     store.users.updateRecord(uid, {
-      reminderTime: `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`,
+      reminderTime: toLocalTime(date.getTime()),
     });
     if (!isOn) {
       enableReminder();

@@ -27,7 +27,7 @@ export function TimerAlertHint(): ReactElement | null {
         <ListRow
           icon={AlarmClock}
           title="Tell me when to go in"
-          subtitle="Allow notifications, and watch your camera app"
+          subtitle="An alert, even while you’re in another app"
           onPress={enableNotifications}
         />
       )}

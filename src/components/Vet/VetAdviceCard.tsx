@@ -1,7 +1,7 @@
 import type { Dog } from '@doorstep/core';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
-import { Button, Card, IconTile, Row, Text, useSheet } from '../ui';
+import { Button, Text, TitledCard, useSheet } from '../ui';
 import { VetAdviceSheet } from './VetAdviceSheet';
 
 interface Props {
@@ -21,13 +21,7 @@ export function VetAdviceCard({
 }: Props): ReactElement {
   const sheet = useSheet();
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={Stethoscope} tone="distressed" />
-        <Text role="heading" variant="cardTitle">
-          {title}
-        </Text>
-      </Row>
+    <TitledCard icon={Stethoscope} tone="distressed" title={title}>
       <Text color="textSecondary">{reason}</Text>
       <Button
         label="See vet advice"
@@ -43,6 +37,6 @@ export function VetAdviceCard({
         summaryParams={{ dogId: dog.id }}
         onAcknowledge={onAcknowledge}
       />
-    </Card>
+    </TitledCard>
   );
 }

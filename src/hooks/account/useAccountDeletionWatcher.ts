@@ -4,7 +4,7 @@ import { useServices } from '../../services/Services';
 import { useAccount } from '../useAccount';
 import { useAuthSession } from '../useAuthSession';
 import { useIsOnline } from '../useIsOnline';
-import { retryWithBackoff } from './retryWithBackoff';
+import { retryWithBackoff } from '../../sync/backoff';
 import { useClearDeletedAccount } from './useClearDeletedAccount';
 
 /**

@@ -19,11 +19,12 @@ export function useClearDeletedAccount(): () => Promise<void> {
 
   return useCallback(async () => {
     // The files go first, because only the store lists them.
-    await Promise.allSettled(
-      getUploadJobs(store)
+    await Promise.allSettled([
+      fileSystem.clearCache(),
+      ...getUploadJobs(store)
         .getAllRows()
         .map(job => fileSystem.removeFile(getClipFilePath(fileSystem, job))),
-    );
+    ]);
     eraseAccountStore(keyValueStore, uid);
     // An earlier call can have signed out, and another account can have signed in since.
     if (loadCurrentUid(keyValueStore) === uid) {

@@ -5,7 +5,7 @@ import {
   needsVerification,
   queueReceipt,
 } from '../../store/entitlementTables';
-import { retryWithBackoff } from '../account/retryWithBackoff';
+import { retryWithBackoff } from '../../sync/backoff';
 import { useAccount } from '../useAccount';
 import { useAuthSession } from '../useAuthSession';
 import { useOnForeground } from '../useOnForeground';

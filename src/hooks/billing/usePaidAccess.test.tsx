@@ -71,14 +71,15 @@ it.each([
     FREE_SESSION_UNUSED,
     [{ dogId: 'dog-2' }],
   ],
-  [
-    'an earlier session is still open',
-    FREE_SESSION_UNUSED,
-    [{ ...RUNNING, date: YESTERDAY }],
-  ],
 ])('opens the Paywall when %s', async (_title, entitlement, sessionFields) => {
   await pressStart(entitlement, sessionFields);
   expect(screen.getByText(PAYWALL_TITLE)).toBeOnTheScreen();
+});
+
+it('starts a new day for free after discarding an open free session', async () => {
+  await pressStart(FREE_SESSION_UNUSED, [{ ...RUNNING, date: YESTERDAY }]);
+  await pressControl('Discard it and start');
+  expect(screen.getByLabelText('Begin session')).toBeOnTheScreen();
 });
 
 it('names the dog whose running session blocks Start', async () => {

@@ -5,13 +5,3 @@ export function usePaidAccess(): boolean {
   const status = useAccessStatus();
   return status !== 'freeSessionUsed' && status !== 'expired';
 }
-
-/** False also while the free session is running, since a second one could then be completed too. */
-export function useCanStartSession(): boolean {
-  const status = useAccessStatus();
-  return (
-    status === 'subscribed' ||
-    status === 'freeSessionUnused' ||
-    status === 'loading'
-  );
-}

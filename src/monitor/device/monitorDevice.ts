@@ -25,7 +25,7 @@ interface MonitorDeviceOptions extends DeviceContext {
 
 const MAX_UNANSWERED_HEARTBEAT_COUNT = 2;
 
-/** Announces this device as a monitor and obeys commands until the returned function is called. */
+/** Announces this device as a monitor and executes commands until the returned function is called. */
 export function startMonitorDevice(options: MonitorDeviceOptions): Unsubscribe {
   const { store, api, clock } = options;
   const { id: linkId } = loadMonitorSettings(store);
@@ -71,7 +71,7 @@ export function startMonitorDevice(options: MonitorDeviceOptions): Unsubscribe {
     sendHeartbeat();
   }
 
-  async function obeyCommand(command: RecordingCommand): Promise<void> {
+  async function executeCommand(command: RecordingCommand): Promise<void> {
     const { clipId, sessionId } = command;
     const clockOffsetMs = await measureClockOffsetMs();
     if (clockOffsetMs === undefined || signal.aborted) {
@@ -90,7 +90,7 @@ export function startMonitorDevice(options: MonitorDeviceOptions): Unsubscribe {
     setRecording(undefined);
   }
 
-  /** The job and the clip reveal a command that was obeyed before a restart. */
+  /** The job and the clip reveal a command that was executed before a restart. */
   function isNewCommand({ clipId }: RecordingCommand): boolean {
     const uploadState = store.clips.findRecord(clipId)?.uploadState;
     return (
@@ -109,7 +109,7 @@ export function startMonitorDevice(options: MonitorDeviceOptions): Unsubscribe {
       !isCommandCancelled(store, command)
     ) {
       isHandlingCommand = true;
-      await obeyCommand(command);
+      await executeCommand(command);
       isHandlingCommand = false;
     }
   }

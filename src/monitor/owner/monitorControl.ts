@@ -44,7 +44,7 @@ export function startMonitorControl({
   const liveMonitors = getLiveMonitors(store);
   const sendingClipIds = new Set<string>();
   // Counted in timer ticks, so that time during which this app is suspended is not a link loss.
-  const silentSecByClipId = new Map<string, number>();
+  const heartbeatAgeSecByClipId = new Map<string, number>();
   const lastSeenAtByLinkId = new Map<string, number>();
   let isStopped = false;
 
@@ -104,7 +104,7 @@ export function startMonitorControl({
     lastSeenAtByLinkId.set(link.id, link.lastSeenAt);
     for (const { id, clipId } of assignments.getAllRows()) {
       if (clipId === link.recordingClipId) {
-        silentSecByClipId.delete(clipId);
+        heartbeatAgeSecByClipId.delete(clipId);
         store.sessions.updateRecord(id, { clipId, monitorLostAt: undefined });
       }
     }
@@ -125,12 +125,12 @@ export function startMonitorControl({
 
   function detectLinkLoss(): void {
     for (const { id, linkId, clipId } of assignments.getAllRows()) {
-      const silentSec = (silentSecByClipId.get(clipId) ?? 0) + 1;
-      silentSecByClipId.set(clipId, silentSec);
-      if (silentSec % POLL_INTERVAL_SEC === 0) {
+      const heartbeatAgeSec = (heartbeatAgeSecByClipId.get(clipId) ?? 0) + 1;
+      heartbeatAgeSecByClipId.set(clipId, heartbeatAgeSec);
+      if (heartbeatAgeSec % POLL_INTERVAL_SEC === 0) {
         pollLink(linkId);
       }
-      if (silentSec === LINK_TIMEOUT_SEC) {
+      if (heartbeatAgeSec === LINK_TIMEOUT_SEC) {
         store.sessions.updateRecord(id, {
           clipId: undefined,
           monitorLostAt: clock.getNow(),

@@ -1,8 +1,10 @@
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
   moveFile,
+  readDir,
   readFile,
   stat,
   unlink,
@@ -27,6 +29,11 @@ export const nativeFileSystem: FileSystem = {
     if (await exists(path)) {
       await unlink(path);
     }
+  },
+  async clearCache() {
+    const entries = await readDir(CachesDirectoryPath);
+    // The system owns some entries and refuses their removal.
+    await Promise.allSettled(entries.map(entry => unlink(entry.path)));
   },
   getUrl: async path => toFileUrl(path),
 };

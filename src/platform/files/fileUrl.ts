@@ -1,4 +1,4 @@
-const FILE_SCHEME = 'file://';
+export const FILE_SCHEME = 'file://';
 
 export function toFileUrl(path: string): string {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');

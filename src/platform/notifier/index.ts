@@ -9,7 +9,7 @@ import type { Notifier } from '../../services/notifier';
 import { colors } from '../../theme';
 import { subscribeToPresses } from './presses';
 
-export { registerBackgroundNotificationHandler } from './presses';
+export { registerNotificationHandlers } from './presses';
 
 const ANDROID_CHANNELS = {
   reminders: { name: 'Daily reminder', importance: AndroidImportance.DEFAULT },

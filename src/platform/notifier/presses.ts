@@ -30,7 +30,7 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
 }
 
 /** Call from the entry point: a press can be delivered before React has rendered. */
-export function registerBackgroundNotificationHandler(): void {
+export function registerNotificationHandlers(): void {
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
 }

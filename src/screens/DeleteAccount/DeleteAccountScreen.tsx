@@ -7,15 +7,15 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { STORE_NAME } from '../../components/Billing/billingText';
 import { ManageSubscriptionButton } from '../../components/Billing/ManageSubscriptionButton';
-import { TitledCard } from '../../components/Billing/TitledCard';
 import {
   Banner,
   Button,
-  Column,
   ConfirmSheet,
   Screen,
   ScreenHeader,
+  ScreenIntro,
   Text,
+  TitledCard,
   useSheet,
 } from '../../components/ui';
 import {
@@ -94,15 +94,10 @@ export function DeleteAccountScreen(): ReactElement {
       header={<ScreenHeader title="Delete account" />}
       footer={isSignInRequired && !isPending ? <SignInPrompt /> : deleteAction}
     >
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          Before you go
-        </Text>
-        <Text color="textSecondary">
-          This erases your account from our servers and from the phones that are
-          signed in to it. It can’t be undone.
-        </Text>
-      </Column>
+      <ScreenIntro
+        title="Before you go"
+        description="This erases your account from our servers and from the phones that are signed in to it. It can’t be undone."
+      />
       <DeletedDataList />
       <TitledCard
         icon={CreditCard}

@@ -18,6 +18,7 @@ import {
   ListRow,
   Row,
   Screen,
+  ScreenIntro,
   StepBar,
   Text,
   useSheet,
@@ -104,12 +105,10 @@ export function DogSetupWizard({
     >
       <FadeIn style={styles.step}>
         {stepIndex === 0 && <DogAvatar size={72} />}
-        <Column gap="sm">
-          <Text role="heading" variant="title">
-            {getTitle(form.getValues('name').trim())}
-          </Text>
-          <Text color="textSecondary">{description}</Text>
-        </Column>
+        <ScreenIntro
+          title={getTitle(form.getValues('name').trim())}
+          description={description}
+        />
         <Fields control={form.control} />
         {isCalmTimeStep && (
           <ListGroup title="Already training?">

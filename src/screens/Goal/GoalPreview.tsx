@@ -3,7 +3,7 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
-import { GoalOutlook } from '../../components/Audience/GoalOutlook';
+import { GoalForecast } from '../../components/Audience/GoalForecast';
 import { Banner, Card, Row, Text } from '../../components/ui';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { useInsights } from '../../hooks/usePlan';
@@ -42,7 +42,7 @@ export function GoalPreview({ control, dog }: Props): ReactElement {
   return (
     <>
       <Card aria-live="polite">
-        <GoalOutlook
+        <GoalForecast
           goal={goal}
           dogName={dog.name}
           currentCalmSec={insights.currentCalmSec}

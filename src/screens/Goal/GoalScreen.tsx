@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
 import {
   Button,
   ConfirmSheet,
   DiscardGuard,
   Screen,
   ScreenHeader,
+  ScreenIntro,
   useSheet,
   useToast,
 } from '../../components/ui';

@@ -5,8 +5,14 @@ import {
 } from '@doorstep/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
-import { Banner, Button, ListRow, Pill, useSheet } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  ListRow,
+  Pill,
+  ScreenIntro,
+  useSheet,
+} from '../../components/ui';
 import type { ImportDraft } from '../../hooks/history/useImportDraft';
 import { ColumnSheet } from './ColumnSheet';
 import { ImportLayout } from './ImportLayout';

@@ -9,8 +9,7 @@ import {
 } from '@doorstep/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
-import { Button, EmptyState } from '../../components/ui';
+import { Button, EmptyState, ScreenIntro } from '../../components/ui';
 import { VetAdviceCard } from '../../components/Vet/VetAdviceCard';
 import { formatDate } from '../../format/dates';
 import { useCurrentDate } from '../../hooks/useClockValue';

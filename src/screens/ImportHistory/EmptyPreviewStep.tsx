@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
-import { Button, EmptyState } from '../../components/ui';
+import { Button, EmptyState, ScreenIntro } from '../../components/ui';
 import type { ImportDraft } from '../../hooks/history/useImportDraft';
 import { ImportLayout } from './ImportLayout';
 import { describeDuplicates } from './importText';

@@ -3,15 +3,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
 import {
   Button,
-  Card,
-  IconTile,
   ListGroup,
   ListRow,
-  Row,
+  ScreenIntro,
   Text,
+  TitledCard,
 } from '../../components/ui';
 import { ExampleTable } from './ExampleTable';
 import { ImportLayout } from './ImportLayout';
@@ -26,15 +24,14 @@ interface Props {
 
 function FileErrorCard({ message }: { message: string }): ReactElement {
   return (
-    <Card role="alert">
-      <Row gap="md">
-        <IconTile icon={CircleAlert} tone="mild" />
-        <Text role="heading" variant="cardTitle">
-          We can’t read that file yet
-        </Text>
-      </Row>
+    <TitledCard
+      role="alert"
+      icon={CircleAlert}
+      tone="mild"
+      title="We can’t read that file yet"
+    >
       <Text>{message}</Text>
-    </Card>
+    </TitledCard>
   );
 }
 

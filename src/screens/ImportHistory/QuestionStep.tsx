@@ -1,12 +1,12 @@
 import type { CsvQuestion } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
 import {
   Button,
   ChoiceCard,
   Column,
   Row,
+  ScreenIntro,
   SelectionMark,
   Text,
 } from '../../components/ui';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { TitledCard } from '../../components/Billing/TitledCard';
 import {
   HeroCard,
   Screen,
   ScreenHeader,
   Text,
+  TitledCard,
   type IconComponent,
 } from '../../components/ui';
 

@@ -96,3 +96,17 @@ it('asks before closing over a typed note', async () => {
   await pressControl('Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it('points an owner in crisis to human help', async () => {
+  await openLog();
+  await enterNote('I want to end my life');
+  await saveAsCalm();
+  expect(screen.getByText('Please reach out to someone')).toBeOnTheScreen();
+});
+
+it('closes after saving a note that needs no advice', async () => {
+  await openLog();
+  await enterNote('Slept on the sofa');
+  await saveAsCalm();
+  expect(screen.queryByLabelText('Save result')).toBeNull();
+});

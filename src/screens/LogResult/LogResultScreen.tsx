@@ -1,11 +1,12 @@
 import {
-  assessSafety,
-  getVetAdvice,
+  applySuggestedLog,
   MAX_NOTE_LENGTH,
   type SessionLog,
+  type SuggestedLog,
 } from '@doorstep/core';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
+import { AttachVideoRow } from '../../components/Clips/AttachVideoRow';
 import { ClipSuggestion } from '../../components/Clips/ClipSuggestion';
 import {
   DiscardGuard,
@@ -13,17 +14,15 @@ import {
   ScreenHeader,
   Text,
   TextField,
-  useSheet,
 } from '../../components/ui';
-import { VetAdviceSheet } from '../../components/Vet/VetAdviceSheet';
-import { AttachVideoRow } from '../../components/Clips/AttachVideoRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useDog, useSession } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
 import { saveSessionLog } from '../../store/sessionActions';
 import { EarlyReturnNotice } from './EarlyReturnNotice';
-import { useLogForm } from './logForm';
+import { toLogValues, toSessionLog, useLogForm } from './logForm';
+import { NoteSafetyAdvice } from './NoteSafetyAdvice';
 import { OutcomeField } from './OutcomeField';
 import { PlanPreview } from './PlanPreview';
 import { SaveButton } from './SaveButton';
@@ -39,27 +38,16 @@ export function LogResultScreen({
   const session = useSession(route.params.sessionId);
   const dog = useDog(session.dogId);
   const form = useLogForm(session);
-  const vetSheet = useSheet();
   const [isEditing] = useState(session.outcome !== undefined);
   const [savedLog, setSavedLog] = useState<SessionLog>();
   const { control } = form;
 
-  const vetAdvice = useMemo(
-    () =>
-      savedLog?.note
-        ? getVetAdvice(assessSafety(savedLog.note, dog.name), dog.name)
-        : undefined,
-    [dog.name, savedLog],
-  );
-
   // Navigates after the render in which `DiscardGuard` is released.
   useEffect(() => {
-    if (vetAdvice) {
-      vetSheet.open();
-    } else if (savedLog) {
+    if (savedLog && !savedLog.note) {
       navigation.goBack();
     }
-  }, [navigation, savedLog, vetAdvice, vetSheet]);
+  }, [navigation, savedLog]);
 
   function saveLog(log: SessionLog): void {
     saveSessionLog(store, session.id, log);
@@ -67,21 +55,9 @@ export function LogResultScreen({
     setSavedLog(log);
   }
 
-  function acceptSuggestion({
-    outcome,
-    signs,
-    firstSignSec,
-  }: Pick<SessionLog, 'outcome' | 'signs' | 'firstSignSec'>): void {
-    const values = form.getValues();
-    form.reset(
-      {
-        ...values,
-        outcome,
-        signs: [...new Set([...values.signs, ...signs])],
-        firstSignSec: firstSignSec ?? values.firstSignSec,
-      },
-      { keepDefaultValues: true },
-    );
+  function acceptSuggestion(suggestion: SuggestedLog): void {
+    const log = applySuggestedLog(toSessionLog(form.getValues()), suggestion);
+    form.reset(toLogValues(log), { keepDefaultValues: true });
   }
 
   const footer = (
@@ -134,15 +110,13 @@ export function LogResultScreen({
       />
       <AttachVideoRow session={session} />
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !savedLog} />
-      {vetAdvice && (
-        <VetAdviceSheet
-          controller={vetSheet}
-          dogName={dog.name}
-          summaryParams={{ dogId: dog.id }}
+      {savedLog?.note ? (
+        <NoteSafetyAdvice
+          dog={dog}
+          note={savedLog.note}
           onClose={navigation.goBack}
-          {...vetAdvice}
         />
-      )}
+      ) : null}
     </Screen>
   );
 }

@@ -65,3 +65,11 @@ export function useLogForm(session: Session): UseFormReturn<LogValues> {
 export function toSessionLog(values: LogValues): SessionLog {
   return { ...values, firstSignSec: values.firstSignSec ?? undefined };
 }
+
+export function toLogValues(log: SessionLog): LogValues {
+  return {
+    ...log,
+    firstSignSec: log.firstSignSec ?? null,
+    note: log.note ?? '',
+  };
+}

@@ -6,7 +6,6 @@ import { useCapturePermission } from '../../hooks/monitor/useCapturePermission';
 import { useMonitorDevice } from '../../hooks/monitor/useMonitorDevice';
 import { useAccount } from '../../hooks/useAccount';
 import { useAuthSession } from '../../hooks/useAuthSession';
-import { useWakeLock } from '../../hooks/useWakeLock';
 import {
   loadMonitorSettings,
   saveMonitorSettings,
@@ -32,7 +31,6 @@ export function LiveMonitor(): ReactElement {
   const device = useMonitorDevice();
   const renameSheet = useSheet();
   const { cameraPosition } = settings;
-  useWakeLock();
 
   function updateSettings(changes: Partial<MonitorSettings>): void {
     setSettings(saveMonitorSettings(store, { ...settings, ...changes }));

@@ -49,7 +49,7 @@ it('links to the system settings when the camera is denied', async () => {
   expect(systemSettings.openAppSettings).toHaveBeenCalled();
 });
 
-it('films silently and says so when the microphone is denied', async () => {
+it('records without audio and shows a notice when the microphone is denied', async () => {
   const { camera } = await renderMonitorMode({ microphone: 'denied' });
   expect(camera.Preview.mock.lastCall[0].hasAudio).toBe(false);
   expect(screen.getByText(/clips are silent/)).toBeOnTheScreen();
@@ -69,7 +69,7 @@ it('restarts the camera unattended after an error', async () => {
   expect(screen.getByText('Waiting for session')).toBeOnTheScreen();
 });
 
-it('is no live monitor without paid access', async () => {
+it('sends no heartbeat without paid access', async () => {
   const { backend } = await renderMonitorMode();
   act(() => backend.entitlement.setEntitlement(FREE_SESSION_USED));
   expect(screen.getByText(/comes with a subscription/)).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { usePaidAccess } from '../../hooks/billing/usePaidAccess';
 import { useCapturePermission } from '../../hooks/monitor/useCapturePermission';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
 import { LiveMonitor } from './LiveMonitor';
@@ -15,6 +16,8 @@ export function MonitorModeScreen({
   const { camera, systemSettings } = useServices();
   const hasPaidAccess = usePaidAccess();
   const cameraStatus = useCapturePermission('camera');
+  // Held in the locked state too, in which the free session's clip is still uploading.
+  useWakeLock();
 
   async function requestPermissions(): Promise<void> {
     await camera.requestPermission('camera');

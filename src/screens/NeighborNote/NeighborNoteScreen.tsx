@@ -4,7 +4,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ScreenIntro } from '../../components/Audience/ScreenIntro';
 import { GuideSheet } from '../../components/Coach/GuideSheet';
 import {
   Button,
@@ -14,6 +13,7 @@ import {
   ListRow,
   Screen,
   ScreenHeader,
+  ScreenIntro,
   SegmentedControl,
   TextField,
   useSheet,

@@ -12,10 +12,8 @@ import {
 } from '../../components/Billing/billingText';
 import { CheckoutLinks } from '../../components/Billing/CheckoutLinks';
 import { CheckoutNotice } from '../../components/Billing/CheckoutNotice';
-import { RunningSessionNotice } from '../../components/Billing/RunningSessionNotice';
 import { Button, Column, Text } from '../../components/ui';
 import type { Checkout } from '../../hooks/billing/useCheckout';
-import { useAccessStatus } from '../../hooks/billing/useEntitlement';
 import { useProducts } from '../../hooks/billing/useProducts';
 import { PaywallLayout } from './PaywallLayout';
 import { ProductOption } from './ProductOption';
@@ -29,7 +27,6 @@ export function PaywallOffer({
 }: {
   checkout: Checkout;
 }): ReactElement {
-  const status = useAccessStatus();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
   const productsQuery = useProducts();
@@ -63,7 +60,6 @@ export function PaywallOffer({
 
   return (
     <PaywallLayout footer={footer}>
-      {status === 'freeSessionRunning' && <RunningSessionNotice />}
       {!isCompact && <BenefitList />}
       {selected ? (
         <Column gap="md" role="radiogroup" aria-label="Subscription term">

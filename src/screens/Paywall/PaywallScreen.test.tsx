@@ -11,6 +11,7 @@ import {
   buildStoreEntitlement,
   FREE_SESSION_USED,
 } from '../../testing/billingFakes';
+import { createPendingPromise } from '../../testing/pendingPromise';
 import {
   advanceTimers,
   pressControl,
@@ -19,8 +20,6 @@ import {
 
 const SUBSCRIBE_LABEL = /^Subscribe for/;
 const SUCCESS_TITLE = 'You’re all set';
-
-const neverSettle = () => new Promise(() => {});
 
 async function renderPaywall(billingOverrides = {}) {
   const services = createBillingServices(FREE_SESSION_USED);
@@ -54,7 +53,7 @@ describe('products', () => {
   });
 
   it('disables Subscribe while the prices load', async () => {
-    await renderPaywall({ getProducts: neverSettle });
+    await renderPaywall({ getProducts: createPendingPromise });
     expect(screen.getByLabelText('Loading prices')).toBeOnTheScreen();
     expect(screen.getByLabelText('Subscribe')).toBeDisabled();
   });
@@ -62,7 +61,7 @@ describe('products', () => {
   it('loads the prices on a retry after a timeout', async () => {
     const getProducts = jest
       .fn(async () => [{ id: 'monthly', price: 10, currencyCode: 'USD' }])
-      .mockImplementationOnce(neverSettle);
+      .mockImplementationOnce(createPendingPromise);
     await renderPaywall({ getProducts });
     await advanceTimers(REQUEST_TIMEOUT_MS);
     await pressControl('Try again');
@@ -118,14 +117,14 @@ describe('purchase', () => {
   });
 
   it('explains a slow store', async () => {
-    await renderPaywall({ purchase: neverSettle });
+    await renderPaywall({ purchase: createPendingPromise });
     await pressControl(SUBSCRIBE_LABEL);
     await advanceTimers(4_000);
     expect(screen.getByText(/^Still waiting/)).toBeOnTheScreen();
   });
 
   it('allows no second purchase when the Paywall is reopened', async () => {
-    await renderPaywall({ purchase: neverSettle });
+    await renderPaywall({ purchase: createPendingPromise });
     await pressControl(SUBSCRIBE_LABEL);
     await pressControl('Close');
     await pressControl('Start session');

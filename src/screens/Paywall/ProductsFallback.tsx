@@ -3,8 +3,13 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { STORE_NAME } from '../../components/Billing/billingText';
-import { TitledCard } from '../../components/Billing/TitledCard';
-import { Button, Column, Skeleton, Text } from '../../components/ui';
+import {
+  Button,
+  Column,
+  Skeleton,
+  Text,
+  TitledCard,
+} from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { BillingError } from '../../services/billing';
 

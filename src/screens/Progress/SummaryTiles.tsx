@@ -16,7 +16,7 @@ interface Figure {
 }
 
 /** Returns the most forward-looking figure that the history supports. */
-function getOutlookFigure({
+function selectProgressFigure({
   goal,
   bestTime,
   levelTrend,
@@ -59,7 +59,7 @@ export function SummaryTiles({
   totals: Totals;
   insights: Insights;
 }): ReactElement {
-  const outlookFigure = getOutlookFigure(insights);
+  const outlookFigure = selectProgressFigure(insights);
   return (
     <Row align="stretch" isWrapping>
       <SummaryTile

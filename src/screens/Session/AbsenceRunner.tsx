@@ -52,10 +52,7 @@ function getGuidance(
         ];
   }
   return isDue
-    ? [
-        'Time to go in',
-        `Walk in calmly, and keep your hello to ${dogName} low-key.`,
-      ]
+    ? ['Time to go in', `Walk in calmly, with a quiet hello for ${dogName}.`]
     : [
         'Stay out, and keep watching',
         'Come back at the first sign of worry. Ending early is good training too.',
@@ -168,6 +165,7 @@ export function AbsenceRunner(props: RunnerProps): ReactElement {
           durationSec={step.durationSec}
           color={stepState.isResting ? 'heroProgress' : 'accent'}
         />
+        <MonitorStill session={session} />
         <FadeIn key={title} style={styles.guidance}>
           <Text role="heading" variant="heading" color="onHero" align="center">
             {title}
@@ -176,7 +174,6 @@ export function AbsenceRunner(props: RunnerProps): ReactElement {
             {description}
           </Text>
         </FadeIn>
-        <MonitorStill session={session} />
       </Column>
     </Screen>
   );

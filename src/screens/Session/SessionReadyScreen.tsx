@@ -19,6 +19,7 @@ import {
   RadioCard,
   Screen,
   ScreenHeader,
+  ScreenIntro,
   Text,
 } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
@@ -78,15 +79,10 @@ export function SessionReadyScreen({
       }
       footer={footer}
     >
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          Ready when {dog.name} is
-        </Text>
-        <Text color="textSecondary">
-          {formatTarget(target)} today, about{' '}
-          {Math.round(estimatedTotalSec / 60)} minutes in all.
-        </Text>
-      </Column>
+      <ScreenIntro
+        title={`Ready when ${dog.name} is`}
+        description={`${formatTarget(target)} today, about ${Math.round(estimatedTotalSec / 60)} minutes in all.`}
+      />
       {easier && (
         <Column gap="sm" role="radiogroup" aria-label="Today’s target">
           <RadioCard

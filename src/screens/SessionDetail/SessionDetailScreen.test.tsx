@@ -83,7 +83,7 @@ it('keeps the session when the deletion is canceled', async () => {
   expect(store.sessions.getRecord(SESSION_ID).deletedAt).toBeUndefined();
 });
 
-it('says so when another device deletes the open session', async () => {
+it('shows the deleted state when another device deletes the open session', async () => {
   const { store } = await renderDetail();
   act(() => store.sessions.updateRecord(SESSION_ID, { deletedAt: 1 }));
   expect(screen.getByText('This session was deleted')).toBeOnTheScreen();

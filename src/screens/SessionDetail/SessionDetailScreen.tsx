@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { AttachVideoRow } from '../../components/Clips/AttachVideoRow';
 import { ClipCard } from '../../components/Clips/ClipCard';
 import {
   Banner,
@@ -10,6 +11,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { formatDate } from '../../format/dates';
+import { useSessionClip } from '../../hooks/clips/useClip';
 import { useIsSessionSynced } from '../../hooks/progress/useIsSessionSynced';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentDate } from '../../hooks/useClockValue';
@@ -32,6 +34,7 @@ export function SessionDetailScreen({
   const { store } = useAccount();
   const session = useSession(sessionId);
   const dog = useDog(session.dogId);
+  const hasClip = useSessionClip(session) !== undefined;
   const isSynced = useIsSessionSynced(sessionId);
   const currentYear = useCurrentDate().slice(0, 4);
   const title = formatDate(
@@ -99,6 +102,7 @@ export function SessionDetailScreen({
       <ResultCard session={session} />
       <LogRows dog={dog} session={session} />
       {session.type === 'predeparture' && <CueList session={session} />}
+      {!hasClip && <AttachVideoRow session={session} />}
       <NearbySessionsCard dog={dog} sessionId={sessionId} />
       {!isSynced && (
         <Banner

@@ -9,7 +9,6 @@ import { CheckoutLinks } from '../../components/Billing/CheckoutLinks';
 import { CheckoutNotice } from '../../components/Billing/CheckoutNotice';
 import { ManageSubscriptionButton } from '../../components/Billing/ManageSubscriptionButton';
 import { useSubscriptionSummary } from '../../components/Billing/useSubscriptionSummary';
-import { TitledCard } from '../../components/Billing/TitledCard';
 import {
   Button,
   Column,
@@ -19,6 +18,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  TitledCard,
 } from '../../components/ui';
 import { useCheckout } from '../../hooks/billing/useCheckout';
 import {

@@ -5,7 +5,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { Button, Sheet, useSheet } from '../../components/ui';
-import { useCanStartSession } from '../../hooks/billing/usePaidAccess';
+import { useAccessStatus } from '../../hooks/billing/useEntitlement';
+import { usePaidAccess } from '../../hooks/billing/usePaidAccess';
+import { OpenFreeSessionSheet } from './OpenFreeSessionSheet';
 
 interface Props {
   dog: Dog;
@@ -15,27 +17,41 @@ interface Props {
 /** Checks the subscription first, then the daily limit. */
 export function StartButton({ dog, isDailyLimitReached }: Props): ReactElement {
   const navigation = useNavigation();
-  const canStartSession = useCanStartSession();
+  const hasPaidAccess = usePaidAccess();
+  const isFreeSessionOpen = useAccessStatus() === 'freeSessionRunning';
+  const freeSessionSheet = useSheet();
   const dailyLimitSheet = useSheet();
 
+  function openReadyScreen(): void {
+    navigation.navigate('SessionReady', { dogId: dog.id });
+  }
+
   function handlePress(): void {
-    if (!canStartSession) {
+    if (!hasPaidAccess) {
       navigation.navigate('Paywall');
     } else if (isDailyLimitReached) {
       dailyLimitSheet.open();
+    } else if (isFreeSessionOpen) {
+      freeSessionSheet.open();
     } else {
-      navigation.navigate('SessionReady', { dogId: dog.id });
+      openReadyScreen();
     }
   }
 
   if (!isDailyLimitReached) {
     return (
-      <Button
-        label="Start session"
-        variant="heroPrimary"
-        icon={canStartSession ? Play : Lock}
-        onPress={handlePress}
-      />
+      <>
+        <Button
+          label="Start session"
+          variant="heroPrimary"
+          icon={hasPaidAccess ? Play : Lock}
+          onPress={handlePress}
+        />
+        <OpenFreeSessionSheet
+          controller={freeSessionSheet}
+          onDiscard={openReadyScreen}
+        />
+      </>
     );
   }
   return (

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
 import {
   Button,
-  Card,
   ConfirmSheet,
-  IconTile,
   Row,
   Text,
+  TitledCard,
   useSheet,
 } from '../../components/ui';
 import { formatDate } from '../../format/dates';
@@ -75,19 +74,17 @@ export function AwaitingLogCard({ dog, session }: Props): ReactElement {
 
 export function EarlierLogCard({ dog, session }: Props): ReactElement {
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={NotebookPen} tone="mild" />
-        <Text role="heading" variant="cardTitle">
-          A session is missing its log
-        </Text>
-      </Row>
+    <TitledCard
+      icon={NotebookPen}
+      tone="mild"
+      title="A session is missing its log"
+    >
       <Text color="textSecondary">
         How did {dog.name} do on {formatDate(session.date, 'full')}?
       </Text>
       <Row isWrapping>
         <LogActions session={session} isOnHero={false} />
       </Row>
-    </Card>
+    </TitledCard>
   );
 }

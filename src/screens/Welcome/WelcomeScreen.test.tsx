@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createPendingPromise } from '../../testing/pendingPromise';
 import {
   advanceTimers,
   launchApp,
@@ -11,10 +12,6 @@ let services;
 async function signIn() {
   await launchApp(services);
   await pressControl('Sign in with Apple');
-}
-
-function hangForever() {
-  return new Promise(() => {});
 }
 
 beforeEach(() => {
@@ -36,7 +33,7 @@ describe('sign-in', () => {
   });
 
   it('stays busy until the 15 s timeout', async () => {
-    services.backend.auth.signIn.mockImplementation(hangForever);
+    services.backend.auth.signIn.mockImplementation(createPendingPromise);
     await signIn();
     await advanceTimers(13_000);
     expect(screen.getByLabelText('Sign in with Apple')).toBeBusy();
@@ -56,7 +53,7 @@ describe('sign-in', () => {
 
 describe('first pull', () => {
   it('shows the restoring state, not Dog Setup, while it is pending', async () => {
-    services.backend.sync.readRevision.mockImplementation(hangForever);
+    services.backend.sync.readRevision.mockImplementation(createPendingPromise);
     await signIn();
     await advanceTimers();
     expect(screen.getByText('Loading your account…')).toBeOnTheScreen();

@@ -48,8 +48,8 @@ function findVideoLimitation(
 ): ClipLimitation | null {
   const requiredSec =
     getCoveredSec(keyframePairs, absences) * MIN_COVERAGE_FRACTION;
-  const litPairs = keyframePairs.filter(pair => !pair.isDark);
-  if (getCoveredSec(litPairs, absences) < requiredSec) {
+  const nonDarkPairs = keyframePairs.filter(pair => !pair.isDark);
+  if (getCoveredSec(nonDarkPairs, absences) < requiredSec) {
     return 'dark';
   }
   const usablePairs = keyframePairs.filter(isUsablePair);

@@ -1,6 +1,5 @@
 import type { Dog, LoggedSession, Session } from '../model/records';
-import { toLocalDate, toTimestamp } from '../time/localDate';
-import { formatStartTime } from './dateSyntax';
+import { toLocalDate, toLocalTime, toTimestamp } from '../time/localDate';
 import type { HistoryRow } from './types';
 
 export interface ImportRequest {
@@ -141,7 +140,7 @@ function findDuplicates(
     const group = sessionsByResult.get(getResultKey(row)) ?? [];
     const match = group.find(
       ({ startedAt }) =>
-        !row.startTime || row.startTime === formatStartTime(startedAt),
+        !row.startTime || row.startTime === toLocalTime(startedAt),
     );
     if (match) {
       duplicates.set(candidate, match);

@@ -4,6 +4,7 @@ import {
   isLocalDate,
   padNumber,
   toLocalDate,
+  toLocalTime,
 } from '../time/localDate';
 import { normalizeValue } from './cellText';
 import { parseDecimal } from './durationSyntax';
@@ -39,12 +40,6 @@ const TIME_SUFFIX_PATTERN =
   /(?:t| at | )(\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)(?:\.\d+)? ?(z|utc|[+-]\d\d:?\d\d)?$/;
 const TIME_PATTERN =
   /^(\d\d?)(?:[:.h]([0-5]\d)(?::[0-5]\d)?)? ?(?:([ap])\.?m\.?)?$/;
-
-/** Returns the `HH:mm` time of `timestamp` in the runtime's time zone. */
-export function formatStartTime(timestamp: number): string {
-  const date = new Date(timestamp);
-  return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
-}
 
 /** Converts "18:30", "6:30 PM" or "6pm" to `HH:mm`. */
 export function matchStartTime(text: string): string | undefined {
@@ -140,7 +135,7 @@ export function matchDate(text: string): DateValue | undefined {
   }
   if (/^(z|utc|\+00:?00)$/.test(zone ?? '') && isLocalDate(dateText)) {
     const timestamp = Date.parse(`${dateText}T${time}:00Z`);
-    return matchDate(`${toLocalDate(timestamp)} ${formatStartTime(timestamp)}`);
+    return matchDate(`${toLocalDate(timestamp)} ${toLocalTime(timestamp)}`);
   }
   return { candidates, startTime: time };
 }

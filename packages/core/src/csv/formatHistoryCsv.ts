@@ -7,7 +7,7 @@ import {
 import type { Dog, LocalDate, LoggedSession, Session } from '../model/records';
 import { compareSessions, isLoggedSession } from '../plan/countedSessions';
 import { ESCAPED_TEXT_PATTERN } from './cellText';
-import { formatStartTime } from './dateSyntax';
+import { toLocalTime } from '../time/localDate';
 import { CSV_FIELD_LABELS, type CsvField } from './fields';
 
 type GetValue = (
@@ -17,7 +17,7 @@ type GetValue = (
 
 const EXPORT_COLUMNS: [CsvField, GetValue][] = [
   ['date', session => session.date],
-  ['startTime', session => formatStartTime(session.startedAt)],
+  ['startTime', session => toLocalTime(session.startedAt)],
   ['dogName', (_, dog) => dog.name],
   ['type', session => SESSION_TYPE_LABELS[session.type]],
   ['predepartureLevel', session => session.predepartureLevel],

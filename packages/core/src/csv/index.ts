@@ -4,7 +4,6 @@ export {
   checkImportFile,
   CSV_ENCODING_ERROR,
   MAX_IMPORT_BYTE_COUNT,
-  MAX_IMPORT_ROW_COUNT,
 } from './fileChecks';
 export * from './formatHistoryCsv';
 export * from './parseHistoryCsv';

@@ -1,4 +1,4 @@
-export { findBestTime, getCalmSec, type BestTime } from './calmTime';
+export { findBestTime, type BestTime } from './calmTime';
 export * from './chartPoints';
 export * from './computeInsights';
 export * from './decline';

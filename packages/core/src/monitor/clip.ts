@@ -4,12 +4,7 @@ import type { ClipInterval, ClipReading } from '../clips/types';
 import type { Session } from '../model/records';
 import { durationSchema, idSchema, timestampSchema } from '../model/schemas';
 
-export const UPLOAD_STATES = [
-  'pending',
-  'uploading',
-  'done',
-  'failed',
-] as const;
+const UPLOAD_STATES = ['pending', 'uploading', 'done', 'failed'] as const;
 export type UploadState = (typeof UPLOAD_STATES)[number];
 
 const CLIP_SOURCES = ['monitor', 'file'] as const;

@@ -26,7 +26,7 @@ export function getSuggestedLog(
 
 /** Keeps the signs that the owner logged, since most signs have no detector. */
 export function applySuggestedLog(
-  session: Session,
+  session: Omit<SessionLog, 'outcome'>,
   suggestion: SuggestedLog,
 ): SessionLog {
   return {

@@ -56,9 +56,12 @@ describe('after signs', () => {
     ],
     ['secondAttempt', 200, [MILD_ENTRY, { plannedSec: 200 }]],
     ['signWhileCalm', 400, [{ plannedSec: 400, firstSignSec: 300 }]],
-  ])('returns %s with %i s', (reasonCode, targetSec, entries) => {
-    expect(suggestAfter(entries)).toEqual({ targetSec, reasonCode });
-  });
+  ])(
+    'returns reasonCode %s and targetSec %i',
+    (reasonCode, targetSec, entries) => {
+      expect(suggestAfter(entries)).toEqual({ targetSec, reasonCode });
+    },
+  );
 });
 
 describe('step size', () => {
@@ -72,9 +75,12 @@ describe('step size', () => {
       ['calm', 'mild', 'calm', 'mild', 'calm', 'mild', { plannedSec: 100 }],
     ],
     ['longAbsence', 2080, Array(10).fill({ plannedSec: 2000 })],
-  ])('returns %s with %i s', (reasonCode, targetSec, entries) => {
-    expect(suggestAfter(entries)).toEqual({ targetSec, reasonCode });
-  });
+  ])(
+    'returns reasonCode %s and targetSec %i',
+    (reasonCode, targetSec, entries) => {
+      expect(suggestAfter(entries)).toEqual({ targetSec, reasonCode });
+    },
+  );
 
   it('grows to 7% after 50 consecutive calm absences', () => {
     expect(suggestAfter(Array(50).fill({ plannedSec: 100 })).targetSec).toBe(

@@ -2,7 +2,7 @@ import type { LocalDate, Session } from '../model/records';
 import { getDayNumber } from '../time/localDate';
 import { isCompletedSession } from './countedSessions';
 
-const MAX_REST_DAYS = 2;
+export const MAX_REST_DAYS = 2;
 
 /** Counts the training days since the last gap of more than `MAX_REST_DAYS`. */
 export function computeStreak(

@@ -2,7 +2,7 @@ import type { LocalDate } from '../model/records';
 
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
-function padNumber(value: number): string {
+export function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -10,6 +10,12 @@ function padNumber(value: number): string {
 export function toLocalDate(timestamp: number): LocalDate {
   const date = new Date(timestamp);
   return `${date.getFullYear()}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
+}
+
+/** Returns the `HH:mm` time of `timestamp` in the runtime's time zone. */
+export function toLocalTime(timestamp: number): string {
+  const date = new Date(timestamp);
+  return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
 }
 
 /** Returns the timestamp of `time` (`HH:mm`) on `date` in the runtime's time zone. */

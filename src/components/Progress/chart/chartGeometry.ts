@@ -1,5 +1,6 @@
 import {
   countDaysBetween,
+  MAX_REST_DAYS,
   type ChartPoint,
   type LocalDate,
 } from '@doorstep/core';
@@ -9,7 +10,7 @@ import { buildDurationAxis, LEVEL_AXIS } from './valueAxis';
 /** Keeps a selected marker at the edge of the plot inside the viewport. */
 export const PLOT_INSET = 11;
 /** Points further apart than this, which also ends a streak, are joined by a dashed line. */
-const MAX_SOLID_DAY_COUNT = 3;
+const MAX_SOLID_DAY_COUNT = MAX_REST_DAYS + 1;
 const MIN_MARKER_RADIUS = 2;
 const MAX_MARKER_RADIUS = 5;
 

@@ -45,7 +45,7 @@ it('omits the session list when no session is logged', () => {
 });
 
 describe('red flags', () => {
-  it('says so when there are none', () => {
+  it('reports no red flags when there are none', () => {
     expect(buildText(['calm'])).toContain('RED FLAGS\n• None found');
   });
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { Column, Text } from '../ui';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   title: string;

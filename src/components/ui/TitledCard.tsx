@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import type { Tone } from '../../theme';
-import { Card, IconTile, Row, Text, type IconComponent } from '../ui';
+import { Card } from './Card';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 interface Props extends ViewProps {
   title: string;

@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** The distance to the goal and the forecast, as the content of a card. */
-export function GoalOutlook({
+export function GoalForecast({
   goal,
   dogName,
   currentCalmSec = 0,

@@ -1,0 +1,3 @@
+export function createPendingPromise() {
+  return new Promise(() => {});
+}
