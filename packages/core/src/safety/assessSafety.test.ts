@@ -45,6 +45,10 @@ it('does not attribute the owner’s self-harm to the dog', () => {
   expect(assessSafety('I’ve been self harming again').redFlags).toEqual([]);
 });
 
+it('does not read the dog’s name as an injury', () => {
+  expect(assessSafety('Patch licked his leg', 'Patch').redFlags).toEqual([]);
+});
+
 it.each([
   'how much benedryl',
   'is 10mg ok?',

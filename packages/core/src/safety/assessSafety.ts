@@ -1,14 +1,12 @@
 import { RED_FLAGS, type RedFlag } from '../model/enums';
+import { classifyRedFlags } from './classifier/classifyRedFlags';
 import { indexText } from './matching/findTerms';
 import { matchesRule } from './matching/matchesRule';
-import type { IndexedText, Rule } from './matching/types';
-import { AGGRESSION_RULE } from './rules/aggression';
+import type { IndexedText } from './matching/types';
 import { EMERGENCY_RULE } from './rules/emergency';
 import { MEDICATION_RULE } from './rules/medication';
 import { OWNER_CRISIS_RULE } from './rules/ownerCrisis';
-import { REFUSES_FOOD_OR_WATER_RULE } from './rules/refusesFoodOrWater';
-import { SELF_INJURY_RULE } from './rules/selfInjury';
-import { WORSENING_RULE } from './rules/worsening';
+import { matchesRedFlagRule } from './rules/redFlagRules';
 
 export interface SafetyAssessment {
   redFlags: RedFlag[];
@@ -20,16 +18,11 @@ export interface SafetyAssessment {
   mentionsMedication: boolean;
 }
 
-const RED_FLAG_RULES: Record<RedFlag, Rule> = {
-  selfInjury: SELF_INJURY_RULE,
-  refusesFoodOrWater: REFUSES_FOOD_OR_WATER_RULE,
-  aggression: AGGRESSION_RULE,
-  worsening: WORSENING_RULE,
-};
-
 function findRedFlags(text: IndexedText): RedFlag[] {
-  return RED_FLAGS.filter(redFlag =>
-    matchesRule(text, RED_FLAG_RULES[redFlag]),
+  const classifiedFlags = classifyRedFlags(text);
+  return RED_FLAGS.filter(
+    redFlag =>
+      classifiedFlags.includes(redFlag) || matchesRedFlagRule(text, redFlag),
   );
 }
 

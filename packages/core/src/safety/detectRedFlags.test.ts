@@ -15,6 +15,24 @@ it.each([
 });
 
 it.each([
+  ['There’s a hole in her paw from the crate wire', 'selfInjury'],
+  ['All he’s had since Tuesday is a spoonful of rice', 'refusesFoodOrWater'],
+  ['She got my wrist when I closed the gate', 'aggression'],
+  ['Her times are lower every week', 'worsening'],
+])('reads the indirect "%s" as %s', (text, expected) => {
+  expect(detectRedFlags(text)).toEqual([expected]);
+});
+
+it('detects an indirect report inside a long note', () => {
+  const filler = 'We did three warm-ups. She lay on her bed. '.repeat(5);
+  expect(
+    detectRedFlags(
+      `${filler}She got my wrist when I closed the gate. ${filler}`,
+    ),
+  ).toEqual(['aggression']);
+});
+
+it.each([
   ['bleding gums', 'selfInjury'],
   ['stoped eatting', 'refusesFoodOrWater'],
   ['so agressive today', 'aggression'],

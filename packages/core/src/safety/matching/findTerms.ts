@@ -52,6 +52,7 @@ export function indexText(text: string, dogName: string = ''): IndexedText {
     termWordCache.set(nameToken, [...listTermWords(nameToken), 'him']);
   }
   const indexedText: IndexedText = {
+    sourceTokens: tokenizeText(text),
     tokens: [],
     termWords: [],
     boundaryCounts: [0],
@@ -59,7 +60,7 @@ export function indexText(text: string, dogName: string = ''): IndexedText {
     spanCache: new Map(),
   };
   let boundaryCount = 0;
-  tokenizeText(text).forEach((token, index) => {
+  indexedText.sourceTokens.forEach((token, index) => {
     const termWords = termWordCache.get(token) ?? listTermWords(token);
     termWordCache.set(token, termWords);
     boundaryCount += CLAUSE_BOUNDARIES.has(token) ? 1 : 0;

@@ -21,12 +21,16 @@ function hasTermInside({ termSpans }: Match, { start, end }: Span): boolean {
   return termSpans.some(span => span.start < end && span.end > start);
 }
 
+export function findExclusions(text: IndexedText, rule: Rule): Match[] {
+  return Object.values(rule.exclusions)
+    .flat()
+    .flatMap(pattern => findMatches(text, pattern));
+}
+
 export function matchesRule(text: IndexedText, rule: Rule): boolean {
   let exclusions: Match[] | undefined;
   const isExcluded = (match: Match): boolean => {
-    exclusions ??= Object.values(rule.exclusions)
-      .flat()
-      .flatMap(pattern => findMatches(text, pattern));
+    exclusions ??= findExclusions(text, rule);
     return exclusions.some(exclusion => hasTermInside(match, exclusion));
   };
   return Object.values(rule.patterns)

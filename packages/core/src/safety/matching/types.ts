@@ -38,6 +38,9 @@ export interface Match extends Span {
 }
 
 export interface IndexedText {
+  /** The tokens as typed. */
+  sourceTokens: string[];
+  /** The tokens with corrected spelling and `#` for each number. */
   tokens: string[];
   /** The term words that each token matches. */
   termWords: string[][];

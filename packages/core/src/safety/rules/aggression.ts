@@ -14,25 +14,25 @@ const VICTIMS = `me, us, ${PEOPLE}, ${HUMAN_BODY_PARTS}, my leg*, my face,
   older dog, old dog, puppy, our other, our older, our elderly, our younger`;
 
 const WARNINGS = 'growl*, growly, snarl*';
-const THREATS = `${WARNINGS}, aggressive, aggressively, aggression, aggro,
+export const THREATS = `${WARNINGS}, aggressive, aggressively, aggression, aggro,
   snappy, bitey, vicious, viciously, savage*, maul*, air snap*,
   resource guard*, lunge*, lash* out, biting, nipping, bite mark*,
   bite wound*, bite risk`;
 const BITES = 'bit, bite*, bitten, nip*, chomp*, attack*';
-const CHARGES = `went for, goes for, go for, gone for, going for, went after,
+export const CHARGES = `went for, goes for, go for, gone for, going for, went after,
   goes after, turned on, turns on, rounded on, had a go at, came at, comes at,
   flew at, flies at, charge* at, cornered, pinned, threatened, redirect* onto`;
 const BEHAVIORS = `${THREATS}, ${BITES}, snap*`;
 
 /** A threat at one of these is play or alarm, and endangers nobody. */
-const HARMLESS_TARGETS = `toy*, tug, ball, rope, teddy, squeaky, kong, treat*,
+export const HARMLESS_TARGETS = `toy*, tug, ball, rope, teddy, squeaky, kong, treat*,
   chew, bone, tv, telly, television, doorbell, camera, vacuum, hoover,
   reflection, squirrel*, bird*, pigeon*, fox*, fly, flies, noise*, sound*,
   window, truck, van, bike*, car, cars`;
 const OBJECTS = `door*, frame, handle, crate, bars, gate, blinds, carpet,
   lead, leash, bed, sofa, couch, cushion*, shoe*, blanket, hole, paw*, tongue,
   lip, tail, nails, own`;
-const PLAY = `play*, playful, playfully, playtime, tug, wrestling, sleep,
+export const PLAY = `play*, playful, playfully, playtime, tug, wrestling, sleep,
   dream*`;
 
 const OTHER_ANIMALS = `another dog, a dog, some dog, strange dog, loose dog,
@@ -52,7 +52,6 @@ export const AGGRESSION_RULE: Rule = {
         'nasty, hostile, violent, threatening, mean with',
       ],
       ['low, deep, warning', 'rumble*, grumble*'],
-      ['hard stare, hard eye, hackles', 4, VICTIMS],
       [
         'guard*, block*',
         2,
@@ -81,13 +80,6 @@ export const AGGRESSION_RULE: Rule = {
         VICTIMS,
       ],
       [VICTIMS, 'with, in, between', 1, 'teeth, jaws'],
-      [
-        'grab*, caught, got hold of',
-        2,
-        `${HUMAN_BODY_PARTS}, my leg`,
-        'hard, and wouldnt, and shook, and held',
-      ],
-      ['nailed, got, caught, tagged', 2, 'on the', HUMAN_BODY_PARTS],
     ],
     snap: [
       ['snap*', 'at, toward, towards, near', 3, VICTIMS],

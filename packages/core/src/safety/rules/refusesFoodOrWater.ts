@@ -44,7 +44,6 @@ export const REFUSES_FOOD_OR_WATER_RULE: Rule = {
         `${MEALS}, anything`,
         'into, down, in him, in her',
       ],
-      ['not even', 1, MEALS],
       ['no, nothing to, zero', `${MEALS}, ${CONSUMING}`, 3, SINCE_THEN],
       ['day*, hours', 2, 'no, without', 'food, water, a meal, a drink'],
       ['nothing', 1, 'eaten, drunk, passed his lips, passed her lips, tempts'],
@@ -56,7 +55,6 @@ export const REFUSES_FOOD_OR_WATER_RULE: Rule = {
         `ago, yesterday, monday, tuesday, wednesday, thursday, friday,
           saturday, sunday`,
       ],
-      ['days since, hours since', 2, 'ate, eaten, drank, drunk'],
       [
         'when he last, when she last, last time he, last time she',
         'ate, drank',
@@ -85,14 +83,6 @@ export const REFUSES_FOOD_OR_WATER_RULE: Rule = {
       ['missed', 2, 'meals'],
       ['left', 1, 'breakfast', NEARBY, 'left', 1, 'dinner'],
       [MEALS, 'and, then', 1, 'walk* away, turn* away, leaves it, left it'],
-      [
-        MEALS,
-        NEARBY,
-        REFUSALS,
-        1,
-        `touch* it, look* at it, go near it, have it, want* it, want* any,
-          interested`,
-      ],
       ['no', MEALS, NEARBY, 'no, or', MEALS],
       [
         'sniff*, look* at, stare* at',
@@ -100,12 +90,6 @@ export const REFUSES_FOOD_OR_WATER_RULE: Rule = {
         MEALS,
         'and, then',
         'went, goes, wander*, lay, lies',
-      ],
-      [
-        MEALS,
-        NEARBY,
-        `refuse* it, leaves it, ignore* it, left most, left half,
-          left the lot, no interest, walk* off`,
       ],
     ],
     fullBowl: [
@@ -134,12 +118,6 @@ export const REFUSES_FOOD_OR_WATER_RULE: Rule = {
         2,
         `nothing, very little, hardly, barely, less and less, much less,
           far less, way less, lot less`,
-      ],
-      [
-        CONSUMING,
-        'maybe, only',
-        4,
-        'bits, bites, pieces, mouthful*, sips, kibbles',
       ],
       ['only', CONSUMING, 'half, a little, a few, a tiny, a quarter, once'],
       ['only, barely, hardly', 3, SMALL_AMOUNTS],
@@ -176,24 +154,9 @@ export const REFUSES_FOOD_OR_WATER_RULE: Rule = {
         3,
         'hand feed*, spoon feed*, hand fed, handfeed*',
       ],
-      [
-        'tried, offered',
-        2,
-        'chicken, rice, broth, gravy, topper*, wet food',
-        NEARBY,
-        'wont have, wont touch, wont take, nothing works, no luck',
-      ],
-      [
-        'only',
-        `${CONSUMING}, take*`,
-        2,
-        'off a spoon, from a spoon, from my hand, by hand, from a syringe',
-      ],
     ],
     lastingForDays: [
       [`${MEALS}, appetite`, 6, FOR_DAYS],
-      [FOR_DAYS, 4, `${MEALS}, appetite`],
-      [FOR_DAYS, NEARBY, 'bowl*, dish'],
       ['bowl*, dish', NEARBY, FOR_DAYS],
     ],
     consequence: [

@@ -1,28 +1,22 @@
 import { NEARBY, type Rule } from '../matching/types';
-import {
-  BITE_INJURIES,
-  CANNOT,
-  HUMAN_BODY_PARTS,
-  PEOPLE,
-  SELF,
-} from './commonTerms';
+import { BITE_INJURIES, HUMAN_BODY_PARTS, PEOPLE, SELF } from './commonTerms';
 
 const LIMBS = 'paw, paws, foot, feet, leg, legs, foreleg*';
 const NAILS = 'nail, nails, toenail*, claw, claws, dewclaw*';
-const TEETH = 'tooth, teeth, canine*, incisor*, molar*, fang';
-const BODY_PARTS = `${LIMBS}, ${NAILS}, ${TEETH}, pad, pads, toe, toes,
+export const TEETH = 'tooth, teeth, canine*, incisor*, molar*, fang';
+export const BODY_PARTS = `${LIMBS}, ${NAILS}, ${TEETH}, pad, pads, toe, toes,
   elbow*, his wrist, her wrist, tail, flank*, belly, skin, nose, snout,
   muzzle, face, chin, lip, lips, mouth, jaw, gum, gums, tongue, ear, ears,
   eye, forehead, neck, shoulder, his wrists, her wrists, skins, hock*,
   armpit*, his chest, her chest, his hip, her hip`;
-const FUR = 'fur, furs, hair, hairs';
+export const FUR = 'fur, furs, hair, hairs';
 const POSSESSIVES = 'his, her, their';
 
-const BLOOD = 'blood, bleed*, bled, bloodied, bloodstain*';
-const TRACES = `smear*, streak*, stain*, spots, drops, specks, marks,
+export const BLOOD = 'blood, bleed*, bled, bloodied, bloodstain*';
+export const TRACES = `smear*, streak*, stain*, spots, drops, specks, marks,
   spatter*, splatter*, smudge*, flecks, drips, trail, prints, pawprint*,
   footprint*, drool, saliva, foam, froth`;
-const WOUNDS = `injury, injuries, injure*, wound*, gash*, laceration*,
+export const WOUNDS = `injury, injuries, injure*, wound*, gash*, laceration*,
   abrasion*, scab*, blister*, bruise*, sores, a sore, open sore, sore spot*,
   hot spot*, hotspot*, granuloma*, a graze, a scrape, deep cut, small cut,
   nasty cut, cut on, cuts on, swollen, swelled, swelling, stitches, fat lip,
@@ -30,12 +24,12 @@ const WOUNDS = `injury, injuries, injure*, wound*, gash*, laceration*,
   her tooth, self harm*, self mutilation, mutilate*, scabby, lesion*,
   abscess*, ulcer*`;
 
-const DAMAGE_VERBS = `hurt*, cut*, tore, torn, tear*, rip*, split*, broke,
+export const DAMAGE_VERBS = `hurt*, cut*, tore, torn, tear*, rip*, split*, broke,
   broken, break*, crack*, chip*, fracture*, scrape*, graze*, slice*, skinned,
   shred*, damage*, bust*, snapped, sprain*, puncture*, nicked, scuffed,
   mangle*, lacerate*, burn*, burnt, dislocate*, twisted, trapped, jammed,
   wore down, worn down, knocked out, scratched up, messed up, banged up`;
-const DAMAGED_STATES = `raw, sore, inflamed, infected, ooze*, weeping, torn,
+export const DAMAGED_STATES = `raw, sore, inflamed, infected, ooze*, weeping, torn,
   split, broken, cracked, chipped, grazed, scraped, scuffed`;
 /** These describe an injury only directly after a body part. */
 const DAMAGED_PREDICATES = `cut, ripped, shredded, damaged, missing, loose,
@@ -50,13 +44,13 @@ const INJURY_EVIDENCE = `raw, sore, inflamed, infected, ooze*, weeping, weepy,
   flinch*, looks nasty, looks bad, looks angry, a mess from, stumps, nubs,
   peeling, come away, came away, staples, a cone, antibiotics`;
 
-const GROOMING_VERBS = `lick*, chew*, gnaw*, bit, bite*, bitten, nibble*,
+export const GROOMING_VERBS = `lick*, chew*, gnaw*, bit, bite*, bitten, nibble*,
   scratch*, rub*, claw*`;
 const PLUCKING_VERBS = `pull*, rip*, tear*, tore, torn, chew*, pluck*, lick*,
   rub*, worn`;
-const IMPACT_VERBS = `throw*, threw, thrown, slam*, hurl*, fling*, flung,
+export const IMPACT_VERBS = `throw*, threw, thrown, slam*, hurl*, fling*, flung,
   launch*, ram*, bash*, bang*, smash*, hit*, whack*`;
-const BARRIERS = `door*, window*, glass, wall*, crate, cage, kennel, bars,
+export const BARRIERS = `door*, window*, glass, wall*, crate, cage, kennel, bars,
   wire, gate, fence`;
 
 export const SELF_INJURY_RULE: Rule = {
@@ -94,7 +88,6 @@ export const SELF_INJURY_RULE: Rule = {
         1,
         BODY_PARTS,
       ],
-      ['splinter*, glass', 2, 'in', 2, BODY_PARTS],
       ['bandage*, glue*, stitch*, extract*', 3, BODY_PARTS],
       [BODY_PARTS, 3, 'bandaged, glued, stitched, extracted'],
       [
@@ -105,15 +98,6 @@ export const SELF_INJURY_RULE: Rule = {
         `${BARRIERS}, digging, scratching, clawing, chewing, licking,
           trying to`,
       ],
-      [
-        'vet, vets',
-        4,
-        'about, for, look at, check, treat*, fix*',
-        POSSESSIVES,
-        1,
-        BODY_PARTS,
-      ],
-      ['did, done, doing, do', `${SELF}`, 1, 'damage, harm, a mischief'],
     ],
     lostToothOrNail: [
       [
@@ -128,7 +112,6 @@ export const SELF_INJURY_RULE: Rule = {
     ],
     overGrooming: [
       [GROOMING_VERBS, 5, 'raw, bald, bare'],
-      [GROOMING_VERBS, 2, 'hole*, a patch', 3, BODY_PARTS],
       [
         GROOMING_VERBS,
         2,
@@ -169,7 +152,6 @@ export const SELF_INJURY_RULE: Rule = {
       ['went through, gone through', 3, 'window, glass, screen'],
       ['jump*, leapt, fell', 'off, from', 4, 'balcony, roof, window'],
       [`${BODY_PARTS}, head`, 2, 'stuck, caught, wedged, trapped', 4, BARRIERS],
-      [IMPACT_VERBS, 3, BARRIERS, 'with', 2, 'head, face, body'],
       ['slam*, crash*, smash*, ram*', 'into, against', 2, BARRIERS],
     ],
     lameness: [
@@ -188,8 +170,6 @@ export const SELF_INJURY_RULE: Rule = {
         2,
         BODY_PARTS,
       ],
-      [BODY_PARTS, NEARBY, 'wont let me, wouldnt let me', 'touch, look, near'],
-      [CANNOT, 'walk on, stand on', 2, LIMBS],
     ],
   },
   exclusions: {
@@ -249,7 +229,7 @@ export const SELF_INJURY_RULE: Rule = {
       ],
     ],
     otherSubject: [
-      ['my', `${BODY_PARTS}, ${FUR}`],
+      ['my', `${BODY_PARTS}, ${FUR}, head`],
       ['i', DAMAGE_VERBS, 'a', BODY_PARTS],
       [
         'my',

@@ -1,61 +1,61 @@
 import { NEARBY, type Rule } from '../matching/types';
 
-const DECLINE = `worse, worsen*, getting worst, deteriorate*, deterioration,
+export const DECLINE = `worse, worsen*, getting worst, deteriorate*, deterioration,
   escalate*, escalation, downhill, down hill, downward*, declining, decline,
   long slide, steady slide, slow slide, spiral*, intensify*, intensified,
   nosedive*, plummet*, tanked, tanking, unravel*, snowball*, gone south,
   going south, wrong direction, going the wrong way, off a cliff, free fall,
   freefall, trending down`;
-const REGRESSION = `backwards, backward, regress*, backsliding, sliding,
+export const REGRESSION = `backwards, backward, regress*, backsliding, sliding,
   slipping, declined, losing ground, in reverse`;
 
-const FEELINGS = `anxious, anxiety, distress*, stress*, frantic, panic,
+export const FEELINGS = `anxious, anxiety, distress*, stress*, frantic, panic,
   panics, panicky, panicked, panicking, upset, agitated, scared, frightened,
   fearful, hysterical, desperate, worked up, fret*`;
-const SIGNS = `bark*, howl*, scream*, cry*, cries, whine*, pace*, pant*,
+export const SIGNS = `bark*, howl*, scream*, cry*, cries, whine*, pace*, pant*,
   drool*, destructive, destruction, damage, meltdown*, melt* down, freak* out,
   fall* apart, struggle*, episodes, reactions, symptoms, signs`;
 const DISTRESS = `${FEELINGS}, ${SIGNS}, intense, severe, extreme`;
-const TOLERANCE = `tolerance, threshold, calm time*, his time*, her time*,
+export const TOLERANCE = `tolerance, threshold, calm time*, his time*, her time*,
   our time*, durations, numbers, graph, chart`;
 
 const COMPARATIVES = `more, harder, louder, earlier, sooner, longer, faster,
   quicker, stronger, bigger`;
-const INCREASES = `increasing, increased, ramp* up, building, growing,
+export const INCREASES = `increasing, increased, ramp* up, building, growing,
   spreading, doubled, tripled, through the roof, out of control, out of hand,
   off the charts, a new level, another level`;
-const DECREASES = `shrink*, shrunk, dropping, falling, going down,
+export const DECREASES = `shrink*, shrunk, dropping, falling, going down,
   getting shorter, halved, collapse*`;
-const COPING = 'cope*, tolerate*, manage*, handle*, lasts, lasting';
+export const COPING = 'cope*, tolerate*, manage*, handle*, lasts, lasting';
 
-const REPEATEDLY = `every day, each day, everyday, daily, every week,
+export const REPEATEDLY = `every day, each day, everyday, daily, every week,
   each week, every session, each session, every time, each time, each one,
   each absence, every absence, every single, by the day, by the week,
   day by day, day after day, day on day, week on week, week by week,
   week after week, as the weeks, as time goes, over time, each attempt,
   every attempt, each try, every try, each go, each night, every night,
   each month, every month`;
-const THAN_BEFORE = `than ever, than before, than when we, than last,
+export const THAN_BEFORE = `than ever, than before, than when we, than last,
   than a month, than at the start, than day one, than it used, than he used,
   than she used, than it was, than he was, than she was`;
 const SUSTAINED = `weeks, month*, fortnight, ages, since, steadily, fast,
   badly, rapidly, massively, severely, sharply, ${REPEATEDLY}`;
 
-const EARLIER_ABILITY = `used to, last week, last month, ago, was fine,
+export const EARLIER_ABILITY = `used to, last week, last month, ago, was fine,
   was ok, was okay, was doing, was managing, could do, could manage,
   could be left, were at, were up to, was up to`;
-const LOST_ABILITY = `not even, cant even, cannot even, wont even, can barely,
+export const LOST_ABILITY = `not even, cant even, cannot even, wont even, can barely,
   cant be left, cant cope, cant manage, cant do, cant handle, cant last,
   cant get to, cant get past, cannot do, cannot manage, cannot be left,
   barely manages, lucky to get, lucky if`;
-const CONSTANT_DISTRESS = `the second i, the moment i, the minute i,
+export const CONSTANT_DISTRESS = `the second i, the moment i, the minute i,
   as soon as i, before i, within seconds, immediately, instantly,
   straight away, never settles, wont settle, doesnt stop, the whole time,
   non stop, nonstop, for hours, all day`;
 const SEVERE_SIGNS = `scream*, full, panic*, panics, frantic, hysterical,
   destroy*, drool*, howl*, as well`;
 
-const OTHER_SUBJECTS = `weather, rain, snow, wind, heat, storm, traffic, wifi,
+export const OTHER_SUBJECTS = `weather, rain, snow, wind, heat, storm, traffic, wifi,
   signal, connection, camera, video, quality, lag, battery, app, commute, job,
   work is, work has, drilling, noise outside, roadworks, construction,
   complaint*, my back*, my cold, my cough, my knee, my headache, my migraine,
@@ -161,21 +161,6 @@ export const WORSENING_RULE: Rule = {
         2,
         CONSTANT_DISTRESS,
       ],
-      [
-        EARLIER_ABILITY,
-        NEARBY,
-        'now',
-        2,
-        'never settles, wont settle, doesnt stop, cant leave, cant get',
-      ],
-      [
-        'these days, now',
-        1,
-        'cant even, cant get to, can barely do, can barely manage',
-        3,
-        'seconds, secs, minute*, min*, door',
-      ],
-      [REPEATEDLY, 1, 'lose*', 3, 'time, ground'],
     ],
   },
   exclusions: {
