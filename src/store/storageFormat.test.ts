@@ -1,7 +1,14 @@
 import { computePlan } from '@doorstep/core';
 import { createMemoryKeyValueStore } from '../../dev/fakes/memoryKeyValueStore';
+import { loadMonitorSettings } from '../monitor/device/monitorSettings';
+import { getAssignments } from '../monitor/owner/assignments';
+import { getUploadJobs } from '../monitor/uploads/uploadJobs';
 import { openAccountStore } from './accountStore';
+import { getCoachDrafts } from './coachDrafts';
+import { getCoachMessages } from './coachMessages';
+import { getCoachOutbox } from './coachOutbox';
 import { loadCurrentUid } from './currentUid';
+import { getEntitlementTable, getReceiptTable } from './entitlementTables';
 import formatVersion1 from './fixtures/formatVersion1.json';
 import { ensureStorageFormat } from './storageFormat';
 import { getPendingValues } from './syncedRow';
@@ -14,6 +21,27 @@ describe('format version 1', () => {
 
   it('opens without a damaged record', () => {
     expect(keyValueStore.getAllKeys()).toEqual(Object.keys(formatVersion1));
+  });
+
+  it.each([
+    ['coachDrafts', getCoachDrafts],
+    ['coachMessages', getCoachMessages],
+    ['coachOutbox', getCoachOutbox],
+    ['entitlements', getEntitlementTable],
+    ['monitorAssignments', getAssignments],
+    ['receipts', getReceiptTable],
+    ['uploadJobs', getUploadJobs],
+  ])('loads every row of %s', (tableName, getTable) => {
+    const storedKeys = Object.keys(formatVersion1).filter(key =>
+      key.includes(`/${tableName}/`),
+    );
+    expect(getTable(store, 'dog-1').getAllRows()).toHaveLength(
+      storedKeys.length,
+    );
+  });
+
+  it('keeps the monitor’s link id', () => {
+    expect(loadMonitorSettings(store).id).toBe('link-1');
   });
 
   it('yields the stored plan', () => {
