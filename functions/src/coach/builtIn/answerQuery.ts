@@ -93,9 +93,10 @@ export function answerQuery(
 
   const [verdict] = renderTemplates(answer.verdict, facts);
   if (previousText.includes(lead) && !isRepeatable) {
+    const prefix = verdict ?? (elaboration ? '' : REPEAT_PREFIX);
     return {
       ...section,
-      lead: `${verdict ?? REPEAT_PREFIX} ${summarizeLead(lead, String(facts.name))}`,
+      lead: `${prefix} ${summarizeLead(lead, String(facts.name))}`.trim(),
       detail: elaboration,
     };
   }

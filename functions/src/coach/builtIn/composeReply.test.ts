@@ -2,17 +2,13 @@ import { formatDuration, formatPaceQuestion } from '@doorstep/core';
 import {
   buildDogHistory,
   buildTestContext,
+  getLastReply,
   startConversation,
 } from '../testing/conversation';
 import { SAMPLE_HISTORIES } from '../testing/sampleHistories';
 
 const { steady, office, senior, rescue, noSessions, plateau } =
   SAMPLE_HISTORIES;
-
-function getLastReply(history, ...messages) {
-  const sendMessage = startConversation(history);
-  return messages.map(message => sendMessage(message)).at(-1);
-}
 
 describe('yes/no questions', () => {
   it.each([

@@ -17,7 +17,7 @@ export const ABSENCE_GUIDANCE = {
     answers: {
       alreadyLeft: {
         pattern:
-          /had to (leave|go)|(i|we) left|was (left|alone)|got stuck|ruin|undo/,
+          /had to (leave|go)|(i|we) left(?!.*sec)|was (left|alone)|got (stuck|held up)|(was|home) late|ended up leaving|ruin|undo/,
         lead: 'Life happens, and one long absence doesn’t erase what {name} has learned. They may be more watchful for a few days. It’s repeated ones that stall training.',
         detail: '[!needsVet] {recoveries}',
         step: 'After one, take a rest day, then watch the next session closely and come back early if you need to.',
@@ -33,7 +33,7 @@ export const ABSENCE_GUIDANCE = {
       },
       planCover: {
         pattern:
-          /cover|office|back to work|new job|every (week)?day|real life|full time|(9|nine) (to )?(5|five)|the gap|meantime|(until|till) then/,
+          /cover|(i|we) work\b|at work|boss|manager|shifts?\b|office|back to work|new job|every (week)?day|real life|full time|(9|nine) (to )?(5|five)|the gap|meantime|(until|till?) then/,
         lead: '[!hasStatedDuration] List the hours you’ll be out each week, and put a name against each block: family, a neighbor, a sitter, daycare or a day working from home. {name} needs company for the whole stretch, so a drop-in visit isn’t enough yet.',
         detail: [
           '[isGoalOutOfReach] Your goal of {goal} is roughly {goalForecast} away, so plan from {goalDate} through the long end of that.',
@@ -102,7 +102,7 @@ export const ABSENCE_GUIDANCE = {
       },
       cost: {
         pattern:
-          /afford|expensive|cost|cheap|money|budget|find|ask (my )?friends|who (can|could)/,
+          /afford|expensive|pricey|cost|cheap|money|budget|find|ask (my )?friends|who (can|could)/,
         question: 'What if I can’t afford daycare or a sitter?',
         lead: '{name} just needs a person nearby, and that can be free. Try swapping days with another owner, offering a student or remote worker your wifi, or asking a retired neighbor who misses having a dog.',
         step: 'Start a group chat of possible helpers, and post specific dates and hours.',
@@ -155,7 +155,7 @@ export const ABSENCE_GUIDANCE = {
     answers: {
       currentLimit: {
         pattern:
-          /right now|at the moment|currently|today|for now|safely|how long can i leave|now\b/,
+          /right now|at the moment|currently|today|for now|safely|how long can (i leave|s?he)|now\b/,
         lead: CURRENT_ABILITY,
         detail:
           'Even for a relaxed dog of this age, {limit} at a stretch is the most I’d advise.',

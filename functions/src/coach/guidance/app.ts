@@ -31,8 +31,14 @@ export const APP_GUIDANCE = {
           /import|(my|old|existing) spreadsheet|excel|google sheet|upload/,
         lead: 'Save your spreadsheet as CSV, then choose Import a spreadsheet in Settings. You’ll see the rows, and the plan they give {name}, before anything is saved.',
       },
+      shareSummary: {
+        pattern: /summary|report/,
+        lead: 'Open Settings and choose Summary for your vet. It’s filled in from {name}’s sessions, and you can send it by message or email from there.',
+        step: 'If your vet wants every session, add Export as CSV.',
+      },
       exportHistory: {
-        pattern: /export|csv|download|print|vet|trainer|back ?up|data out/,
+        pattern:
+          /export|pdf|email|csv|download|print|vet|trainer|back ?up|data out/,
         lead: 'In Settings, Export as CSV shares {name}’s whole history as a spreadsheet. There’s also a short summary for the vet, which is easier to read at an appointment.',
       },
       goal: {
@@ -93,7 +99,7 @@ export const APP_GUIDANCE = {
       },
       cancel: {
         pattern:
-          /cancel|unsubscrib|refund|end my|stop pay|renew|charged|billing/,
+          /cancel|unsubscrib|refund|end my|stop (the )?(pay|charg)|renew|charged|billing/,
         lead: 'Renewals, cancellations and refunds are handled in your phone’s app store, under subscriptions. If you stop, you can still view, edit and export {name}’s history, and vet advice stays free.',
         step: 'Settings shows your current status.',
       },
@@ -114,14 +120,20 @@ export const APP_GUIDANCE = {
     relatedTopics: ['progress-summary', 'next-session', 'pattern'],
     isRepeatable: true,
     answers: {
+      complaint: {
+        pattern:
+          /(not|isnt|wasnt) (very |that )?(helpful|helping|what i)|unhelpful|(doesnt|didnt) (help|answer)|useless|rubbish|stupid|(bad|wrong|terrible) (advice|answer)|dont understand|already said|no sense|not listening/,
+        lead: 'I’m sorry, that missed the mark. Tell me what {name} did, or what you’re trying to decide, and I’ll try again.',
+      },
       thanks: {
-        pattern: /thank|thx|ty\b|cheers|appreciate|very kind|helpful|the best/,
+        pattern:
+          /thank|thx|ty(sm)?\b|cheers|appreciate|very kind|helpful|helped|(big|great) help|bless|ta\b|the (best|greatest)|best coach|lifesaver|you rock|love (you|this)|great app|(youre|you are|ur) (great|amazing|awesome|a star)/,
         lead: 'You’re welcome. {name} is lucky to have someone who takes this much care.',
         step: NEXT_SESSION_REMINDERS,
       },
       identity: {
         pattern:
-          /(?<!what |how )are you|who (are|is|am|made)|your name|robot|bot\b|human|a person|real person/,
+          /(?<!what |how )(are|r) (you|u\b)|who (are|is|am|made)|your name|robot|bot\b|human|a person|real person/,
         lead: 'I’m Doorstep’s automated coach, so I’m not a person or a vet. I work from {name}’s profile, the sessions you log, and established guidance on separation anxiety.',
         step: 'For anything medical, your vet is the one to ask.',
       },
@@ -133,7 +145,8 @@ export const APP_GUIDANCE = {
           'It all comes from the profile and the {sessionCount} you’ve logged.',
       },
       celebration: {
-        pattern: /yay|did it|proud|woo|so happy|nailed/,
+        pattern:
+          /yay|did it|proud|woo|so happy|nailed|smashed|aced|crushed|(did|went|was) (so well|great|amazing|perfect)|good session|thrilled/,
         lead: [
           '[isNewBest] That’s worth celebrating. {best} is {name}’s best yet.',
           'Enjoy it. Every calm moment is something you and {name} earned.',
@@ -141,7 +154,8 @@ export const APP_GUIDANCE = {
         step: NEXT_SESSION_REMINDERS,
       },
       farewell: {
-        pattern: /bye|goodbye|good night|speak soon|see you|goodnight/,
+        pattern:
+          /bye|goodbye|good night|speak soon|see (you|ya)|goodnight|night\b|tomorrow|gotta go/,
         lead: 'Take care, both of you. I’ll be here after {name}’s next session.',
       },
       greeting: {

@@ -79,7 +79,8 @@ export const DOG_GUIDANCE = {
     guideId: 'rescueFirstMonths',
     answers: {
       past: {
-        pattern: /abandon|stray|past\b|abus|trauma|previous|trust/,
+        pattern:
+          /abandon|stray|past\b|abus|trauma|previous|trust|mistreat|neglect|beaten|dumped|street|(old|last|first|former) (owner|home|family)|before (us|me|we|i)\b|com(e|ing) back/,
         lead: 'We can’t know what {name} remembers, but losing a home can make a dog unsure that people come back. You don’t need the backstory to help. Predictable days and tiny, safe departures build that trust.',
         detail: '[isImproving] It’s already happening. {trend}',
         step: SESSION_STEPS,
@@ -128,7 +129,7 @@ export const DOG_GUIDANCE = {
         step: 'Give a potty break right before you leave, and never hold back water.',
       },
       duringSession: {
-        pattern: /session|practice|training today/,
+        pattern: /session|practice|during|training today/,
         lead: [
           '[isPuppy] In a puppy it may just be a full bladder. If {name} had only just been out, or was also whining or pacing, treat it as distress.',
           'An accident during a short session usually means {name} was well past their limit. Log it as distressed, so the plan steps back.',

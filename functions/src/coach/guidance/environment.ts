@@ -164,7 +164,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       outsideSounds: {
         pattern:
-          /hall|elevator|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound|amazon|courier|postman/,
+          /hall|elevator|ups\b|fedex|package|parcel|knock|bell\b|builder|drill|bin m|blower|interrupt|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound|amazon|courier|postman/,
         lead: 'Sudden sounds can tip {name} over when they’re already a little on edge. Mask them with a fan or white noise near the door, and ask for deliveries without the bell.',
         detail: '{noiseNote}',
         step: 'Train at quiet times for now, and skip storm or firework days. If noises scare them when you’re home too, tell your vet.',
@@ -210,7 +210,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       troubleshooting: {
         pattern:
-          /upload|wont (pair|connect|link)|not (work|connect|show)|didnt record|lost/,
+          /upload|froze|freez|wont (pair|connect|link)|not (work|connect|show)|didnt record|lost/,
         lead: 'Check that both phones are online and signed in to the same account, with the monitor screen open and camera access allowed. A clip of {name} that didn’t upload stays on that phone and is retried.',
         step: 'You can log the session without waiting for it.',
       },

@@ -21,7 +21,7 @@ export const FORECAST_GUIDANCE = {
       },
       firstAbsence: {
         pattern:
-          /actually leave|(real|timed) absences|door practice|out the door/,
+          /actually leave|(real|timed) absences|door practice|keys|out the door/,
         lead: '[canTrain] {name} is on level {level} of 6, so timed absences are at most {remainingDoorSessions} away. Allow for a few repeats along the way, and expect the first absences to be very short.',
         step: SESSION_STEPS,
       },

@@ -44,7 +44,7 @@ export const HEALTH_GUIDANCE = {
           '[reportsWorsening isImproving] If {name} seems to be getting worse, please check with your vet, since you see more than the log does. The sessions themselves still point upward. {trend}',
           '[reportsWorsening] If {name} is getting worse, please call your vet. Pain or illness can be behind it, and pushing on with training won’t help.',
         ],
-        step: `Avoid real absences until then. ${VET_SUMMARY_STEP}`,
+        step: `Avoid real absences until you’ve had advice. ${VET_SUMMARY_STEP}`,
         attachments: ['chart'],
       },
       general: {
@@ -166,10 +166,16 @@ export const HEALTH_GUIDANCE = {
       },
       pain: {
         pattern:
-          /pain|hips?\b|joints|arthritis|medical|(be|is s?he) (ill|sick)|(his|her) (teeth|back|stomach)/,
+          /pain|sore|stiff|hips?\b|joints|arthritis|medical|(be|is s?he) (ill|sick)|(his|her) (teeth|back|stomach)/,
         lead: 'It could be, and only a vet can tell. Pain is a common reason for a dog to start struggling alone, and {name} may show no other sign of it.',
         detail: '[isSenior] At this age it’s the first thing I’d check.',
         step: 'Note any stiffness, restless nights or changes in appetite, and book a checkup this week.',
+      },
+      waiting: {
+        pattern:
+          /booked up|no appointments|cant (see|fit)|wait(ing)? ?list|meantime|(until|till?) then|while (i|we) wait/,
+        lead: 'While you wait, keep {name} in company and the days quiet, and note any change in eating, sleep or movement. Tell the clinic what you’re seeing, and ask for a cancellation slot.',
+        step: 'Don’t wait if they seem in pain, stop eating or hurt themselves. Call an emergency clinic.',
       },
       boardAndTrain: {
         pattern: /board and train|boot ?camp|send (him|her|them) (away|to)/,
@@ -178,7 +184,7 @@ export const HEALTH_GUIDANCE = {
       },
       visit: {
         pattern:
-          /what (should|do|will|would) (i|we) (ask|tell|say|bring)|prepare|appointment|bring/,
+          /what (should|do|will|would) (i|we) (ask|tell|say|bring|take)|prepare|appointment|bring/,
         lead: 'Ask the vet to check {name} for pain and other medical causes, whether medication could help, and whether a veterinary behaviorist is worthwhile.',
         detail: [
           '[needsVet] Tell them {name} was calm for {best} {bestDay}, and has shown signs in {latestSignShare}, mostly {mainSign}.',

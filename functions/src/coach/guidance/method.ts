@@ -15,17 +15,28 @@ export const METHOD_GUIDANCE = {
       },
       evidence: {
         pattern:
-          /eviden|scien|proven|research|stud(y|ies)|(really|actually|even) work|will (it|this) work|cure|success|proof|going to work|actually help|be fixed|really (learn|be)/,
+          /eviden|scien|proven|research|stud(y|ies)|(really|actually|even) work|will (it|this) work|cure|success|proof|going to work|actually help|be fixed|really (learn|be)|silly|nonsense|pointless|s[kc]eptic/,
         question: 'Is there evidence for this method?',
         lead: 'Gradual desensitization is what veterinary behaviorists and welfare groups recommend for dogs like {name}. The studies are small, but most dogs in them improved. No one can promise a cure or a date.',
         detail: '[isImproving] Your own log is the best evidence. {trend}',
         step: SESSION_STEPS,
       },
       barking: {
-        pattern: /(stop|why does) .{0,20}(bark|howl|cry|whin)/,
+        pattern:
+          /(stop|why does) .{0,20}(bark|howl|cry|whin)|(barks|howls|cries|whines|screams) when/,
         lead: 'The noise is how {name} shows fear, so it fades when the fear does. We get there by practicing departures so small that it never starts, then growing them slowly.',
         detail: '{askedSign}',
         step: SESSION_STEPS,
+      },
+      gettingStarted: {
+        pattern:
+          /(where|how) .{0,20}(start|begin)|do first|new to this|just downloaded/,
+        lead: [
+          '[canTrain] Start with one short session. For {name} {when}, that’s {target}, about {sessionLength} in all. Today walks you through it, you log how it went, and the plan sets the next step.',
+          '[!canTrain] For {name}, the place to start is a word with your vet. Sessions can wait until then.',
+        ],
+        detail: '[canTrain] You already have {sessionCount} to build on.',
+        step: 'Between sessions, arrange company for real absences.',
       },
       general: {
         lead: 'You leave for so short a time that {name} never gets worried, then add a little each day. With enough calm repetitions, your leaving stops predicting anything bad. You log each result, and the plan steps up, repeats or eases off.',

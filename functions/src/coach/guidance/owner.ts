@@ -22,17 +22,31 @@ export const OWNER_GUIDANCE = {
       },
       isolation: {
         pattern:
-          /prisoner|trapped|social|friends|old life|lonely|isolat|stuck (at|in)|cant (go|leave)|hostage/,
+          /prisoner|i miss|so alone|no ?(one|body) (gets|understands)|trapped|social|friends|old life|lonely|isolat|stuck (at|in)|cant (go|leave)|hostage/,
         lead: 'Not being able to walk out your own door is a real loss, and most people don’t see it. You need time away, and taking it helps {name} too.',
         detail: ENCOURAGEMENT,
         step: 'Book someone to stay with them for one evening this week, and spend it on something that isn’t an errand.',
       },
       guilt: {
         pattern:
-          /guilt|resent|hate|angry|(bad|terrible|awful) (owner|person|dog|mom|dad)|fail|regret/,
+          /guilt|resent|hate|angry|(bad|terrible|awful) (owner|person|dog|mom|dad)|fail|regret|mistake|(feel|im) (so )?(mean|cruel)|never got|shouldnt have/,
         lead: 'You can love {name} and still feel guilty, resentful or fed up. Nearly everyone who lives with this does, and it doesn’t make you a bad owner.',
         detail: ENCOURAGEMENT,
         step: 'Take a day off training, and do one thing together that you both simply enjoy.',
+      },
+      givingUp: {
+        pattern:
+          /giv(e|ing) up|quit\b|towel|had enough|bother\b|losing hope|hopeless/,
+        lead: 'I’m sorry it’s come to feel like this. Wanting to stop usually means you’ve carried too much for too long, and a pause isn’t giving up on {name}.',
+        detail: ENCOURAGEMENT,
+        step: 'Don’t decide anything today. Take two days off training, and tell one person how hard this has been.',
+      },
+      worry: {
+        pattern:
+          /scared|frightened|afraid|worr|anxious|nervous|panic|freaking|dread/,
+        lead: 'It’s hard to watch a dog you love struggle, and your worry shows how much {name} matters to you. You don’t have to solve it all today.',
+        detail: ENCOURAGEMENT,
+        step: 'Tell me which part worries you most, and we’ll take that one first.',
       },
       general: {
         lead: 'I’m sorry. This is one of the most draining problems a dog can have, and feeling worn down doesn’t mean you’re failing {name}.',

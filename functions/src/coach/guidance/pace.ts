@@ -89,7 +89,10 @@ export const PACE_GUIDANCE = {
           '[isImproving] The log still points upward. {trend}',
           'The log doesn’t show a slide. {lastSession}',
         ],
-        detail: DIP_DETAILS,
+        detail: [
+          '[isImproving asksIfDeclining] If you’re seeing more worry than the log shows, check with your vet.',
+          ...DIP_DETAILS,
+        ],
         step: SESSION_STEPS,
         attachments: ['chart'],
       },
@@ -109,7 +112,8 @@ export const PACE_GUIDANCE = {
     guideId: 'plateau',
     answers: {
       mistakes: {
-        pattern: /doing (something |it |this |anything )?wrong/,
+        pattern:
+          /doing (something |it |this |anything )?(wrong|right)|push(ed|ing)? (\w+ )?too/,
         lead: 'Probably not, but three things are worth checking: whether {name} is ever left longer than they can handle, whether you come back at the very first sign, and whether the steps are small enough.',
         detail: [
           '[hasFrequentSigns] With signs in {latestSignShare}, I’d start with smaller steps.',

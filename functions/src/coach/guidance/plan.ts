@@ -78,7 +78,7 @@ export const PLAN_GUIDANCE = {
       },
       doorPractice: {
         pattern:
-          /door practice|keys|cues|(real|timed|actual) absence|actually leav|not leaving|pre ?departure/,
+          /door practice|keys|cues|(real|timed|actual|proper) absence|actually leav|(not|havent|arent|dont) .{0,20}(leav|left|go(ne|ing)? out)|no timer|pre ?departure/,
         lead: [
           '[isDoorPractice hasCueOnset !best] You told me {name} starts to worry while you get ready, so a timed absence would begin with a dog who is already upset. Door practice fixes that part first.',
           '[isDoorPractice] Absences are too hard for {name} just now, so door practice builds confidence without leaving them alone.',
@@ -86,6 +86,16 @@ export const PLAN_GUIDANCE = {
         detail:
           'You’re on level {level}, and one calm session at level 6 opens timed absences.',
         step: SESSION_STEPS,
+      },
+      notRepeated: {
+        pattern: /same|repeat|(didnt|hasnt) (change|move|go(ne)? up)/,
+        lead: '[isPlanLonger] The plan did go up a little, to {planTarget}. {lastSession}',
+        detail: [
+          'If you’re seeing {target}, that’s my gentler suggestion, and it’s on purpose. {suggestionReason}',
+          'It repeats a time only after mild signs.',
+        ],
+        step: SESSION_STEPS,
+        attachments: ['easierTarget'],
       },
       notShorter: {
         pattern:
@@ -100,7 +110,7 @@ export const PLAN_GUIDANCE = {
       },
       suggestion: {
         pattern:
-          /suggest|recommend|your pick|coachs pick|two (different )?(times|targets|numbers)/,
+          /suggest|recommend|your (pick|number)|yours|coachs pick|two (different )?(times|targets|numbers)/,
         lead: [
           'I suggest level {targetLevel} in place of the plan’s level {level}. {suggestionReason}',
           'I suggest {target} in place of the plan’s {planTarget}. {suggestionReason}',

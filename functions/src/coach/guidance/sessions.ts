@@ -109,7 +109,7 @@ export const SESSION_GUIDANCE = {
     answers: {
       levels: {
         pattern:
-          /levels|what is door practice|whats door practice|(whats|what is|comes) (after|next)/,
+          /levels|(whats|what is) level|what is door practice|whats door practice|(whats|what is|comes) (after|next)/,
         question: '[isDoorPractice] What are the levels of door practice?',
         lead: 'The six levels are keys, shoes, touching the handle, opening the door, stepping out, and closing the door behind you. Two calm sessions move {name} up, and one calm session at the last level starts timed absences.',
         step: 'You’re on level {level} {when}: “{cue}.”',
@@ -125,6 +125,17 @@ export const SESSION_GUIDANCE = {
         detail:
           '[isDoorPractice] {When}, that means each step {repetitions}, with about {rest} of rest in between.',
         step: 'Repeat a cue only after they’ve fully relaxed from the last.',
+      },
+      standingUp: {
+        pattern: /(stand|stood|get|got)\w* (up|off|out of)|walk\w* (to|toward)/,
+        lead: 'For {name}, your getting up has become the first hint that you might leave, so start there. Shift in your seat or half rise, then sit back down. Once that gets only a glance, stand fully, and later take a step.',
+        step: 'Try it a few times at a sleepy moment, and let them settle completely in between.',
+      },
+      realism: {
+        pattern:
+          /fake|pretend|for real|real thing|cheat|(behind|outside|from) the door|right outside/,
+        lead: 'Dogs do notice, and it’s fine for now if {name} can tell you’re close by. Calm practice still counts. Over time, make it look more like the real thing: walk farther off, lock the door, start the car.',
+        step: 'Add one of those at a time, on an otherwise easy day.',
       },
       otherCues: {
         pattern:

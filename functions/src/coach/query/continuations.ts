@@ -43,7 +43,7 @@ const CONTINUATIONS: readonly Continuation[] = [
   },
   {
     previousTopics: ['forecast'],
-    pattern: /the gap|in the meantime|(until|till) then/,
+    pattern: /the gap|in the meantime|(until|till?) then/,
     topic: 'must-leave',
   },
   {
@@ -51,6 +51,12 @@ const CONTINUATIONS: readonly Continuation[] = [
     pattern:
       /should i (worry|be (worried|concerned))( about (that|it|this))?\W*$|is that (bad|normal)\W*$/,
     topic: 'regression',
+  },
+  {
+    previousTopics: ['professional-help', 'senior'],
+    pattern:
+      /in the meantime|(until|till?) then|while (i|we) wait|(we|weve|s?he|s?hes) .{0,12}appointment|what (should|do) (i|we) (take|bring)/,
+    topic: 'professional-help',
   },
   {
     previousTopics: ['neighbours'],

@@ -44,7 +44,7 @@ const ELABORATION_PATTERNS: Record<Elaboration, readonly RegExp[]> = {
 
 /** Matches a message that consists only of a date or a duration, such as "what about an hour". */
 const BARE_REFERENCE = new RegExp(
-  `^((what|how) about )?((${NUMBER_SOURCE}|${MONTH_SOURCE}|${WEEKDAY_SOURCE}|(yester|to)days?|tomorrows?|(day|week|month|hour|hr|minute|min|second|sec)s?|weekend|night|morning|the|on|in|by|for|of|just|only|maybe|even|last|next|this|that|one|half|and|ago|before|after|st|nd|rd|th|[hms])( |$|(?<=\\d)))+$`,
+  `^((what|how) about |its |itd be |like |about )?((${NUMBER_SOURCE}|${MONTH_SOURCE}|${WEEKDAY_SOURCE}|(yester|to)days?|tomorrows?|(day|week|month|hour|hr|minute|min|second|sec)s?|weekend|night|morning|the|on|in|by|for|of|just|only|maybe|even|last|next|this|that|one|half|and|ago|before|after|st|nd|rd|th|[hms])( |$|(?<=\\d)))+$`,
 );
 const WHEN_QUESTION =
   /^(when( (can|could|will) (i|we|s?he)( be (able to|ready))?)?|how long( (until|till) (i|we|s?he) can)?)$/;

@@ -1,5 +1,6 @@
 import type { CoachTopic, SafetyAssessment } from '@doorstep/core';
 import type { CoachContext } from '../context';
+import { getProgressStatus } from '../facts/progressFacts';
 import { GUIDANCE } from '../guidance';
 import {
   routeMessage,
@@ -9,12 +10,15 @@ import {
 import { replaceDogName } from '../routing/replaceDogName';
 import type { OwnerMessage } from '../types';
 import { findContinuationTopic } from './continuations';
+import { resolveCoverQuestion } from './coverQuestion';
 import { estimateActivityDuration, parseDuration } from './durations';
 import { resolveFollowUp } from './followUpQuery';
 import { findSessionByNote } from './noteSearch';
 import { parseDeadline, parsePeriod } from './periods';
+import { isBareDeclineQuestion } from './polarity';
 import { matchesWords, normalizeText } from './text';
 import { findTopicOverride, isTopicPlausible } from './topicOverrides';
+import { computeTopicPriors, hasBackReference } from './topicPriors';
 import type { Query } from './types';
 
 export interface Interpretation {
@@ -23,6 +27,10 @@ export interface Interpretation {
   queries: Query[];
   nearestTopics: CoachTopic[];
 }
+
+/** Asks for a judgment of whatever the previous turn was about. */
+const BARE_EVALUATION =
+  /^((so|but|and) )?((is|was) (that|this|it) (ok(ay)?|alright|fine|good|bad|awful|terrible|wrong|normal|safe|serious|a problem)( of me)?|should i (worry|be (worried|concerned)))\W*$/;
 
 export function hasSafetyConcern(safety: SafetyAssessment): boolean {
   return (
@@ -66,64 +74,106 @@ function parseQuery(
   };
 }
 
-/** Returns the previous or the routed topic for an unclear question, when one of its answers matches. */
-function findCoveringTopic(
-  query: Query,
-  previous?: Query,
-): CoachTopic | undefined {
-  return [previous?.topic ?? [], query.topic]
-    .flat()
-    .filter(topic => topic !== 'small-talk' && topic !== 'off-topic')
-    .find(topic =>
-      Object.values(GUIDANCE[topic].answers).some(
-        ({ pattern }) => pattern && matchesWords(pattern, query.text),
-      ),
-    );
+/** Returns the topic of today’s last reply, skipping small talk. Absent after an unclear or declined message. */
+function findActiveTopic({
+  sameDayReplies,
+}: CoachContext): CoachTopic | undefined {
+  const topic = sameDayReplies
+    .map(reply => reply.state.query?.topic)
+    .findLast(candidate => candidate !== 'small-talk');
+  return topic === 'off-topic' ? undefined : topic;
+}
+
+/** True when at least two signals tie an unclear question to `activeTopic`. */
+function continuesTopic(
+  { text }: Query,
+  { nearestTopics }: RoutedQuestion,
+  activeTopic: CoachTopic,
+): boolean {
+  const hasMatchingAnswer = Object.values(GUIDANCE[activeTopic].answers).some(
+    ({ pattern }) => pattern && matchesWords(pattern, text),
+  );
+  const signals = [
+    hasMatchingAnswer,
+    hasBackReference(text),
+    nearestTopics.includes(activeTopic),
+  ];
+  return signals.filter(Boolean).length >= 2;
 }
 
 function selectTopic(
   query: Query,
   question: RoutedQuestion,
-  previous?: Query,
+  activeTopic?: CoachTopic,
 ): CoachTopic | undefined {
+  if (activeTopic && BARE_EVALUATION.test(query.text)) {
+    return activeTopic;
+  }
   const isConfident = question.isConfident && isTopicPlausible(query);
-  return (
-    findContinuationTopic(query, previous) ??
-    findTopicOverride(query, isConfident) ??
-    (isConfident ? query.topic : findCoveringTopic(query, previous)) ??
-    question.nearestTopics.find(topic => topic === previous?.topic)
-  );
+  const override = findTopicOverride(query, isConfident);
+  if (override || isConfident) {
+    return override ?? query.topic;
+  }
+  return activeTopic && continuesTopic(query, question, activeTopic)
+    ? activeTopic
+    : undefined;
 }
 
-function resolveQuery(
-  query: Query,
-  question: RoutedQuestion,
-  previous?: Query,
-): Query | undefined {
-  const topic = selectTopic(query, question, previous);
-  return resolveFollowUp(query, previous) ?? (topic && { ...query, topic });
+function routeInContext(
+  context: CoachContext,
+  message: string,
+  activeTopic?: CoachTopic,
+): MessageRoute {
+  const dogName = context.dog.name;
+  const text = normalizeText(replaceDogName(message, dogName));
+  const route = routeMessage(message, {
+    dogName,
+    priors: computeTopicPriors(context, text, activeTopic),
+  });
+  if (
+    !isBareDeclineQuestion(text) ||
+    getProgressStatus(context) !== 'improving'
+  ) {
+    return route;
+  }
+  // "Is she getting worse?" reports no decline, and the log shows none.
+  return {
+    safety: { ...route.safety, redFlags: [] },
+    questions: [
+      { ...route.questions[0], topic: 'regression', isConfident: true },
+    ],
+  };
 }
 
 export function interpretMessage(
   context: CoachContext,
   { message, sessionId }: OwnerMessage,
 ): Interpretation {
-  const { safety, questions } = routeMessage(message, {
-    dogName: context.dog.name,
-  });
+  const activeTopic = findActiveTopic(context);
+  const route = routeInContext(context, message, activeTopic);
+  const { safety, questions } = route;
   const previousState = context.recentMessages
     .filter(stored => stored.role === 'coach')
     .map(reply => reply.state)
     .findLast(({ query }) => query && query.topic !== 'small-talk');
-  const toQuery = (question: RoutedQuestion): Query =>
-    parseQuery(question, context, sessionId);
+  const previous = previousState?.query;
+  const resolveQuery = (question: RoutedQuestion): Query | undefined => {
+    const query = parseQuery(question, context, sessionId);
+    const topic =
+      findContinuationTopic(query, previous) ??
+      selectTopic(query, question, activeTopic);
+    return (
+      resolveCoverQuestion(context, query, previous) ??
+      resolveFollowUp(query, previous) ??
+      (topic && { ...query, topic })
+    );
+  };
   // No later rule may replace a topic that the safety rules selected.
   const queries = hasSafetyConcern(safety)
-    ? selectSafetyQuestions({ safety, questions }).map(toQuery)
-    : questions.flatMap(
-        question =>
-          resolveQuery(toQuery(question), question, previousState?.query) ?? [],
-      );
+    ? selectSafetyQuestions(route).map(question =>
+        parseQuery(question, context, sessionId),
+      )
+    : questions.flatMap(question => resolveQuery(question) ?? []);
   const inheritedSafety = queries[0]?.elaboration && previousState?.safety;
   return {
     safety: inheritedSafety ?? safety,

@@ -16,6 +16,14 @@ const DIRECTION_PATTERNS: readonly [TrendDirection, RegExp][] = [
   ['flat', /stuck|plateau|stall/],
 ];
 
+const BARE_DECLINE_QUESTION =
+  /^((so|but|and|honestly),? )?((is|are|has|have) (s?he|it|we|they|things)|do you think (s?hes|s?he is|its|were)) ((getting|gotten|got|going) )?(any )?(worse|backwards?|downhill|regressing|declining)\W*$/;
+
+/** True when the whole message asks about a decline and so reports none. */
+export function isBareDeclineQuestion(normalizedText: string): boolean {
+  return BARE_DECLINE_QUESTION.test(normalizedText);
+}
+
 export function extractYesNoQuestions(normalizedText: string): string {
   return [...normalizedText.matchAll(YES_NO_QUESTION)]
     .map(match => match[1])

@@ -6,7 +6,7 @@ interface TopicOverride {
   topic: CoachTopic;
   pattern: RegExp;
   /** The reference that the question must contain. */
-  reference?: 'sessionId' | 'period' | 'deadline' | 'durationSec';
+  reference: 'sessionId' | 'period' | 'deadline' | 'durationSec';
   /** The confidently routed topics that it replaces. Omitted, it replaces any. */
   replaces?: readonly CoachTopic[];
 }
@@ -21,108 +21,13 @@ const HISTORY_TOPICS: readonly CoachTopic[] = [
   'session-frequency',
 ];
 
-/** Phrases whose meaning differs from that of their separate words, which is all that routing weighs. */
-const PHRASE_OVERRIDES: readonly TopicOverride[] = [
-  {
-    topic: 'how-it-works',
-    pattern: /why does s?he (bark|howl|cry|whine) when (i|we) (leave|go)/,
-  },
-  {
-    topic: 'app-help',
-    pattern: /(send|share|email) .{0,20}(to|with) (my|the|our) (vet|trainer)/,
-  },
-  {
-    topic: 'best-duration',
-    pattern: /new (record|best)|milestone/,
-    replaces: HISTORY_TOPICS,
-  },
-  {
-    topic: 'departure-cues',
-    pattern:
-      /what are the (six |6 )?levels|fine with (the |my )?(keys|shoes|handle)/,
-  },
-  {
-    topic: 'distress-during-session',
-    pattern:
-      /(the second|the moment|as soon as) i (shut|close) the (front )?door/,
-  },
-  {
-    topic: 'forecast',
-    pattern:
-      /(reach|hit|make|meet|on track for) (our|my|the) goal|how many more (days|sessions|weeks)/,
-  },
-  {
-    topic: 'max-time-alone',
-    pattern:
-      /(what|how long) can (s?he (handle|manage|be left|be alone)|i leave (him|her|he))( for| alone)? (right now|now|at the moment|today)/,
-  },
-  { topic: 'must-leave', pattern: /plan cover/ },
-  {
-    topic: 'next-session',
-    pattern: /how long (does|is) (a|each|the) session/,
-    replaces: HISTORY_TOPICS,
-  },
-  {
-    topic: 'pattern',
-    pattern: /my notes|last (bark|howl|whine|pace|pant|drool)/,
-    replaces: HISTORY_TOPICS,
-  },
-  {
-    topic: 'plan-reason',
-    pattern:
-      /^why (do you suggest (level )?\d|is this the plan|is (today|tomorrow) (longer|shorter))|unpause/,
-  },
-  {
-    topic: 'plateau',
-    pattern: /(am i|are we) doing (something |it |this |anything )?wrong/,
-    replaces: HISTORY_TOPICS,
-  },
-  {
-    topic: 'professional-help',
-    pattern: /afford (a|the) (vet|behaviou?rist|trainer)/,
-  },
-  {
-    topic: 'professional-help',
-    pattern:
-      /(could|might|is) (it|s?he) (be )?(in pain|pain|ill|sick|medical|(his|her) (hips?|teeth|back|joints|stomach))/,
-    replaces: [...HISTORY_TOPICS, 'is-it-separation-anxiety'],
-  },
-  {
-    topic: 'progress-summary',
-    pattern: /normal (speed|pace|progress)|are we (slow|behind)/,
-  },
-  {
-    topic: 'progress-summary',
-    pattern:
-      /better or worse|worse or better|(is s?he|are we) doing (ok|well|alright)|whats going on with|our streak|how many (sessions have|bad|hard|calm|good)/,
-    replaces: HISTORY_TOPICS,
-  },
-  {
-    topic: 'regression',
-    pattern: /how (long|quickly|fast) did .{0,20}(bounce back|recover)/,
-  },
-  {
-    topic: 'reading-signs',
-    pattern:
-      /(what|how) (do|should) i (log|rate|score)(?! (in|out|on|a|an)\b)|is \w+ing always bad/,
-  },
-  { topic: 'regression', pattern: /when did .{0,30}(wrong|downhill|struggl)/ },
-  {
-    topic: 'regression',
-    pattern:
-      /(ruin|undo)\w* (everything|it all|all)|going backward|set us back/,
-    replaces: HISTORY_TOPICS,
-  },
-  {
-    topic: 'session-frequency',
-    pattern: /(today|tomorrow|day) off|rest day|skip (today|tomorrow|tonight)/,
-    replaces: HISTORY_TOPICS,
-  },
-];
-
 /** What a session, date or duration in the question implies. */
 const REFERENCE_OVERRIDES: readonly TopicOverride[] = [
-  { topic: 'last-session', reference: 'sessionId', pattern: /this session/ },
+  {
+    topic: 'last-session',
+    reference: 'sessionId',
+    pattern: /this session|what happened/,
+  },
   {
     topic: 'last-session',
     reference: 'sessionId',
@@ -173,9 +78,9 @@ export function findTopicOverride(
   query: Query,
   isConfident: boolean,
 ): CoachTopic | undefined {
-  return [...PHRASE_OVERRIDES, ...REFERENCE_OVERRIDES].find(
+  return REFERENCE_OVERRIDES.find(
     ({ pattern, reference, replaces }) =>
-      (!reference || query[reference] !== undefined) &&
+      query[reference] !== undefined &&
       (!replaces || !isConfident || replaces.includes(query.topic)) &&
       matchesWords(pattern, query.text),
   )?.topic;

@@ -1,86 +1,144 @@
 import { CONCEPTS } from './concepts';
+import {
+  getSubject,
+  isFunctionWord,
+  isLinkingVerb,
+  type Subject,
+} from './grammar';
+import type { Feature, FeatureKind, Vocabulary } from './vocabulary';
 import { splitWords, stemWord } from './words';
-
-/** Maps a feature’s name to its weight before TF-IDF scaling. */
-export type Features = Map<string, number>;
 
 interface WordAnalysis {
   stem: string;
-  /** Character n-grams, which relate derived and misspelled words. */
-  fragments: string[];
+  isContentWord: boolean;
+  subject?: Subject;
+  endsPredicate: boolean;
+  /** The stem, and a prefix that relates derived and misspelled words. */
+  features: Feature[];
 }
 
-const WORD_WEIGHT = 1;
-const WORD_PAIR_WEIGHT = 0.7;
-const FRAGMENT_WEIGHT = 0.35;
-const CONCEPT_WEIGHT = 1.7;
+interface ConceptPhrase {
+  stems: string[];
+  concept: string;
+}
 
-const FRAGMENT_LENGTH = 4;
+const CONTENT_WORD: FeatureKind = { weight: 1, isKeyword: true };
+const FUNCTION_WORD: FeatureKind = { weight: 1, isKeyword: false };
+const CONTENT_PAIR: FeatureKind = { weight: 0.8, isKeyword: true };
+const FUNCTION_PAIR: FeatureKind = { weight: 0.8, isKeyword: false };
+const PREFIX: FeatureKind = { weight: 0.9, isKeyword: false };
+const CONCEPT: FeatureKind = { weight: 1.7, isKeyword: true };
+const PREDICATE: FeatureKind = { weight: 1, isKeyword: true };
 
-function analyzeWord(word: string): WordAnalysis {
-  const paddedWord = ` ${word} `;
-  const fragmentCount =
-    word.length < FRAGMENT_LENGTH ? 0 : paddedWord.length - FRAGMENT_LENGTH + 1;
+const PREFIX_LENGTH = 4;
+
+function analyzeWord(word: string, vocabulary: Vocabulary): WordAnalysis {
+  const stem = stemWord(word);
+  const isContentWord = !isFunctionWord(word);
+  const features = [
+    isContentWord
+      ? vocabulary.getFeature('#content', stem, CONTENT_WORD)
+      : vocabulary.getFeature('#function', stem, FUNCTION_WORD),
+  ];
+  if (isContentWord && word.length >= PREFIX_LENGTH) {
+    features.push(
+      vocabulary.getFeature('#prefix', word.slice(0, PREFIX_LENGTH), PREFIX),
+    );
+  }
   return {
-    stem: stemWord(word),
-    fragments: Array.from(
-      { length: fragmentCount },
-      (_, start) =>
-        `fragment:${paddedWord.slice(start, start + FRAGMENT_LENGTH)}`,
-    ),
+    stem,
+    isContentWord,
+    subject: getSubject(word),
+    endsPredicate: isContentWord && !isLinkingVerb(word),
+    features,
   };
 }
 
 /** Maps a stem to the concept phrases that start with it. */
-function indexConcepts(): Map<
-  string,
-  { stems: string[]; featureName: string }[]
-> {
-  const phrasesByStem: ReturnType<typeof indexConcepts> = new Map();
+function indexConcepts(): Map<string, ConceptPhrase[]> {
+  const phrasesByStem = new Map<string, ConceptPhrase[]>();
   for (const [concept, phrases] of Object.entries(CONCEPTS)) {
-    const featureName = `concept:${concept}`;
     for (const phrase of phrases.split(',')) {
       const stems = splitWords(phrase).map(stemWord);
       const [firstStem = ''] = stems;
       phrasesByStem.set(firstStem, [
         ...(phrasesByStem.get(firstStem) ?? []),
-        { stems, featureName },
+        { stems, concept },
       ]);
     }
   }
   return phrasesByStem;
 }
 
-/** Analyzes `knownWords` in advance, since training repeats them many times. */
+function matchesPhrase(
+  { stems }: ConceptPhrase,
+  words: readonly WordAnalysis[],
+  startIndex: number,
+): boolean {
+  return stems.every(
+    (stem, offset) => words[startIndex + offset]?.stem === stem,
+  );
+}
+
+/**
+ * Returns a function that extracts each distinct feature of a text. The first
+ * content word after a pronoun also yields a predicate feature, which separates
+ * "I am so tired" from "he is so tired".
+ */
 export function createFeatureExtractor(
   knownWords: ReadonlySet<string>,
-): (words: readonly string[]) => Features {
+  vocabulary: Vocabulary,
+): (words: readonly string[]) => Feature[] {
   const phrasesByStem = indexConcepts();
+  // Training repeats these words many times.
   const knownAnalyses = new Map(
-    [...knownWords].map(word => [word, analyzeWord(word)]),
+    [...knownWords].map(word => [word, analyzeWord(word, vocabulary)]),
   );
+  const getAnalysis = (word: string): WordAnalysis =>
+    knownAnalyses.get(word) ?? analyzeWord(word, vocabulary);
+
   return words => {
-    const features: Features = new Map();
-    const analyses = words.map(
-      word => knownAnalyses.get(word) ?? analyzeWord(word),
-    );
-    analyses.forEach(({ stem, fragments }, index) => {
-      features.set(stem, WORD_WEIGHT);
-      features.set(
-        `${analyses[index - 1]?.stem ?? ''} ${stem}`,
-        WORD_PAIR_WEIGHT,
+    const features: Feature[] = [];
+    const addFeature = (feature: Feature): void => {
+      if (!features.includes(feature)) {
+        features.push(feature);
+      }
+    };
+    let previous: WordAnalysis | undefined;
+    let subject: Subject | undefined;
+    Array.from(words, getAnalysis).forEach((word, index, analyses) => {
+      const isPredicate = subject && word.isContentWord && !word.subject;
+      const pairKind =
+        previous && (previous.isContentWord || word.isContentWord)
+          ? CONTENT_PAIR
+          : FUNCTION_PAIR;
+      word.features.forEach(addFeature);
+      addFeature(
+        vocabulary.getFeature(previous?.stem ?? '#start', word.stem, pairKind),
       );
-      fragments.forEach(fragment => features.set(fragment, FRAGMENT_WEIGHT));
-      phrasesByStem.get(stem)?.forEach(({ stems, featureName }) => {
-        if (
-          stems.every(
-            (expected, offset) => analyses[index + offset]?.stem === expected,
-          )
-        ) {
-          features.set(featureName, CONCEPT_WEIGHT);
+      if (isPredicate) {
+        addFeature(vocabulary.getFeature(`#${subject}`, word.stem, PREDICATE));
+      }
+      phrasesByStem.get(word.stem)?.forEach(phrase => {
+        if (matchesPhrase(phrase, analyses, index)) {
+          addFeature(
+            vocabulary.getFeature('#concept', phrase.concept, CONCEPT),
+          );
+          if (isPredicate) {
+            addFeature(
+              vocabulary.getFeature(
+                `#${subject}Concept`,
+                phrase.concept,
+                PREDICATE,
+              ),
+            );
+          }
         }
       });
+      previous = word;
+      subject = word.subject ?? (word.endsPredicate ? undefined : subject);
     });
-    return features;
+    // The copy drops the spare capacity that `push` reserved, since training retains it.
+    return features.slice();
   };
 }

@@ -89,6 +89,29 @@ it.each(['', '???', 'asdf qwer', 'door'])(
   },
 );
 
+it.each(['was it then', 'why would they', 'is she though', 'so it is the'])(
+  'is not confident about the function words "%s", whatever the prior',
+  text => {
+    const [question] = routeMessage(text, { priors: { crate: 1e6 } }).questions;
+    expect(question).toMatchObject({ topic: 'crate', isConfident: false });
+  },
+);
+
+it.each([
+  ['I am really tired', 'owner-burnout'],
+  ['she is really tired', 'exercise'],
+  ['you are the best', 'small-talk'],
+  ['what is her best', 'best-duration'],
+])('uses the subject of "%s" to select %s', (text, topic) => {
+  expect(getTopics(text)).toEqual([topic]);
+});
+
+it('routes a message the same way after unknown words were routed', () => {
+  const expected = routeMessage('is the zorbly crate ok');
+  routeMessage('zorbly flarn quux');
+  expect(routeMessage('is the zorbly crate ok')).toEqual(expected);
+});
+
 it('returns three distinct nearest topics for any text and dog name', () => {
   fc.assert(
     fc.property(

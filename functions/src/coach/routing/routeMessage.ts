@@ -7,13 +7,17 @@ import { rankTopics } from './rankTopics';
 import { replaceDogName } from './replaceDogName';
 import { splitQuestions, type Question } from './splitQuestions';
 import type { MessageRoute, RoutedQuestion, RouteOptions } from './types';
+import { splitWords } from './words';
 
 interface ScoredQuestion {
   question: RoutedQuestion;
   probability: number;
 }
 
-const MIN_CONFIDENT_PROBABILITY = 0.4;
+const MIN_CONFIDENT_PROBABILITY = 0.5;
+/** One word can decide the topic of a short message, so it needs a clearer lead. */
+const MIN_SHORT_MESSAGE_PROBABILITY = 0.7;
+const MAX_SHORT_MESSAGE_WORD_COUNT = 8;
 /** A topic this likely stands as a question of its own beside another. */
 const MIN_SEPARATE_PROBABILITY = 0.6;
 const NEAREST_TOPIC_COUNT = 3;
@@ -25,24 +29,25 @@ const UNSUGGESTED_TOPICS: readonly CoachTopic[] = ['small-talk', 'off-topic'];
 
 function classifyQuestion(
   { text, focus }: Question,
-  dogName: string,
+  { dogName = '', priors = {} }: RouteOptions,
 ): ScoredQuestion {
-  const scores = rankTopics(
+  const { topics, probability, hasEvidence } = rankTopics(
     [...new Set([text, focus])].map(part => replaceDogName(part, dogName)),
+    priors,
   );
-  const { topic, probability } = scores[0] ?? {
-    topic: 'off-topic',
-    probability: 0,
-  };
-  const nearestTopics = scores
-    .map(score => score.topic)
+  const [topic = 'off-topic'] = topics;
+  const nearestTopics = topics
     .filter(candidate => !UNSUGGESTED_TOPICS.includes(candidate))
     .slice(0, NEAREST_TOPIC_COUNT);
+  const minProbability =
+    splitWords(text).length <= MAX_SHORT_MESSAGE_WORD_COUNT
+      ? MIN_SHORT_MESSAGE_PROBABILITY
+      : MIN_CONFIDENT_PROBABILITY;
   return {
     question: {
       text,
       topic,
-      isConfident: probability >= MIN_CONFIDENT_PROBABILITY,
+      isConfident: hasEvidence && probability >= minProbability,
       nearestTopics,
     },
     probability,
@@ -56,6 +61,7 @@ function selectSeparateQuestions(
   return candidates
     .filter(
       ({ question, probability }) =>
+        question.isConfident &&
         probability >= MIN_SEPARATE_PROBABILITY &&
         question.topic !== 'small-talk',
     )
@@ -94,19 +100,19 @@ function selectSafetyTopics(
 /** Applies the safety rules to `text`, then finds the topic of each question in it. */
 export function routeMessage(
   text: string,
-  { dogName = '' }: RouteOptions = {},
+  options: RouteOptions = {},
 ): MessageRoute {
-  const safety = assessSafety(text, dogName);
+  const safety = assessSafety(text, options.dogName);
   const parts = splitQuestions(text);
   const whole = classifyQuestion(
     { text, focus: parts.map(part => part.focus).join(' ') },
-    dogName,
+    options,
   );
   const separateQuestions = selectSeparateQuestions(
     parts.length > 1
       ? parts
           .slice(0, MAX_CANDIDATE_COUNT)
-          .map(part => classifyQuestion(part, dogName))
+          .map(part => classifyQuestion(part, options))
       : [whole],
   );
   const safetyTopics = selectSafetyTopics(safety, whole.question.topic);
@@ -119,10 +125,12 @@ export function routeMessage(
     ...separateQuestions.filter(({ topic }) => !safetyTopics.includes(topic)),
   ].slice(0, MAX_QUESTION_COUNT);
   const [firstQuestion, ...otherQuestions] = questions;
-  if (
-    !firstQuestion ||
-    (safetyTopics.length === 0 && otherQuestions.length === 0)
-  ) {
+  // The whole message gives a single question its context, unless a greeting outweighs it.
+  const isReadAsWhole =
+    safetyTopics.length === 0 &&
+    otherQuestions.length === 0 &&
+    whole.question.topic !== 'small-talk';
+  if (!firstQuestion || isReadAsWhole) {
     return { safety, questions: [whole.question] };
   }
   return { safety, questions: [firstQuestion, ...otherQuestions] };

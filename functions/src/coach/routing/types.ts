@@ -16,7 +16,11 @@ export interface MessageRoute {
   questions: [RoutedQuestion, ...RoutedQuestion[]];
 }
 
+/** Factors on the odds of each topic. An omitted topic has a factor of 1. */
+export type TopicPriors = Partial<Record<CoachTopic, number>>;
+
 export interface RouteOptions {
   /** Read as a pronoun, so that a name such as Kong does not select a topic. */
   dogName?: string;
+  priors?: TopicPriors;
 }

@@ -1,5 +1,6 @@
 import { isTypoOf, tokenizeText } from '@doorstep/core';
 
+const WORD = /\w/;
 const NUMBER =
   /^(\d.*|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(thir|four|fif|six)teen|twenty|thirty|forty|fifty|ninety)$/;
 const SENIOR_AGE =
@@ -16,7 +17,14 @@ const CANONICAL_WORDS = new Map(
     shell: 'hell',
     u: 'you',
     r: 'are',
-    ur: 'your',
+    ur: 'youre',
+    gonna: 'going',
+    wanna: 'want',
+    til: 'until',
+    till: 'until',
+    k: 'ok',
+    okay: 'ok',
+    tho: 'though',
     y: 'why',
     h: 'hours',
     hr: 'hour',
@@ -43,11 +51,15 @@ const MIN_CORRECTED_LENGTH = 4;
 
 /** Returns the words of `text`, with one form for pronouns and abbreviations, and "0" for numbers. */
 export function splitWords(text: string): string[] {
-  return tokenizeText(text.replace(SENIOR_AGE, 'senior'))
-    .filter(token => /\w/.test(token))
-    .map(word =>
-      NUMBER.test(word) ? '0' : (CANONICAL_WORDS.get(word) ?? word),
-    );
+  const words: string[] = [];
+  for (const token of tokenizeText(text.replace(SENIOR_AGE, 'senior'))) {
+    if (WORD.test(token)) {
+      words.push(
+        NUMBER.test(token) ? '0' : (CANONICAL_WORDS.get(token) ?? token),
+      );
+    }
+  }
+  return words;
 }
 
 /** Removes a regular inflection: "crates", "crated" and "crating" become "crat". */

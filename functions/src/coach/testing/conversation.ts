@@ -65,6 +65,11 @@ export function startConversation(history) {
   };
 }
 
+export function getLastReply(history, ...messages) {
+  const sendMessage = startConversation(history);
+  return messages.map(message => sendMessage(message)).at(-1);
+}
+
 /** Answers `query` without routing. */
 export function composeTopicReply(context, query) {
   return composeReply(context, {
