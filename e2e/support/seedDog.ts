@@ -6,7 +6,7 @@ import type { Device } from './device';
 /** Gives the signed-in account a dog whose history ends yesterday, and waits for Today. */
 export async function seedDog(
   device: Device,
-  overrides: Partial<Dog> = {},
+  { name = 'Maple', ...overrides }: Partial<Dog> = {},
   history: Parameters<typeof buildHistory>[0] = [],
 ) {
   const userId = await device.getUid();
@@ -14,7 +14,7 @@ export async function seedDog(
     new Date().toLocaleDateString('sv'),
   );
   await writeRecords(userId, {
-    dogs: [buildDog({ userId, createdAt: Date.now(), ...overrides })],
+    dogs: [buildDog({ userId, name, createdAt: Date.now(), ...overrides })],
     sessions: buildHistory(history, addDays(currentDate, -history.length)),
   });
   await device.getControl('Start session').waitFor();

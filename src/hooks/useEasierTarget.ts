@@ -16,7 +16,7 @@ export interface EasierTarget {
   reason: string;
 }
 
-function findEasierTarget(
+export function findEasierTarget(
   dog: Dog,
   sessions: readonly Session[],
   date: LocalDate,

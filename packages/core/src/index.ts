@@ -17,6 +17,7 @@ export * from './pace';
 export * from './plan/computePlan';
 export * from './plan/countedSessions';
 export * from './plan/planText';
+export { CALM_RESULTS_PER_LEVEL } from './plan/predepartureProgression';
 export * from './plan/streak';
 export * from './plan/targets';
 export * from './plan/types';

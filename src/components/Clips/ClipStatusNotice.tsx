@@ -28,7 +28,7 @@ export function ClipStatusNotice({ clip, children }: Props): ReactElement {
     if (status === 'subscriptionRequired') {
       return (
         <Button
-          label="See plans"
+          label="See subscriptions"
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate('Paywall')}

@@ -50,3 +50,8 @@ it('shows the daily line offline when there is no suggestion', async () => {
   await renderApp({ services });
   expect(screen.getByText('From your coach')).toBeOnTheScreen();
 });
+
+it('shows the daily line together with a suggestion', async () => {
+  await renderApp({ dogs: [PUPPY_OVER_LIMIT] });
+  expect(screen.getByText('From your coach')).toBeOnTheScreen();
+});

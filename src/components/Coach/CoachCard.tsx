@@ -7,10 +7,13 @@ import {
 } from '@doorstep/core';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentDate } from '../../hooks/useClockValue';
 import { useEasierTarget } from '../../hooks/useEasierTarget';
 import type { TabRoutes } from '../../navigators/routes';
-import { formatTarget } from '../Session/formatTarget';
-import { Button, Row, Text } from '../ui';
+import { colors, spacing } from '../../theme';
+import { formatSuggestion } from '../Session/formatTarget';
+import { Button, Column, Row, Text } from '../ui';
 import { CoachNote } from './CoachNote';
 
 interface Props extends DogProgress {
@@ -18,55 +21,73 @@ interface Props extends DogProgress {
   sessionDate: LocalDate;
 }
 
-function AskButton({
+function AskRow({
+  caption,
   label,
   question,
 }: {
+  caption: string;
   label: string;
   question: string;
 }): ReactElement {
   const navigation = useNavigation<NavigationProp<TabRoutes>>();
   return (
-    <Button
-      label={label}
-      variant="secondary"
-      size="small"
-      onPress={() => navigation.navigate('Coach', { question })}
-    />
+    <Row justify="space-between" isWrapping>
+      <Text variant="caption" color="textSecondary">
+        {caption}
+      </Text>
+      <Button
+        label={label}
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('Coach', { question })}
+      />
+    </Row>
   );
 }
 
 export function CoachCard({ sessionDate, ...progress }: Props): ReactElement {
   const easierTarget = useEasierTarget(progress.dog, sessionDate);
-  if (easierTarget) {
-    const { target, reason } = easierTarget;
+  const { title, text, topic } = chooseDailyLine(progress, useCurrentDate());
+  const askMoreRow = (
+    <AskRow
+      caption="From your coach"
+      label="Ask more"
+      question={SUGGESTED_QUESTIONS[topic](progress)}
+    />
+  );
+  if (!easierTarget) {
     return (
-      <CoachNote
-        title={`Your coach suggests ${formatTarget(target).toLowerCase()}`}
-        text={reason}
-      >
-        <Row justify="space-between" isWrapping>
-          <Text variant="caption" color="textSecondary">
-            You choose when you start.
-          </Text>
-          <AskButton label="Ask why" question={formatPaceQuestion(target)} />
-        </Row>
+      <CoachNote title={title} text={text}>
+        {askMoreRow}
       </CoachNote>
     );
   }
 
-  const { title, text, topic } = chooseDailyLine(progress, sessionDate);
+  const { target, reason } = easierTarget;
   return (
-    <CoachNote title={title} text={text}>
-      <Row justify="space-between" isWrapping>
-        <Text variant="caption" color="textSecondary">
-          From your coach
+    <CoachNote title={formatSuggestion(target)} text={reason}>
+      <AskRow
+        caption="You choose when you start."
+        label="Ask why"
+        question={formatPaceQuestion(target)}
+      />
+      <Column gap="xs" style={styles.dailyLine}>
+        <Text role="heading" variant="cardTitle">
+          {title}
         </Text>
-        <AskButton
-          label="Ask more"
-          question={SUGGESTED_QUESTIONS[topic](progress)}
-        />
-      </Row>
+        <Text color="textSecondary">{text}</Text>
+        {askMoreRow}
+      </Column>
     </CoachNote>
   );
 }
+
+const styles = StyleSheet.create({
+  dailyLine: {
+    marginTop: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+});

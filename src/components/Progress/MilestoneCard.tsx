@@ -2,11 +2,14 @@ import {
   computeForecast,
   formatDuration,
   formatForecast,
+  MAX_PREDEPARTURE_LEVEL,
   MILESTONES,
   type Dog,
   type Insights,
+  type Plan,
 } from '@doorstep/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import {
@@ -19,40 +22,76 @@ import {
   Text,
   Touchable,
   useSheet,
+  type IconComponent,
 } from '../ui';
 import { getMilestoneIcon } from './milestoneIcons';
 import { MilestoneSheet } from './MilestoneSheet';
 
 interface Props {
   dog: Dog;
+  plan: Plan;
   insights: Insights;
 }
 
+interface CardContent {
+  icon: IconComponent;
+  title: string;
+  description: string;
+  reachedLabel: string;
+  fraction: number;
+}
+
 function describeProgress(
-  { milestones, bestTime, growth }: Insights,
+  { milestones, bestTime, growth, currentSetback }: Insights,
   dogName: string,
 ): string {
   if (!milestones.next) {
     return 'A few sessions a week will keep it familiar.';
   }
   if (!bestTime) {
-    return `${dogName}’s first calm absence starts the count.`;
+    return `Each calm absence brings ${dogName} closer.`;
   }
   const best = `Best so far: ${formatDuration(bestTime.durationSec)}.`;
+  if (currentSetback) {
+    return `${best} Building back to that comes first.`;
+  }
   const forecast = computeForecast(growth, milestones.next.durationSec);
   return forecast ? `${best} About ${formatForecast(forecast)} to go.` : best;
 }
 
-export function MilestoneCard({ dog, insights }: Props): ReactElement {
+function buildAbsenceContent(insights: Insights, dogName: string): CardContent {
+  const { next, reached, progress } = insights.milestones;
+  return {
+    icon: next ? getMilestoneIcon(next) : Trophy,
+    title: next
+      ? `${formatDuration(next.durationSec)}: ${next.label}`
+      : `${dogName} has stayed calm for four hours`,
+    description: describeProgress(insights, dogName),
+    reachedLabel: `${reached.length} of ${MILESTONES.length} reached`,
+    fraction: progress,
+  };
+}
+
+function buildPredepartureContent({ predepartureLevel }: Plan): CardContent {
+  const completedLevelCount = predepartureLevel - 1;
+  return {
+    icon: DoorOpen,
+    title: 'Calm with the door closed',
+    description: `Timed absences begin after level ${MAX_PREDEPARTURE_LEVEL}.`,
+    reachedLabel: `${completedLevelCount} of ${MAX_PREDEPARTURE_LEVEL} levels done`,
+    fraction: completedLevelCount / MAX_PREDEPARTURE_LEVEL,
+  };
+}
+
+export function MilestoneCard({ dog, plan, insights }: Props): ReactElement {
   const sheet = useSheet();
-  const { milestones } = insights;
+  const { milestones, bestTime } = insights;
   const { next } = milestones;
   const heading = next ? 'Next milestone' : 'All milestones';
-  const title = next
-    ? `${formatDuration(next.durationSec)}: ${next.label}`
-    : `${dog.name} has stayed calm for four hours`;
-  const description = describeProgress(insights, dog.name);
-  const reachedLabel = `${milestones.reached.length} of ${MILESTONES.length} reached`;
+  const { icon, title, description, reachedLabel, fraction } =
+    plan.nextSessionType === 'predeparture' && !bestTime
+      ? buildPredepartureContent(plan)
+      : buildAbsenceContent(insights, dog.name);
 
   return (
     <>
@@ -73,11 +112,7 @@ export function MilestoneCard({ dog, insights }: Props): ReactElement {
           </Row>
           <Column gap="md">
             <Row gap="md">
-              {next ? (
-                <IconTile icon={getMilestoneIcon(next)} />
-              ) : (
-                <IconTile icon={Trophy} tone="calm" />
-              )}
+              <IconTile icon={icon} tone={next ? 'info' : 'calm'} />
               <Column isFlexible>
                 <Text variant="bodyBold">{title}</Text>
                 <Text variant="caption" color="textSecondary">
@@ -87,7 +122,7 @@ export function MilestoneCard({ dog, insights }: Props): ReactElement {
             </Row>
             <ProgressBar
               accessibilityLabel="Milestone progress"
-              fraction={milestones.progress}
+              fraction={fraction}
               color={next ? 'info' : 'calm'}
             />
           </Column>

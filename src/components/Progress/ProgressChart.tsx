@@ -101,7 +101,7 @@ export function ProgressChart({
         </Column>
       </Row>
       <ChartLegend
-        hasBaselineMarkers={markers.some(marker => !marker.isOnLine)}
+        hasBaselineMarkers={markers.some(marker => marker.isOnBaseline)}
       />
     </Column>
   );

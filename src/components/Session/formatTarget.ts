@@ -6,3 +6,7 @@ export function formatTarget(target: SessionTarget): string {
     ? formatDuration(target.plannedSec)
     : `Level ${target.predepartureLevel}`;
 }
+
+export function formatSuggestion(target: SessionTarget): string {
+  return `Your coach suggests ${formatTarget(target).toLowerCase()}`;
+}

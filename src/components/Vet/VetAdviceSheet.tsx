@@ -1,3 +1,4 @@
+import { getVetAdviceTitle } from '@doorstep/core';
 import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import Phone from 'lucide-react-native/icons/phone';
@@ -46,7 +47,7 @@ export function VetAdviceSheet({
       controller={controller}
       icon={Stethoscope}
       tone="distressed"
-      title={isEmergency ? 'Call a vet now' : 'Please talk to your vet'}
+      title={getVetAdviceTitle(isEmergency)}
       description={reason}
       onDismiss={onClose}
     >

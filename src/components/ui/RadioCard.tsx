@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ChoiceCard } from './ChoiceCard';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
+import { Pill } from './Pill';
 import { SelectionMark } from './SelectionMark';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ interface Props {
   description: string;
   icon?: IconComponent;
   /** Shown beside `title`. */
-  badge?: ReactNode;
+  badge?: ComponentProps<typeof Pill>;
   isSelected: boolean;
   onPress(): void;
 }
@@ -27,7 +28,9 @@ export function RadioCard({
   return (
     <ChoiceCard
       role="radio"
-      accessibilityLabel={`${title}, ${description}`}
+      accessibilityLabel={[title, badge?.label, description]
+        .filter(Boolean)
+        .join(', ')}
       isSelected={isSelected}
       onPress={onPress}
     >
@@ -36,7 +39,7 @@ export function RadioCard({
         <Column isFlexible gap="xs">
           <Row isWrapping>
             <Text variant="cardTitle">{title}</Text>
-            {badge}
+            {badge && <Pill {...badge} />}
           </Row>
           <Text variant="caption" color="textSecondary">
             {description}

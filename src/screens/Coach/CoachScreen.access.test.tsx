@@ -59,7 +59,7 @@ describe('without a subscription', () => {
 
   it('links to the Paywall', async () => {
     await renderRestrictedCoach('unsubscribed');
-    await pressControl('See plans');
+    await pressControl('See subscriptions');
     expect(screen.getByLabelText(/^Restore/)).toBeOnTheScreen();
   });
 

@@ -14,7 +14,7 @@ export function LockedNotice(): ReactElement {
         icon={Lock}
         message="Replies need a subscription. Vet advice is free."
         action={{
-          label: 'See plans',
+          label: 'See subscriptions',
           onPress: () => navigation.navigate('Paywall'),
         }}
       />

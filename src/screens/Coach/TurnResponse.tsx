@@ -1,6 +1,7 @@
 import {
   assessSafety,
   getVetAdvice,
+  getVetAdviceTitle,
   OWNER_CRISIS_TEXT,
   type Dog,
 } from '@doorstep/core';
@@ -28,9 +29,7 @@ export function TurnResponse({ dog, turn }: Props): ReactElement {
   const vetCard = vetAdvice && (
     <VetAdviceCard
       dog={dog}
-      title={
-        vetAdvice.isEmergency ? 'Call a vet now' : 'Please talk to your vet'
-      }
+      title={getVetAdviceTitle(vetAdvice.isEmergency)}
       {...vetAdvice}
     />
   );

@@ -51,6 +51,21 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('previews the coach’s suggestion under the plan', async () => {
+  await openLog({ plannedSec: 300 });
+  await pressControl('Calm');
+  expect(screen.getByText('Your coach suggests 5 min 6 s')).toBeOnTheScreen();
+});
+
+it('names the date of an earlier session', async () => {
+  await openLog({ date: '2026-03-31' });
+  expect(
+    screen.getByRole('heading', {
+      name: 'How did Maple do on Tuesday, March 31?',
+    }),
+  ).toBeOnTheScreen();
+});
+
 it('corrects a calm early return to the full target in one tap', async () => {
   const getSession = await openLog({ actualSec: 20 });
   await pressControl('Calm');

@@ -15,7 +15,9 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
+import { formatDate } from '../../format/dates';
 import { useAccount } from '../../hooks/useAccount';
+import { useCurrentDate } from '../../hooks/useClockValue';
 import { useDog, useSession } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
@@ -37,6 +39,7 @@ export function LogResultScreen({
   const { store } = useAccount();
   const session = useSession(route.params.sessionId);
   const dog = useDog(session.dogId);
+  const isToday = useCurrentDate() === session.date;
   const form = useLogForm(session);
   const [isEditing] = useState(session.outcome !== undefined);
   const [savedLog, setSavedLog] = useState<SessionLog>();
@@ -86,7 +89,9 @@ export function LogResultScreen({
       footer={footer}
     >
       <Text role="heading" variant="title">
-        How did {dog.name} do?
+        {isToday
+          ? `How did ${dog.name} do?`
+          : `How did ${dog.name} do on ${formatDate(session.date, 'full')}?`}
       </Text>
       <ClipSuggestion session={session} onAccept={acceptSuggestion} />
       <OutcomeField control={control} />
@@ -99,7 +104,7 @@ export function LogResultScreen({
         render={({ field, fieldState }) => (
           <TextField
             label="Note"
-            placeholder="Anything different today?"
+            placeholder={`Anything different ${isToday ? 'today' : 'that day'}?`}
             multiline
             value={field.value}
             onChangeText={field.onChange}

@@ -1,4 +1,5 @@
 import {
+  addDays,
   computePlan,
   describePlanChange,
   describePlanTarget,
@@ -10,9 +11,13 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { formatTarget } from '../../components/Session/formatTarget';
-import { Icon, Row, Text } from '../../components/ui';
+import {
+  formatSuggestion,
+  formatTarget,
+} from '../../components/Session/formatTarget';
+import { Column, Icon, Row, Text } from '../../components/ui';
 import { useCurrentDate } from '../../hooks/useClockValue';
+import { findEasierTarget } from '../../hooks/useEasierTarget';
 import { usePlan } from '../../hooks/usePlan';
 import { useSessions } from '../../hooks/useRecords';
 import type { LogControl } from './logForm';
@@ -44,10 +49,10 @@ export function PlanPreview({
     { ...session, status: 'completed' },
     { outcome, actualSec, firstSignSec: firstSignSec ?? undefined, signs: [] },
   );
-  const nextPlan = computePlan(
-    dog,
-    sessions.map(other => (other.id === session.id ? loggedSession : other)),
+  const nextSessions = sessions.map(other =>
+    other.id === session.id ? loggedSession : other,
   );
+  const nextPlan = computePlan(dog, nextSessions);
   const isRepeat =
     formatTarget(getPlanTarget(nextPlan)) === formatTarget(session);
   const isFirstLogToday =
@@ -55,13 +60,23 @@ export function PlanPreview({
   const effect = isFirstLogToday
     ? `Tomorrow: ${describePlanTarget(nextPlan)}${isRepeat ? ' again' : ''}`
     : describePlanChange(currentPlan, nextPlan);
+  const easierTarget = isFirstLogToday
+    ? findEasierTarget(dog, nextSessions, addDays(currentDate, 1))
+    : undefined;
 
   return (
-    <Row justify="center" aria-live="polite">
-      <Icon icon={CalendarDays} size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary">
-        {effect}
-      </Text>
-    </Row>
+    <Column aria-live="polite">
+      <Row justify="center">
+        <Icon icon={CalendarDays} size={16} color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          {effect}
+        </Text>
+      </Row>
+      {easierTarget && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {formatSuggestion(easierTarget.target)}
+        </Text>
+      )}
+    </Column>
   );
 }

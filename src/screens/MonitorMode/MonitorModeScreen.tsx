@@ -32,7 +32,7 @@ export function MonitorModeScreen({
         icon={Lock}
         title="Your own dog camera"
         description="Monitor mode comes with a subscription, and works on any spare phone."
-        actionLabel="See plans"
+        actionLabel="See subscriptions"
         onAction={() => navigation.navigate('Paywall')}
       />
     );

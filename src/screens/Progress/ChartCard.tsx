@@ -12,12 +12,14 @@ import type { PeriodSummary } from './progressData';
 interface Props {
   period: PeriodSummary;
   currentCalmSec: number | undefined;
+  currentLevel: number;
   currentDate: LocalDate;
 }
 
 export function ChartCard({
   period,
   currentCalmSec,
+  currentLevel,
   currentDate,
 }: Props): ReactElement {
   const { haptics } = useServices();
@@ -35,7 +37,11 @@ export function ChartCard({
     <Card>
       <View>
         <View aria-hidden={selectedPoint !== undefined}>
-          <ChartHeadline period={period} currentCalmSec={currentCalmSec} />
+          <ChartHeadline
+            period={period}
+            currentCalmSec={currentCalmSec}
+            currentLevel={currentLevel}
+          />
         </View>
         {selectedPoint && (
           <PointReadout

@@ -1,5 +1,6 @@
 import {
   formatDuration,
+  getLevelDirection,
   MAX_PREDEPARTURE_LEVEL,
   type TrendDirection,
 } from '@doorstep/core';
@@ -19,15 +20,23 @@ interface Props {
   period: PeriodSummary;
   /** Absent while every absence was cut short. */
   currentCalmSec: number | undefined;
+  /** The plan's level, which can differ from the last level practiced. */
+  currentLevel: number;
 }
 
 function TrendPill({
   direction,
   startValue,
+  isAfterDistress,
 }: {
   direction: TrendDirection;
   startValue: string;
-}): ReactElement {
+  isAfterDistress: boolean;
+}): ReactElement | null {
+  // An improving or flat trend would contradict the dip at the end of the line.
+  if (isAfterDistress && direction !== 'declining') {
+    return null;
+  }
   const label = `from ${startValue}`;
   switch (direction) {
     case 'improving':
@@ -42,12 +51,14 @@ function TrendPill({
 export function ChartHeadline({
   period: { points, trend, levelTrend },
   currentCalmSec,
+  currentLevel,
 }: Props): ReactElement | null {
   const metric = getChartMetric(points);
   const latestPoint = getLinePoints(points).pop();
   if (!latestPoint) {
     return null;
   }
+  const isAfterDistress = latestPoint.outcome === 'distressed';
   return (
     <Row align="flex-start" justify="space-between" isWrapping>
       <Column>
@@ -56,7 +67,7 @@ export function ChartHeadline({
         </Text>
         <Text variant="title">
           {metric === 'level'
-            ? `Level ${latestPoint.level} of ${MAX_PREDEPARTURE_LEVEL}`
+            ? `Level ${currentLevel} of ${MAX_PREDEPARTURE_LEVEL}`
             : formatDuration(currentCalmSec ?? latestPoint.valueSec)}
         </Text>
       </Column>
@@ -64,12 +75,14 @@ export function ChartHeadline({
         <TrendPill
           direction={trend.direction}
           startValue={formatDuration(trend.fromSec)}
+          isAfterDistress={isAfterDistress}
         />
       )}
       {metric === 'level' && levelTrend && levelTrend.sessionCount > 1 && (
         <TrendPill
-          direction={levelTrend.direction}
+          direction={getLevelDirection(levelTrend.fromLevel, currentLevel)}
           startValue={`level ${levelTrend.fromLevel}`}
+          isAfterDistress={isAfterDistress}
         />
       )}
     </Row>

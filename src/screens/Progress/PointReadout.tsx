@@ -17,7 +17,10 @@ interface Props {
 /** Covers its parent, so that selecting a point does not move the chart under the finger. */
 export function PointReadout({ point, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
-  const caption = `${formatDate(point.date, 'short')} · ${OUTCOME_LABELS[point.outcome]}`;
+  const result = point.isEarlyReturn
+    ? 'Calm, back early'
+    : OUTCOME_LABELS[point.outcome];
+  const caption = `${formatDate(point.date, 'short')} · ${result}`;
   const value = formatPointValue(point);
   return (
     <Row align="flex-start" style={[StyleSheet.absoluteFill, styles.readout]}>

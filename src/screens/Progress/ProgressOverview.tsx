@@ -5,7 +5,7 @@ import { ConnectionBanner } from '../../components/Account/ConnectionBanner';
 import { GoalCard } from '../../components/Audience/GoalCard';
 import { MilestoneCard } from '../../components/Progress/MilestoneCard';
 import { Column, SegmentedControl, Text } from '../../components/ui';
-import { useInsights } from '../../hooks/usePlan';
+import { useInsights, usePlan } from '../../hooks/usePlan';
 import { spacing } from '../../theme';
 import { ChartCard } from './ChartCard';
 import { EmptyPeriodCard } from './EmptyPeriodCard';
@@ -36,6 +36,7 @@ export function ProgressOverview({
   points,
   currentDate,
 }: Props): ReactElement {
+  const plan = usePlan(dog);
   const insights = useInsights(dog);
   const [selectedDayCount, setSelectedDayCount] = useState<PeriodDayCount>();
   const dayCount = selectedDayCount ?? getInitialDayCount(points, currentDate);
@@ -58,9 +59,14 @@ export function ProgressOverview({
           <ChartCard
             period={period}
             currentCalmSec={insights.currentCalmSec}
+            currentLevel={plan.predepartureLevel}
             currentDate={currentDate}
           />
-          <SummaryTiles totals={period.totals} insights={insights} />
+          <SummaryTiles
+            totals={period.totals}
+            insights={insights}
+            plan={plan}
+          />
         </>
       ) : (
         <EmptyPeriodCard
@@ -69,7 +75,7 @@ export function ProgressOverview({
           latestDate={insights.latestSession?.date}
         />
       )}
-      <MilestoneCard dog={dog} insights={insights} />
+      <MilestoneCard dog={dog} plan={plan} insights={insights} />
       <GoalCard dog={dog} insights={insights} />
       <Text role="heading" variant="cardTitle" style={styles.historyHeading}>
         History

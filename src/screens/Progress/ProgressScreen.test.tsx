@@ -54,6 +54,28 @@ it('shows the level for a dog with door practice only', async () => {
   expect(screen.getByText('Level 2 of 6')).toBeOnTheScreen();
 });
 
+describe('after distress at level 5', () => {
+  const sessions = buildHistory(
+    [{ predepartureLevel: 1 }, { predepartureLevel: 5, outcome: 'distressed' }],
+    '2026-03-30',
+  );
+
+  it('shows the plan’s level', async () => {
+    await renderProgress(sessions);
+    expect(screen.getByText('Level 4 of 6')).toBeOnTheScreen();
+  });
+
+  it('counts the plan’s level among the remaining levels', async () => {
+    await renderProgress(sessions);
+    expect(screen.getByLabelText('3 levels to go')).toBeOnTheScreen();
+  });
+
+  it('hides the improving trend', async () => {
+    await renderProgress(sessions);
+    expect(screen.queryByText('from level 1')).toBeNull();
+  });
+});
+
 it('recomputes the figures for the selected period', async () => {
   await renderProgress([
     buildSession({ date: '2026-03-10' }),

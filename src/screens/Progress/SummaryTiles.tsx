@@ -3,6 +3,7 @@ import {
   formatForecast,
   MAX_PREDEPARTURE_LEVEL,
   type Insights,
+  type Plan,
   type Totals,
 } from '@doorstep/core';
 import type { ReactElement } from 'react';
@@ -16,11 +17,10 @@ interface Figure {
 }
 
 /** Returns the most forward-looking figure that the history supports. */
-function selectProgressFigure({
-  goal,
-  bestTime,
-  levelTrend,
-}: Insights): Figure | undefined {
+function selectProgressFigure(
+  { goal, bestTime }: Insights,
+  plan: Plan,
+): Figure | undefined {
   if (goal?.forecast) {
     return {
       value: formatForecast(goal.forecast),
@@ -30,8 +30,8 @@ function selectProgressFigure({
   if (bestTime) {
     return { value: formatDuration(bestTime.durationSec), label: 'best ever' };
   }
-  if (levelTrend && levelTrend.toLevel < MAX_PREDEPARTURE_LEVEL) {
-    const levelCount = MAX_PREDEPARTURE_LEVEL - levelTrend.toLevel;
+  if (plan.nextSessionType === 'predeparture') {
+    const levelCount = MAX_PREDEPARTURE_LEVEL - plan.predepartureLevel + 1;
     return {
       value: String(levelCount),
       label: levelCount === 1 ? 'level to go' : 'levels to go',
@@ -54,12 +54,14 @@ function SummaryTile({ value, label }: Figure): ReactElement {
 export function SummaryTiles({
   totals,
   insights,
+  plan,
 }: {
   /** For the selected period. */
   totals: Totals;
   insights: Insights;
+  plan: Plan;
 }): ReactElement {
-  const outlookFigure = selectProgressFigure(insights);
+  const outlookFigure = selectProgressFigure(insights, plan);
   return (
     <Row align="stretch" isWrapping>
       <SummaryTile

@@ -4,6 +4,7 @@ import {
   getCurrentStep,
   getStepElapsedSec,
   getUpcomingExercise,
+  MIN_PREDEPARTURE_LEVEL,
   type CueStep,
   type Session,
   type SessionRun,
@@ -147,7 +148,9 @@ export function DoorPracticeRunner({
           {...progress}
         />
       )}
-      <CueList session={session} cueStep={cueStep} isResting={isResting} />
+      {session.predepartureLevel !== MIN_PREDEPARTURE_LEVEL && (
+        <CueList session={session} cueStep={cueStep} isResting={isResting} />
+      )}
     </Screen>
   );
 }

@@ -15,7 +15,6 @@ import { formatTarget } from '../../components/Session/formatTarget';
 import {
   Button,
   Column,
-  Pill,
   RadioCard,
   Screen,
   ScreenHeader,
@@ -87,14 +86,14 @@ export function SessionReadyScreen({
         <Column gap="sm" role="radiogroup" aria-label="Today’s target">
           <RadioCard
             title={formatTarget(easier.target)}
-            badge={<Pill icon={Sparkles} label="Coach’s pick" />}
+            badge={{ icon: Sparkles, label: 'Coach’s pick' }}
             description={easier.reason}
             isSelected={isEasierSelected}
             onPress={() => setIsEasierSelected(true)}
           />
           <RadioCard
             title={formatTarget(planTarget)}
-            badge={<Pill tone="neutral" label="The plan" />}
+            badge={{ tone: 'neutral', label: 'The plan' }}
             description={describePlanReason(plan.reasonCode, dog.name)}
             isSelected={!isEasierSelected}
             onPress={() => setIsEasierSelected(false)}

@@ -129,3 +129,17 @@ describe('when the coach suggests an easier target', () => {
     expect(store.sessions.getAllRecords().at(-1).plannedSec).toBe(100);
   });
 });
+
+it('includes each target’s source in its accessibility label', async () => {
+  await renderApp({
+    dogs: [buildDog({ ageBand: 'puppy', baselineCalmSec: 10_800 })],
+  });
+  await pressControl('Start session');
+  expect(screen.getByLabelText(/^2 h, Coach’s pick, /)).toBeChecked();
+  expect(screen.getByLabelText(/^3 h, The plan, /)).not.toBeChecked();
+});
+
+it('shows the only cue of level 1 once', async () => {
+  await renderRunner(buildDog({ onsetTiming: 'departureCues' }));
+  expect(screen.getAllByText('Pick up your keys')).toHaveLength(1);
+});

@@ -2,6 +2,7 @@ import {
   formatDuration,
   type BestTime,
   type Dog,
+  type Plan,
   type Session,
 } from '@doorstep/core';
 import { useNavigation } from '@react-navigation/native';
@@ -13,25 +14,40 @@ import { StatusCard } from './StatusCard';
 interface Props {
   dog: Dog;
   session: Session;
+  /** The plan that follows `session`. */
+  plan: Plan;
   bestTime: BestTime | undefined;
 }
 
-function describeResult({ dog, session, bestTime }: Props): {
+function getCalmTitle({ dog, session, plan, bestTime }: Props): string {
+  if (bestTime?.session.id === session.id) {
+    return bestTime.isNewBest
+      ? `A new best for ${dog.name}`
+      : `${dog.name}’s first calm absence`;
+  }
+  switch (plan.reasonCode) {
+    case 'levelsCompleted':
+      return `${dog.name} finished door practice`;
+    case 'levelIncrease':
+      return `${dog.name} moves up a level`;
+    default:
+      return `Well done, ${dog.name}`;
+  }
+}
+
+function describeResult(props: Props): {
   title: string;
   description: string;
 } {
+  const { dog, session } = props;
   switch (session.outcome) {
     case 'calm': {
-      const isNewBest =
-        bestTime?.isNewBest && bestTime.session.id === session.id;
       const achievement =
         session.type === 'absence'
           ? `for ${formatDuration(session.actualSec)}`
           : `at level ${session.predepartureLevel}`;
       return {
-        title: isNewBest
-          ? `A new best for ${dog.name}`
-          : `Well done, ${dog.name}`,
+        title: getCalmTitle(props),
         description: `Calm ${achievement}. That’s all for today.`,
       };
     }

@@ -83,3 +83,27 @@ it.each([
   await pressControl('I understand');
   expect(screen.queryByLabelText('See vet advice')).toBeNull();
 });
+
+it.each([
+  [
+    'Maple moves up a level',
+    [{ predepartureLevel: 2 }, { predepartureLevel: 2 }],
+  ],
+  [
+    'Maple finished door practice',
+    [{ predepartureLevel: 5 }, { predepartureLevel: 6 }],
+  ],
+  ['Maple’s first calm absence', [{ predepartureLevel: 6 }, 'calm']],
+  ['A new best for Maple', ['calm', { plannedSec: 69 }]],
+  ['Well done, Maple', ['calm', 'calm']],
+])('shows the title "%s" after %j', async (expectedTitle, entries) => {
+  await renderApp({ sessions: buildHistory(entries, addDays(TEST_DATE, -1)) });
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('counts completed levels as progress before the first absence', async () => {
+  await renderApp({
+    sessions: buildHistory([{ predepartureLevel: 4 }], TEST_DATE),
+  });
+  expect(screen.getByText('3 of 6 levels done')).toBeOnTheScreen();
+});

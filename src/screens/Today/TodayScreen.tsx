@@ -59,6 +59,7 @@ export function TodayScreen(): ReactElement {
           <DoneCard
             dog={dog}
             session={completedSession}
+            plan={plan}
             bestTime={insights.bestTime}
           />
           <TomorrowCard
@@ -93,7 +94,7 @@ export function TodayScreen(): ReactElement {
       <WeekStrip dog={dog} currentDate={currentDate} />
       <ReminderHint dog={dog} />
       <GuideCard dog={dog} />
-      <MilestoneCard dog={dog} insights={insights} />
+      <MilestoneCard dog={dog} plan={plan} insights={insights} />
     </Screen>
   );
 }

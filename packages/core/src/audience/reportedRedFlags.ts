@@ -7,6 +7,9 @@ import { toLocalDate } from '../time/localDate';
 
 /** Bounds the cost of text matching on a long history. */
 const MAX_SCANNED_TEXT_COUNT = 30;
+/** Matches a clause such as "Is he getting worse", but not "Has been getting worse". */
+const YES_NO_QUESTION_PATTERN =
+  /(^|[.!?,\n]) ?(am|is|are|has|have|do|does|did|could) (?!been|got|getting)[^.!?,\n]*/gi;
 
 interface DatedText {
   date: LocalDate;
@@ -19,12 +22,15 @@ export interface ReportedRedFlag extends DatedText {
 }
 
 /** `texts` are ordered oldest first. */
-function findReportedRedFlags(texts: readonly DatedText[]): ReportedRedFlag[] {
+function findReportedRedFlags(
+  texts: readonly DatedText[],
+  detectInText: (text: string) => RedFlag[],
+): ReportedRedFlag[] {
   const reports = texts
     .slice(-MAX_SCANNED_TEXT_COUNT)
     .reverse()
     .flatMap(entry =>
-      detectRedFlags(entry.text).map(redFlag => ({ ...entry, redFlag })),
+      detectInText(entry.text).map(redFlag => ({ ...entry, redFlag })),
     );
   return RED_FLAGS.flatMap(
     redFlag => reports.find(report => report.redFlag === redFlag) ?? [],
@@ -39,6 +45,16 @@ export function findNoteRedFlags(
       .filter(session => session.note)
       .sort(compareSessions)
       .map(({ date, note = '' }) => ({ date, text: note })),
+    detectRedFlags,
+  );
+}
+
+/** Omits `worsening` when `text` only asks about it, which the log answers. */
+function detectStatedRedFlags(text: string): RedFlag[] {
+  const statements = text.replace(YES_NO_QUESTION_PATTERN, '$1');
+  return detectRedFlags(text).filter(
+    redFlag =>
+      redFlag !== 'worsening' || detectRedFlags(statements).includes(redFlag),
   );
 }
 
@@ -49,5 +65,6 @@ export function findQuestionRedFlags(
     [...questions]
       .sort((first, second) => first.createdAt - second.createdAt)
       .map(({ createdAt, text }) => ({ date: toLocalDate(createdAt), text })),
+    detectStatedRedFlags,
   );
 }

@@ -4,6 +4,7 @@ import {
   historyArbitrary,
   PROPERTY_OPTIONS,
 } from '../testing/arbitraries';
+import { buildDog, buildHistory } from '../testing/builders';
 import { addDays } from '../time/localDate';
 import { chooseDailyLine } from './dailyLine';
 import {
@@ -17,10 +18,11 @@ const progressArbitrary = fc
   .map(([dog, sessions]) => buildProgress(dog, sessions));
 
 function getWeekTexts(progress) {
+  const firstDate = progress.insights.latestSession?.date ?? CURRENT_DATE;
   return Array.from(
     { length: 7 },
     (_, dayIndex) =>
-      chooseDailyLine(progress, addDays(CURRENT_DATE, dayIndex)).text,
+      chooseDailyLine(progress, addDays(firstDate, dayIndex)).text,
   );
 }
 
@@ -39,6 +41,27 @@ it('states how long the last recovery took', () => {
 it('suggests a rest day after six sessions in a week', () => {
   const texts = getWeekTexts(simulateProgress(Array(6).fill('calm')));
   expect(texts.join()).toContain('6 of the last 7 days');
+});
+
+it.each([
+  [4, true],
+  [5, false],
+])(
+  'after %i sessions without a recurring sign, mentions it: %s',
+  (calmCount, isMentioned) => {
+    const sessions = buildHistory([
+      ...Array(3).fill({ signs: ['whine'] }),
+      ...Array(calmCount).fill('calm'),
+    ]);
+    const texts = getWeekTexts(buildProgress(buildDog(), sessions));
+    expect(texts.join().includes('Whining')).toBe(isMentioned);
+  },
+);
+
+it('acknowledges a break of seven days', () => {
+  expect(
+    chooseDailyLine(simulateProgress(['calm']), addDays(CURRENT_DATE, 7)).title,
+  ).toBe('Welcome back');
 });
 
 it('does not state growth while vet advice is shown', () => {

@@ -1,13 +1,15 @@
 import {
   describeGoalAssessment,
   describePattern,
+  isGoalOverdue,
   TREND_DAY_COUNT,
 } from '../insights';
 import { SIGN_LABELS } from '../model/labels';
 import type { LocalDate } from '../model/records';
 import { formatCount } from '../model/text';
+import { LONG_BREAK_DAY_COUNT } from '../pace';
 import { formatDuration } from '../time/duration';
-import { getDayNumber } from '../time/localDate';
+import { countDaysBetween, getDayNumber } from '../time/localDate';
 import type { DogProgress, SuggestedTopic } from './suggestedQuestions';
 
 const MIN_ROTATION_SIZE = 3;
@@ -79,7 +81,7 @@ const buildPlateauLine: LineBuilder = ({ dog, insights: { plateau } }) => {
 };
 
 const buildSignLine: LineBuilder = ({ dog, insights }) => {
-  const [recurringSign] = insights.recurringSigns;
+  const recurringSign = insights.recurringSigns.find(sign => sign.isRecent);
   return (
     recurringSign && {
       title: 'What to watch for',
@@ -101,7 +103,9 @@ const buildRestLine: LineBuilder = ({ dog, insights: { weeklySummary } }) =>
 const buildGoalLine: LineBuilder = ({ dog, insights: { goal } }) =>
   goal && {
     title: 'Your goal',
-    text: describeGoalAssessment(goal, dog.name),
+    text:
+      describeGoalAssessment(goal, dog.name) +
+      (isGoalOverdue(goal) ? ' You’ll find your goal in Progress.' : ''),
     topic: goal.forecast ? 'forecast' : 'progress-summary',
   };
 
@@ -149,7 +153,15 @@ export function chooseDailyLine(
   progress: DogProgress,
   date: LocalDate,
 ): DailyLine {
-  const { plan, insights } = progress;
+  const { dog, plan, insights } = progress;
+  const lastDate = insights.latestSession?.date ?? date;
+  if (countDaysBetween(lastDate, date) >= LONG_BREAK_DAY_COUNT) {
+    return {
+      title: 'Welcome back',
+      text: `Breaks happen. ${dog.name} may be a little out of practice, so watch closely today and stop at the first sign of worry.`,
+      topic: 'missed-days',
+    };
+  }
   // Reassurance about progress would contradict the vet advice on the same screen.
   const builders =
     plan.isPaused || insights.sustainedDecline

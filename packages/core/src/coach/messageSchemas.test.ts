@@ -26,6 +26,7 @@ const REPLY = {
           outcome: 'calm',
           valueSec: 60,
           level: 6,
+          isEarlyReturn: false,
         },
       ],
     },

@@ -31,6 +31,7 @@ const chartPointSchema: ObjectSchema<ChartPoint> = object({
   outcome: string().oneOf(OUTCOMES).required(),
   valueSec: durationSchema.required(),
   level: number().required(),
+  isEarlyReturn: boolean().default(false),
 });
 
 const ATTACHMENT_SCHEMAS = {

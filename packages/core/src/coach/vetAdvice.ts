@@ -15,3 +15,7 @@ export function getVetAdvice(
     : redFlags.map(redFlag => describeRedFlag(redFlag, dogName)).join(' ');
   return reason ? { reason, isEmergency } : undefined;
 }
+
+export function getVetAdviceTitle(isEmergency: boolean): string {
+  return isEmergency ? 'Call a vet now' : 'Please talk to your vet';
+}

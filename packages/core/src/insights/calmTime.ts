@@ -1,5 +1,6 @@
 import type { LoggedSession } from '../model/records';
 import { getObservedCalmSec } from '../plan/countedSessions';
+import type { Plan } from '../plan/types';
 import { getLowerMedian } from './statistics';
 
 const MEDIAN_WINDOW_SIZE = 3;
@@ -33,17 +34,48 @@ export function isMeasuredAbsence(session: LoggedSession): boolean {
   );
 }
 
+/** Caps a distressed absence at `nextPlan`'s target, since `firstSignSec` may be missing. */
+export function getCappedCalmSec(
+  session: LoggedSession,
+  nextPlan: Plan,
+): number {
+  return session.outcome === 'distressed'
+    ? Math.min(getCalmSec(session), nextPlan.currentAbsenceSec)
+    : getCalmSec(session);
+}
+
 /**
  * Returns the calm time at the end of `absences`: the last one's when it was
- * calm, and otherwise a median, so that one bad session does not decide it.
+ * calm, the shorter of the last two when both were distressed, and otherwise a
+ * median, so that one bad session does not decide it.
  */
 export function getFinalCalmSec(
   absences: readonly LoggedSession[],
 ): number | undefined {
   const lastAbsence = absences[absences.length - 1];
-  return lastAbsence?.outcome === 'calm'
-    ? lastAbsence.actualSec
-    : getLowerMedian(absences.slice(-MEDIAN_WINDOW_SIZE).map(getCalmSec));
+  const previousAbsence = absences[absences.length - 2];
+  if (lastAbsence?.outcome === 'calm') {
+    return lastAbsence.actualSec;
+  }
+  if (
+    lastAbsence?.outcome === 'distressed' &&
+    previousAbsence?.outcome === 'distressed'
+  ) {
+    return Math.min(getCalmSec(lastAbsence), getCalmSec(previousAbsence));
+  }
+  return getLowerMedian(absences.slice(-MEDIAN_WINDOW_SIZE).map(getCalmSec));
+}
+
+/** Unlike a trend, this falls after one distressed absence, because owners time real absences by it. */
+export function getCurrentCalmSec(
+  countedSessions: readonly LoggedSession[],
+  plan: Plan,
+): number | undefined {
+  const absences = countedSessions.filter(isMeasuredAbsence);
+  const lastAbsence = absences[absences.length - 1];
+  return lastAbsence?.outcome === 'distressed'
+    ? getCappedCalmSec(lastAbsence, plan)
+    : getFinalCalmSec(absences);
 }
 
 export function findBestTime(

@@ -37,7 +37,14 @@ it('plots pre-departure on the baseline with the level practiced', () => {
       outcome: 'distressed',
       valueSec: 0,
       level: 3,
+      isEarlyReturn: false,
     },
+  ]);
+});
+
+it('marks a calm absence that ended early', () => {
+  expect(buildPointsFor([{ actualSec: 20 }])).toMatchObject([
+    { valueSec: 20, isEarlyReturn: true },
   ]);
 });
 

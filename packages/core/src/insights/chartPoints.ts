@@ -1,8 +1,7 @@
 import type { Outcome, SessionType } from '../model/enums';
 import type { Dog, LocalDate, Session } from '../model/records';
 import { replayHistory } from '../plan/computePlan';
-import type { PlanTransition } from '../plan/types';
-import { getCalmSec } from './calmTime';
+import { getCappedCalmSec, isMeasuredAbsence } from './calmTime';
 
 /** No field is optional, so a point survives JSON and Firestore unchanged. */
 export interface ChartPoint {
@@ -14,16 +13,8 @@ export interface ChartPoint {
   valueSec: number;
   /** The pre-departure level practiced; 6 for an absence. */
   level: number;
-}
-
-function getPlottedSec({ session, nextPlan }: PlanTransition): number {
-  if (session.type === 'predeparture') {
-    return 0;
-  }
-  // The cap makes a distressed session a dip even when no first sign was logged.
-  return session.outcome === 'distressed'
-    ? Math.min(getCalmSec(session), nextPlan.currentAbsenceSec)
-    : getCalmSec(session);
+  /** True for a calm absence that ended too early to measure the dog's limit. */
+  isEarlyReturn: boolean;
 }
 
 /** Returns one point per counted session, oldest first. */
@@ -31,15 +22,16 @@ export function buildChartPoints(
   dog: Dog,
   sessions: readonly Session[],
 ): ChartPoint[] {
-  return replayHistory(dog, sessions).map(transition => {
-    const { session, nextPlan } = transition;
+  return replayHistory(dog, sessions).map(({ session, nextPlan }) => {
+    const isAbsence = session.type === 'absence';
     return {
       sessionId: session.id,
       date: session.date,
       type: session.type,
       outcome: session.outcome,
-      valueSec: getPlottedSec(transition),
+      valueSec: isAbsence ? getCappedCalmSec(session, nextPlan) : 0,
       level: session.predepartureLevel ?? nextPlan.predepartureLevel,
+      isEarlyReturn: isAbsence && !isMeasuredAbsence(session),
     };
   });
 }

@@ -58,8 +58,24 @@ it('lists only signs logged three times or more', () => {
     signs => ({ signs }),
   );
   expect(computeInsightsAfter(entries).recurringSigns).toEqual([
-    { sign: 'pace', occurrenceCount: 3, sessionCount: 4 },
+    { sign: 'pace', occurrenceCount: 3, sessionCount: 4, isRecent: true },
   ]);
+});
+
+describe('current calm time', () => {
+  it('falls to the first sign of a distressed absence', () => {
+    const entries = [
+      407,
+      468,
+      { plannedSec: 538, outcome: 'distressed', firstSignSec: 240 },
+    ];
+    expect(computeInsightsAfter(entries).currentCalmSec).toBe(240);
+  });
+
+  it('falls to the next target after distress without a first sign', () => {
+    const entries = [100, { plannedSec: 115, outcome: 'distressed' }];
+    expect(computeInsightsAfter(entries).currentCalmSec).toBe(80);
+  });
 });
 
 describe('best time', () => {
@@ -98,6 +114,7 @@ describe('milestones', () => {
 describe('trend', () => {
   it.each([
     ['improving', [60, 69, 79]],
+    ['improving', [300, 306, 312, 318]],
     ['flat', [60, 62, 60]],
     ['declining', [100, 80, 60]],
   ])('is %s after %j', (direction, entries) => {
@@ -107,6 +124,25 @@ describe('trend', () => {
   it('is not reversed by one distressed session', () => {
     const entries = [60, 80, 100, { outcome: 'distressed', firstSignSec: 5 }];
     expect(computeInsightsAfter(entries).trend.direction).toBe('improving');
+  });
+
+  it('is declining after two distressed absences that end far lower', () => {
+    const distressedEntries = [240, 9].map(firstSignSec => ({
+      plannedSec: 374,
+      outcome: 'distressed',
+      firstSignSec,
+    }));
+    expect(
+      computeInsightsAfter([300, 468, ...distressedEntries]).trend,
+    ).toMatchObject({ direction: 'declining', toSec: 9 });
+  });
+
+  it('is flat when only the overtime increases', () => {
+    const entries = [601, 604, 609].map(actualSec => ({
+      plannedSec: 600,
+      actualSec,
+    }));
+    expect(computeInsightsAfter(entries).trend.direction).toBe('flat');
   });
 
   it('ignores a calm early return', () => {
@@ -183,6 +219,11 @@ describe('plateau', () => {
       level: 2,
       sessionCount: 6,
     });
+  });
+
+  it('is absent after small calm steps and one step back', () => {
+    const entries = [10, 11, 12, 13, { plannedSec: 14, outcome: 'mild' }, 10];
+    expect(computeInsightsAfter(entries).plateau).toBeUndefined();
   });
 
   it('is absent while the goal is maintained', () => {
@@ -267,6 +308,7 @@ describe('after early progress', () => {
 
   it.each([
     ['repeated mild results', mildResults],
+    ['a distressed absence', [160, distressedResults[0]]],
     ['a sustained decline', distressedResults],
   ])('has no growth to forecast from after %s', (_cause, results) => {
     expect(

@@ -1,11 +1,7 @@
 import type { Dog, LocalDate, LoggedSession, Session } from '../model/records';
+import { computePlan } from '../plan/computePlan';
 import { getCountedSessions } from '../plan/countedSessions';
-import {
-  findBestTime,
-  getFinalCalmSec,
-  isMeasuredAbsence,
-  type BestTime,
-} from './calmTime';
+import { findBestTime, getCurrentCalmSec, type BestTime } from './calmTime';
 import { detectSustainedDecline, type SustainedDecline } from './decline';
 import { computeGrowth, type Growth } from './forecast';
 import { assessGoal, type GoalAssessment } from './goal';
@@ -65,8 +61,9 @@ export function computeInsights(
     currentDate,
     TREND_DAY_COUNT,
   );
-  const currentCalmSec = getFinalCalmSec(
-    countedSessions.filter(isMeasuredAbsence),
+  const currentCalmSec = getCurrentCalmSec(
+    countedSessions,
+    computePlan(dog, countedSessions),
   );
   const bestTime = findBestTime(countedSessions);
   const growth = computeGrowth(countedSessions, currentDate);

@@ -27,7 +27,7 @@ it.each([
   ['the history is short', { sessionCount: 7 }],
   ['the trend is flat', { dailyFactor: 1 }],
   ['the trend is declining', { dailyFactor: 0.95 }],
-  ['training stopped three weeks ago', { restDayCount: 21 }],
+  ['training stopped a week ago', { restDayCount: 7 }],
   ['targetSec is already reached', { targetSec: 200 }],
   ['targetSec is over 4 h', { targetSec: 14401 }],
   ['targetSec is over a year away', { dailyFactor: 1.01, targetSec: 14400 }],
@@ -39,6 +39,7 @@ it.each([
   [1, 1, '1–2 days'],
   [26, 55, '4–8 weeks'],
   [85, 190, '3–6 months'],
+  [210, 630, '7+ months'],
 ])(
   'formats %i to %i days as "%s"',
   (minDayCount, maxDayCount, expectedText) => {

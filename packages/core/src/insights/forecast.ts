@@ -1,5 +1,6 @@
 import { MAX_TARGET_SEC, MIN_TARGET_SEC } from '../model/limits';
 import type { LocalDate, LoggedSession } from '../model/records';
+import { LONG_BREAK_DAY_COUNT } from '../pace/decreaseRules';
 import { countDaysBetween, getDayNumber } from '../time/localDate';
 import { getCalmSec, isMeasuredAbsence } from './calmTime';
 import { detectSustainedDecline } from './decline';
@@ -34,7 +35,7 @@ export interface Forecast {
   maxDayCount: number;
 }
 
-/** Fits the dog's rate of progress; absent when recent history is too short. */
+/** Fits the dog's rate of progress; absent when recent history is too short or out of date. */
 export function computeGrowth(
   countedSessions: readonly LoggedSession[],
   currentDate: LocalDate,
@@ -44,15 +45,17 @@ export function computeGrowth(
     currentDate,
     GROWTH_DAY_COUNT,
   ).filter(isMeasuredAbsence);
+  const lastAbsence = absences[absences.length - 1];
   const firstDate = absences[0]?.date ?? currentDate;
-  const lastDate = absences[absences.length - 1]?.date ?? currentDate;
+  const lastDate = lastAbsence?.date ?? currentDate;
   const trend = computeTrend(
     filterRecentDays(absences, currentDate, CURRENT_TREND_DAY_COUNT),
   );
   if (
     !trend ||
     absences.length < MIN_ABSENCE_COUNT ||
-    countDaysBetween(firstDate, lastDate) < MIN_SPAN_DAY_COUNT
+    countDaysBetween(firstDate, lastDate) < MIN_SPAN_DAY_COUNT ||
+    countDaysBetween(lastDate, currentDate) >= LONG_BREAK_DAY_COUNT
   ) {
     return undefined;
   }
@@ -64,6 +67,7 @@ export function computeGrowth(
   );
   const isImproving =
     trend.direction === 'improving' &&
+    lastAbsence?.outcome !== 'distressed' &&
     !endsWithRepeatedMild(absences) &&
     !detectSustainedDecline(countedSessions, currentDate);
   return {
@@ -110,8 +114,11 @@ function formatRange(
   return `${min}–${max} ${unit}`;
 }
 
-/** Returns "3–7 days", "4–8 weeks" or "3–6 months". */
+/** Returns "3–7 days", "4–8 weeks", "3–6 months" or, when the range ends after a year, "7+ months". */
 export function formatForecast(forecast: Forecast): string {
+  if (forecast.maxDayCount > MAX_FORECAST_DAY_COUNT) {
+    return `${Math.round(forecast.minDayCount / DAYS_PER_MONTH)}+ months`;
+  }
   if (forecast.maxDayCount <= MAX_DISPLAYED_DAY_COUNT) {
     return formatRange(forecast, 1, 'days');
   }

@@ -43,3 +43,10 @@ describe.each([
     expect(describeGoalAssessment(assessment, 'Maple')).toContain('Maple');
   });
 });
+
+it('asks for a new date on the goal date itself', () => {
+  const dog = buildDog({ goalSec: 1800, goalDate: FIRST_DATE });
+  expect(
+    describeGoalAssessment(assessGoal(dog, IMPROVING, FIRST_DATE), 'Maple'),
+  ).toContain('Pick a new date');
+});

@@ -93,10 +93,19 @@ export function assessGoal(
   return { ...goal, status: getGoalStatus(dog, evidence, goal) };
 }
 
+/** True from the goal's date on, while the goal is not reached. */
+export function isGoalOverdue({
+  status,
+  remainingDayCount = Infinity,
+}: GoalAssessment): boolean {
+  return status === 'outOfReach' && remainingDayCount <= 0;
+}
+
 export function describeGoalAssessment(
-  { status, goalSec, forecast, remainingDayCount = Infinity }: GoalAssessment,
+  assessment: GoalAssessment,
   dogName: string,
 ): string {
+  const { status, goalSec, forecast } = assessment;
   const goal = formatDuration(goalSec);
   const estimate =
     forecast &&
@@ -111,8 +120,8 @@ export function describeGoalAssessment(
         ? `${estimate}. Your date could be close, so have backup care ready.`
         : `${dogName}’s calm time isn’t growing steadily right now, so it’s hard to say when ${goal} will come.`;
     case 'outOfReach':
-      return remainingDayCount < 0
-        ? `Your goal date has passed and ${dogName} is still working toward ${goal}. Pick a new date when you’re ready.`
+      return isGoalOverdue(assessment)
+        ? `Your goal date has come, and ${dogName} is still working toward ${goal}. Pick a new date when you’re ready.`
         : `${dogName} is unlikely to be ready for ${goal} by your date. A sitter, daycare or a friend can cover the gap while you keep training.`;
     case 'overFourHours':
       return `Four hours is the longest any dog should be left. For ${goal}, plan a walker, sitter or daycare for ${dogName}.`;

@@ -2,7 +2,7 @@ import { MAX_TARGET_SEC } from '../model/limits';
 import type { Dog, LocalDate, LoggedSession } from '../model/records';
 import { MAX_PUPPY_TARGET_SEC } from '../pace/limits';
 import { filterRecentDays } from './recentDays';
-import { computeTrend } from './trend';
+import { computeTrend, hasIncreasingTargets } from './trend';
 
 const PLATEAU_DAY_COUNT = 14;
 const MIN_PLATEAU_SESSION_COUNT = 6;
@@ -60,7 +60,9 @@ export function detectPlateau(
   // A dip followed by a steady recovery also ends where it started.
   const finalTrend = computeTrend(sessions.slice(-MIN_PLATEAU_SESSION_COUNT));
   const isFlat =
-    trend?.direction === 'flat' && finalTrend?.direction === 'flat';
+    trend?.direction === 'flat' &&
+    finalTrend?.direction === 'flat' &&
+    !hasIncreasingTargets(sessions);
   const plateauTrend = isFlat ? trend : finalTrend;
   if (
     !plateauTrend ||

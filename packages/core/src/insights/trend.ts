@@ -1,7 +1,7 @@
 import type { LoggedSession } from '../model/records';
 import { getFinalCalmSec, isMeasuredAbsence } from './calmTime';
 
-const MIN_TREND_SESSION_COUNT = 3;
+export const MIN_TREND_SESSION_COUNT = 3;
 const MIN_IMPROVING_RATIO = 1.1;
 /** Below 0.8, so that the plan's single step back is not a declining trend. */
 const MAX_DECLINING_RATIO = 0.75;
@@ -22,14 +22,43 @@ export interface LevelTrend {
   sessionCount: number;
 }
 
-function getCalmTimeDirection(fromSec: number, toSec: number): TrendDirection {
-  if (toSec > fromSec * MIN_IMPROVING_RATIO) {
+/**
+ * True when most absences after the first were calm at a longer target than any
+ * calm one before. It detects steps too small to add up to `MIN_IMPROVING_RATIO`.
+ */
+export function hasIncreasingTargets(
+  sessions: readonly LoggedSession[],
+): boolean {
+  const [firstAbsence, ...laterAbsences] = sessions.filter(isMeasuredAbsence);
+  let longestTargetSec = firstAbsence?.plannedSec ?? 0;
+  let increaseCount = 0;
+  for (const { outcome, plannedSec } of laterAbsences) {
+    if (outcome === 'calm' && plannedSec > longestTargetSec) {
+      longestTargetSec = plannedSec;
+      increaseCount += 1;
+    }
+  }
+  return increaseCount > laterAbsences.length / 2;
+}
+
+function getCalmTimeDirection(
+  fromSec: number,
+  toSec: number,
+  absences: readonly LoggedSession[],
+): TrendDirection {
+  const minImprovingRatio = hasIncreasingTargets(absences)
+    ? 1
+    : MIN_IMPROVING_RATIO;
+  if (toSec > fromSec * minImprovingRatio) {
     return 'improving';
   }
   return toSec < fromSec * MAX_DECLINING_RATIO ? 'declining' : 'flat';
 }
 
-function getLevelDirection(fromLevel: number, toLevel: number): TrendDirection {
+export function getLevelDirection(
+  fromLevel: number,
+  toLevel: number,
+): TrendDirection {
   if (toLevel === fromLevel) {
     return 'flat';
   }
@@ -51,7 +80,7 @@ export function computeTrend(
     return undefined;
   }
   return {
-    direction: getCalmTimeDirection(fromSec, toSec),
+    direction: getCalmTimeDirection(fromSec, toSec, absences),
     fromSec,
     toSec,
     sessionCount: absences.length,

@@ -1,3 +1,4 @@
+export { LONG_BREAK_DAY_COUNT } from './decreaseRules';
 export { MAX_PUPPY_TARGET_SEC } from './limits';
 export * from './paceText';
 export * from './suggestPredepartureLevel';

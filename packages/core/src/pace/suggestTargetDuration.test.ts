@@ -113,6 +113,15 @@ describe('breaks', () => {
       reasonCode: 'longBreak',
     });
   });
+
+  it('reports a long break when a setback decides the target', () => {
+    expect(
+      suggestAfter(
+        [{ plannedSec: 200, outcome: 'distressed', firstSignSec: 40 }],
+        { breakDayCount: 10 },
+      ),
+    ).toEqual({ targetSec: 28, reasonCode: 'longBreak' });
+  });
 });
 
 describe('limits', () => {

@@ -65,7 +65,8 @@ function applyRules(
 
 /**
  * Returns a target shorter than the plan's for an absence on `currentDate`, or
- * `null` when the plan's target stands. The rule with the shortest target decides.
+ * `null` when the plan's target stands. The rule with the shortest target decides,
+ * but after a long break `reasonCode` is always `longBreak`.
  */
 export function suggestTargetDuration(
   dog: Dog,
@@ -76,9 +77,10 @@ export function suggestTargetDuration(
   const plan = computePlan(dog, countedSessions);
   const lastDate = countedSessions[countedSessions.length - 1]?.date;
   const breakDayCount = countDaysBetween(lastDate ?? currentDate, currentDate);
+  const isAfterLongBreak = breakDayCount >= LONG_BREAK_DAY_COUNT;
   if (
     plan.nextSessionType !== 'absence' ||
-    (isCalmStart(countedSessions) && breakDayCount < LONG_BREAK_DAY_COUNT)
+    (isCalmStart(countedSessions) && !isAfterLongBreak)
   ) {
     return null;
   }
@@ -100,5 +102,10 @@ export function suggestTargetDuration(
     ...applyRules(LIMIT_RULES, context, 1),
     ...applyRules(ADJUSTMENT_RULES, context, minDifferenceSec),
   ].sort((first, second) => first.targetSec - second.targetSec);
-  return shortestSuggestion ?? null;
+  if (!shortestSuggestion) {
+    return null;
+  }
+  return isAfterLongBreak
+    ? { ...shortestSuggestion, reasonCode: 'longBreak' }
+    : shortestSuggestion;
 }

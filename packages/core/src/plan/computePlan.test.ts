@@ -235,3 +235,14 @@ describe('pause', () => {
     ).toBe('predeparture');
   });
 });
+
+it.each([
+  ['levelMildAtMinimum', [{ predepartureLevel: 1, outcome: 'mild' }]],
+  ['levelMildRepeat', [{ predepartureLevel: 2, outcome: 'mild' }]],
+  ['levelsCompleted', [{ predepartureLevel: 6 }]],
+  ['absencesResumed', ['distressed', 'distressed', { predepartureLevel: 6 }]],
+])('has reasonCode %s after %j', (expectedReasonCode, entries) => {
+  expect(computePlan(buildDog(), buildHistory(entries)).reasonCode).toBe(
+    expectedReasonCode,
+  );
+});

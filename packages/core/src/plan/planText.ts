@@ -19,9 +19,9 @@ const REASON_TEMPLATES: Record<PlanReasonCode, (name: string) => string> = {
   mildRepeat: name =>
     `${name} showed mild signs, so we repeat the same time until it feels easy.`,
   distressedDecrease: name =>
-    `That was too much for ${name}, so the plan steps back to an easier time.`,
+    `${name} became distressed, so the plan steps back to an easier time.`,
   distressedAtMinimum: name =>
-    `That was hard for ${name}, so we stay at the shortest absence.`,
+    `${name} became distressed, so we stay at the shortest absence.`,
   distressedTwice: name =>
     `${name} had two hard sessions in a row, so we rebuild confidence at the door first.`,
   levelFirstCalm: name =>
@@ -30,12 +30,15 @@ const REASON_TEMPLATES: Record<PlanReasonCode, (name: string) => string> = {
     `${name} was calm twice at that level, so we add the next step.`,
   levelMildRepeat: name =>
     `${name} showed mild signs, so we stay at this level until it feels easy.`,
-  levelDecrease: name =>
-    `That was too much for ${name}, so we go back one level.`,
+  levelMildAtMinimum: name =>
+    `${name} showed mild signs, so make the step smaller: just touch your keys, or only reach toward them.`,
+  levelDecrease: name => `${name} became distressed, so we go back one level.`,
   levelAtMinimum: name =>
-    `That was hard for ${name}. We stay with the keys: just touching them is enough.`,
+    `${name} became distressed. We stay with the keys: just touching them is enough.`,
   levelsCompleted: name =>
     `${name} is calm with the door closed behind you, so timed absences come next.`,
+  absencesResumed: name =>
+    `${name} is calm at the door again. The last absence was too hard, so we restart short on purpose and build back from there.`,
 };
 
 /** Explains the plan to the owner. */

@@ -5,15 +5,25 @@ import {
 import type { LoggedSession } from '../model/records';
 import type { Progression } from './types';
 
-const CALM_RESULTS_PER_LEVEL = 2;
+export const CALM_RESULTS_PER_LEVEL = 2;
 
-function applyCalmResult(repeat: Progression): Progression {
+interface PredepartureContext {
+  isPaused: boolean;
+  wasLastAbsenceDistressed: boolean;
+}
+
+function applyCalmResult(
+  repeat: Progression,
+  { wasLastAbsenceDistressed }: PredepartureContext,
+): Progression {
   if (repeat.predepartureLevel === MAX_PREDEPARTURE_LEVEL) {
     return {
       ...repeat,
       levelCalmCount: 0,
       nextSessionType: 'absence',
-      reasonCode: 'levelsCompleted',
+      reasonCode: wasLastAbsenceDistressed
+        ? 'absencesResumed'
+        : 'levelsCompleted',
     };
   }
   const levelCalmCount = repeat.levelCalmCount + 1;
@@ -43,7 +53,7 @@ function applyDistressedResult(repeat: Progression): Progression {
 export function applyPredeparture(
   progression: Progression,
   session: LoggedSession,
-  { isPaused }: { isPaused: boolean },
+  context: PredepartureContext,
 ): Progression {
   const predepartureLevel =
     session.predepartureLevel ?? progression.predepartureLevel;
@@ -57,11 +67,13 @@ export function applyPredeparture(
   };
   switch (session.outcome) {
     case 'calm':
-      return isPaused
+      return context.isPaused
         ? { ...repeat, reasonCode: 'calmDuringPause' }
-        : applyCalmResult(repeat);
+        : applyCalmResult(repeat, context);
     case 'mild':
-      return repeat;
+      return predepartureLevel === MIN_PREDEPARTURE_LEVEL
+        ? { ...repeat, reasonCode: 'levelMildAtMinimum' }
+        : repeat;
     case 'distressed':
       return applyDistressedResult(repeat);
   }

@@ -16,9 +16,11 @@ export type PlanReasonCode =
   | 'levelFirstCalm'
   | 'levelIncrease'
   | 'levelMildRepeat'
+  | 'levelMildAtMinimum'
   | 'levelDecrease'
   | 'levelAtMinimum'
-  | 'levelsCompleted';
+  | 'levelsCompleted'
+  | 'absencesResumed';
 
 export interface Plan {
   dogId: string;

@@ -11,7 +11,7 @@ const CUES: readonly Cue[] = [
   {
     title: 'Pick up your keys',
     instruction:
-      'Hold them for a moment, put them down, and go back to what you were doing.',
+      'Hold them for a moment, put them down, and carry on as usual. If that’s too much, just touch them, or only reach toward them.',
     durationSec: 5,
     repetitionCount: 10,
   },

@@ -19,7 +19,7 @@ export function ChartCursor({
   if (!marker) {
     return null;
   }
-  const { point, x, y, isOnLine } = marker;
+  const { point, x, y, isOnBaseline } = marker;
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Line
@@ -42,7 +42,7 @@ export function ChartCursor({
         x={x}
         y={y}
         radius={SELECTED_MARKER_RADIUS}
-        isHollow={!isOnLine}
+        isHollow={isOnBaseline}
       />
     </Svg>
   );

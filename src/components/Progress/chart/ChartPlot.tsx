@@ -28,8 +28,10 @@ function UnmemoizedChartPlot({
   const gridTicks = isCompact ? [] : geometry.ticks;
   const visibleMarkers = isCompact
     ? markers.filter(
-        ({ point, isOnLine }, index) =>
-          point.outcome !== 'calm' || !isOnLine || index === markers.length - 1,
+        ({ point, isOnBaseline }, index) =>
+          point.outcome !== 'calm' ||
+          isOnBaseline ||
+          index === markers.length - 1,
       )
     : markers;
   // Worse outcomes are drawn last, so that they stay visible where markers overlap.
@@ -56,7 +58,7 @@ function UnmemoizedChartPlot({
         strokeDasharray="1 5"
         strokeOpacity={0.7}
       />
-      {orderedMarkers.map(({ point, x, y, isOnLine }) => (
+      {orderedMarkers.map(({ point, x, y, isOnBaseline }) => (
         <OutcomeMarker
           key={point.sessionId}
           testID="chart-point"
@@ -64,7 +66,7 @@ function UnmemoizedChartPlot({
           x={x}
           y={y}
           radius={geometry.markerRadius}
-          isHollow={!isOnLine}
+          isHollow={isOnBaseline}
         />
       ))}
     </Svg>

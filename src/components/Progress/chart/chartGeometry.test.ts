@@ -85,7 +85,7 @@ it('puts door practice among absences on the baseline', () => {
   );
   expect(markers[1]).toMatchObject({
     y: SIZE.height - PLOT_INSET,
-    isOnLine: false,
+    isOnBaseline: true,
   });
 });
 
@@ -116,4 +116,19 @@ it('keeps every marker of any history inside the plot', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it('omits a calm early return from the line', () => {
+  expect(
+    computeGeometry(buildHistory(['calm', { actualSec: 10 }, 'calm']))
+      .solidPath,
+  ).toBe('M11.0 11.0L31.0 11.0');
+});
+
+it('joins early returns when there is no other absence', () => {
+  expect(
+    computeGeometry(
+      buildHistory(Array(2).fill({ plannedSec: 600, actualSec: 60 })),
+    ).solidPath,
+  ).toBe('M11.0 11.0L21.0 11.0');
 });

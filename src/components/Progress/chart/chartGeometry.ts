@@ -30,8 +30,8 @@ export interface Marker {
   x: number;
   y: number;
   dayIndex: number;
-  /** False for door practice among absences, which is drawn on the baseline. */
-  isOnLine: boolean;
+  /** True for door practice among absences. */
+  isOnBaseline: boolean;
 }
 
 export interface ChartGeometry extends ChartSize {
@@ -79,7 +79,7 @@ export function computeChartGeometry(
   const linePoints = getLinePoints(points);
   const axis = isLevelChart
     ? LEVEL_AXIS
-    : buildDurationAxis(linePoints.map(point => point.valueSec));
+    : buildDurationAxis(points.map(point => point.valueSec));
   const baselineY = height - PLOT_INSET;
   const lastDayIndex = countDaysBetween(firstDate, lastDate);
   const dayWidth = (width - 2 * PLOT_INSET) / Math.max(1, lastDayIndex);
@@ -95,10 +95,10 @@ export function computeChartGeometry(
       dayIndex,
       x: lastDayIndex === 0 ? width / 2 : PLOT_INSET + dayIndex * dayWidth,
       y: getY(isLevelChart ? point.level : point.valueSec),
-      isOnLine: linePoints.includes(point),
+      isOnBaseline: !isLevelChart && point.type === 'predeparture',
     };
   });
-  const lineMarkers = markers.filter(marker => marker.isOnLine);
+  const lineMarkers = markers.filter(({ point }) => linePoints.includes(point));
 
   return {
     width,

@@ -8,8 +8,12 @@ export function getChartMetric(points: readonly ChartPoint[]): ChartMetric {
   return isPredepartureOnly ? 'level' : 'calmTime';
 }
 
-/** Returns the points that the line joins. Door practice among absences is left out. */
+/** Returns the points that the line joins. Among other absences it skips door practice and early returns. */
 export function getLinePoints(points: readonly ChartPoint[]): ChartPoint[] {
-  const isLevelChart = getChartMetric(points) === 'level';
-  return points.filter(({ type }) => isLevelChart || type === 'absence');
+  if (getChartMetric(points) === 'level') {
+    return [...points];
+  }
+  const absences = points.filter(({ type }) => type === 'absence');
+  const measuredAbsences = absences.filter(point => !point.isEarlyReturn);
+  return measuredAbsences.length > 0 ? measuredAbsences : absences;
 }

@@ -78,6 +78,24 @@ describe('red flags', () => {
     ]);
   });
 
+  it.each([
+    ['Is he getting worse?', 'None found'],
+    ['Bad day, is he getting worse', 'None found'],
+    ['He is getting worse every day. Is that normal?', 'Is getting worse'],
+    ['Has been getting worse for weeks', 'Is getting worse'],
+  ])('reports the coach question "%s" as "%s"', (text, expectedLabel) => {
+    const coachQuestions = [{ text, createdAt: toTimestamp(FIRST_DATE) }];
+    expect(buildSummary({ coachQuestions }).sections[0].entries).toMatchObject([
+      { label: expectedLabel },
+    ]);
+  });
+
+  it('lists the days that paused the plan after a recovery', () => {
+    expect(
+      buildText([...Array(3).fill('distressed'), ...Array(12).fill('calm')]),
+    ).toContain('• Distressed 3 days in a row: From 2026-03-02 to 2026-03-04');
+  });
+
   it('lists repeated distress', () => {
     expect(buildText(['distressed', 'distressed', 'distressed'])).toContain(
       '• Repeated distress: In 3 of the last 3 sessions',

@@ -72,7 +72,7 @@ export const LIFE_STAGE_GUIDES = {
 
   rescueFirstWeeks: name => ({
     title: 'The first weeks home',
-    summary: `${name} is learning your routine and starting to trust it. This is a good time to make short, easy absences an ordinary part of the day.`,
+    summary: `${name} is learning your routine and starting to trust it. A little easy practice and a predictable day are plenty for now.`,
     sections: [
       {
         heading: 'New behavior is normal',
