@@ -6,8 +6,7 @@ interface Example {
   label: number;
 }
 
-const EPOCH_COUNT = 2;
-const LEARNING_RATE = 4;
+const LEARNING_RATE = 6;
 /** Skipping smaller errors leaves few classes to update per example. */
 const MIN_UPDATED_ERROR = 0.03;
 const GOLDEN_RATIO = 1.618034;
@@ -70,9 +69,8 @@ export function trainLogisticRegression({
       vectors.map(vector => ({ vector, label })),
     ),
   );
-  for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    examples.forEach(fitExample);
-  }
+  // A second epoch slows the cold start and adds no cross-validated accuracy.
+  examples.forEach(fitExample);
   return vector => {
     writeLogits(vector);
     return [...outputs];
