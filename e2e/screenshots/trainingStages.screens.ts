@@ -83,3 +83,46 @@ test('captures a late log', async ({ device, captureScreen, dogName }) => {
   await device.tapControl('Log how it went');
   await captureScreen('stage-late-log');
 });
+
+test('captures an interrupted session', async ({
+  device,
+  createDevice,
+  captureScreen,
+  dogName,
+}) => {
+  await seedDog(device, { name: dogName });
+  await beginSession(device);
+  const secondDevice = await createDevice();
+  await secondDevice.signIn('newSubscriber');
+  await secondDevice.getControl('Log it here instead').waitFor();
+  await captureScreen('interrupted-second-device', secondDevice);
+  await device.launchApp();
+  await device.runDevControl('nextDay');
+  await device.tapControl('Log how it went');
+  await device.tapControl('Distressed');
+  await device.tapControl('Save result');
+  await captureScreen('interrupted-log');
+});
+
+test('captures another dog’s missing log', async ({
+  device,
+  captureScreen,
+  dogName,
+}) => {
+  await seedDog(device, { id: 'dog-2', name: 'Biscuit' });
+  await seedDog(device, { name: dogName }, [{ outcome: undefined }]);
+  await device.getText(/needs its log/).waitFor();
+  await captureScreen('interrupted-other-dog');
+});
+
+test('captures the offline ready screen', async ({
+  device,
+  captureScreen,
+  dogName,
+}) => {
+  await seedDog(device, { name: dogName }, [{ plannedSec: 300 }]);
+  await device.runDevControl('network', 'offline');
+  await device.tapControl('Start session');
+  await device.scrollToText('Link monitor device');
+  await captureScreen('interrupted-connection');
+});

@@ -13,6 +13,23 @@ it('fills in the log when the reading is accepted', async () => {
   });
 });
 
+it('keeps a more severe outcome when the reading is accepted', async () => {
+  const { getSession } = await renderLogResult({ reading: buildClipReading() });
+  await pressControl('Distressed');
+  await pressControl('Accept');
+  await pressControl('Save result');
+  expect(getSession()).toMatchObject({
+    outcome: 'distressed',
+    signs: ['bark'],
+  });
+});
+
+it('hides Accept once the form matches the reading', async () => {
+  await renderLogResult({ reading: buildClipReading() });
+  await pressControl('Accept');
+  expect(screen.queryByLabelText('Accept')).toBeNull();
+});
+
 it('keeps the owner’s answer when the reading arrives afterwards', async () => {
   const { store, getSession } = await renderLogResult({});
   await pressControl('Calm');

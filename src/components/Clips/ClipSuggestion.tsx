@@ -1,5 +1,7 @@
 import {
   getSuggestedLog,
+  keepWorseOutcome,
+  matchesSuggestedLog,
   type Session,
   type SuggestedLog,
 } from '@doorstep/core';
@@ -10,6 +12,7 @@ import { NoClipNotice } from './NoClipNotice';
 import { ReadingNotice } from './ReadingNotice';
 
 interface Props {
+  /** Includes the unsaved `outcome` and `signs`. */
   session: Session;
   onAccept(log: SuggestedLog): void;
 }
@@ -22,11 +25,13 @@ export function ClipSuggestion({ session, onAccept }: Props): ReactElement {
   if (!clip.reading) {
     return <ClipStatusNotice clip={clip} />;
   }
-  const suggestion = getSuggestedLog(clip.reading, session);
+  const clipLog = getSuggestedLog(clip.reading, session);
+  const suggestion = clipLog && keepWorseOutcome(clipLog, session.outcome);
+  const canAccept = suggestion && !matchesSuggestedLog(session, suggestion);
   return (
     <ReadingNotice
       reading={clip.reading}
-      onAccept={suggestion && (() => onAccept(suggestion))}
+      onAccept={canAccept ? () => onAccept(suggestion) : undefined}
     />
   );
 }

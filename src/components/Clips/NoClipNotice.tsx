@@ -17,7 +17,7 @@ export function NoClipNotice({
     <ClipNotice
       leading={<IconTile icon={VideoOff} tone="neutral" isRound />}
       title="No clip for this session"
-      subtitle="The link to the monitor was lost. If it kept recording, the clip appears once it uploads."
+      subtitle="The link to the monitor was lost. If it recorded anything, the clip appears once it uploads."
     />
   );
 }

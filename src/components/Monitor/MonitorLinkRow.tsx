@@ -3,6 +3,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useEffect, type ReactElement } from 'react';
 import { useLiveMonitors } from '../../hooks/monitor/useLiveMonitors';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   findSelectedLink,
   getLiveMonitors,
@@ -25,6 +26,7 @@ function describeSelection(
 export function MonitorLinkRow(): ReactElement {
   const { setState } = getLiveMonitors(useAccount().store);
   const monitors = useLiveMonitors();
+  const isOnline = useIsOnline();
   const sheet = useSheet();
   const selectedLink = findSelectedLink(monitors);
 
@@ -36,9 +38,13 @@ export function MonitorLinkRow(): ReactElement {
       <ListGroup>
         <ListRow
           icon={Video}
-          tone={selectedLink ? 'calm' : 'info'}
+          tone={selectedLink && isOnline ? 'calm' : 'info'}
           title="Link monitor device"
-          subtitle={describeSelection(selectedLink, monitors.links.length)}
+          subtitle={
+            isOnline
+              ? describeSelection(selectedLink, monitors.links.length)
+              : 'You’re offline, so a monitor can’t record.'
+          }
           onPress={sheet.open}
         />
       </ListGroup>

@@ -17,6 +17,7 @@ async function renderReadyScreen(deviceNames = ['Hallway phone']) {
     api,
     monitors,
     clock: services.clock,
+    connectivity: services.connectivity,
     getCommandedLinkIds: () => api.sendCommand.mock.calls.map(call => call[1]),
   };
 }
@@ -30,6 +31,14 @@ it('explains the setup when no monitor is live', async () => {
 it('selects a single live monitor', async () => {
   await renderReadyScreen();
   expect(screen.getByText('Hallway phone will record')).toBeOnTheScreen();
+});
+
+it('says that a monitor cannot record while offline', async () => {
+  const { connectivity } = await renderReadyScreen();
+  await act(async () => connectivity.setOnline(false));
+  expect(
+    screen.getByText('You’re offline, so a monitor can’t record.'),
+  ).toBeOnTheScreen();
 });
 
 it('commands the monitor that the owner chose', async () => {

@@ -27,6 +27,9 @@ import {
 import { getMilestoneIcon } from './milestoneIcons';
 import { MilestoneSheet } from './MilestoneSheet';
 
+/** A longer range changes too much from one session to the next to show daily. */
+const MAX_DISPLAYED_FORECAST_DAY_COUNT = 12 * 7;
+
 interface Props {
   dog: Dog;
   plan: Plan;
@@ -56,7 +59,9 @@ function describeProgress(
     return `${best} Building back to that comes first.`;
   }
   const forecast = computeForecast(growth, milestones.next.durationSec);
-  return forecast ? `${best} About ${formatForecast(forecast)} to go.` : best;
+  return forecast && forecast.maxDayCount <= MAX_DISPLAYED_FORECAST_DAY_COUNT
+    ? `${best} About ${formatForecast(forecast)} to go.`
+    : best;
 }
 
 function buildAbsenceContent(insights: Insights, dogName: string): CardContent {

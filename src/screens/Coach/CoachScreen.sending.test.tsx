@@ -122,6 +122,14 @@ describe('a failed question', () => {
     },
   );
 
+  it('shows "Not sent" after the device reconnects', async () => {
+    const { services } = await renderCoach();
+    await act(async () => services.connectivity.setOnline(false));
+    await askCoach(QUESTION);
+    await act(async () => services.connectivity.setOnline(true));
+    expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  });
+
   it('is answered after a retry', async () => {
     await renderFailedQuestion();
     await pressControl('Retry');

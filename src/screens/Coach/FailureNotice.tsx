@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   ApiError,
@@ -17,6 +17,7 @@ import {
 } from '../../components/ui';
 import { usePaidAccess } from '../../hooks/billing/usePaidAccess';
 import { useAuthSession } from '../../hooks/useAuthSession';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignIn } from '../../hooks/useSignIn';
 import { spacing } from '../../theme';
 
@@ -40,19 +41,24 @@ export function FailureNotice({
   const { isSignInRequired } = useAuthSession();
   const hasPaidAccess = usePaidAccess();
   const { startSignIn, isSigningIn, errorMessage: signInError } = useSignIn();
+  const isOnline = useIsOnline();
+  const [wasOffline] = useState(!isOnline);
   // A sign-in that is dropped during the sync fails it with another code.
   const code = isSignInRequired ? 'unauthenticated' : errorCode;
   const isLocked = code === 'subscriptionRequired' && !hasPaidAccess;
+  const hasReconnected = code === 'connection' && wasOffline && isOnline;
+  const icon = hasReconnected ? undefined : ERROR_ICONS[code];
   const color = isLocked ? 'textSecondary' : 'distressed';
   // `LockedNotice` offers the plans, so that no offer precedes safety advice.
-  const message = isLocked
-    ? 'Not sent'
-    : describeApiError(new ApiError(code, code));
+  const message =
+    isLocked || hasReconnected
+      ? 'Not sent'
+      : describeApiError(new ApiError(code, code));
 
   return (
     <Row justify="flex-end" isWrapping style={styles.notice}>
       <Row gap="xs" role="alert" style={styles.message}>
-        <Icon icon={ERROR_ICONS[code] ?? CircleAlert} size={14} color={color} />
+        <Icon icon={icon ?? CircleAlert} size={14} color={color} />
         <Text variant="caption" color={color}>
           {isSigningIn ? 'Signing in…' : (signInError ?? message)}
         </Text>

@@ -66,6 +66,26 @@ it('names the date of an earlier session', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('an untimed absence', () => {
+  it('is not saved without the time away', async () => {
+    const getSession = await openLog({ actualSec: 0 });
+    await pressControl('Distressed');
+    await pressControl('Save result');
+    expect(
+      screen.getByText('Please enter how long you were out.'),
+    ).toBeOnTheScreen();
+    expect(getSession().outcome).toBeUndefined();
+  });
+
+  it('accepts the full target in one tap', async () => {
+    const getSession = await openLog({ actualSec: 0 });
+    await pressControl('Mild signs');
+    await pressControl('We did the full 60 s');
+    await pressControl('Save result');
+    expect(getSession()).toMatchObject({ outcome: 'mild', actualSec: 60 });
+  });
+});
+
 it('corrects a calm early return to the full target in one tap', async () => {
   const getSession = await openLog({ actualSec: 20 });
   await pressControl('Calm');

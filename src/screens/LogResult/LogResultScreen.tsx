@@ -1,13 +1,7 @@
-import {
-  applySuggestedLog,
-  MAX_NOTE_LENGTH,
-  type SessionLog,
-  type SuggestedLog,
-} from '@doorstep/core';
+import { MAX_NOTE_LENGTH, type SessionLog } from '@doorstep/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { AttachVideoRow } from '../../components/Clips/AttachVideoRow';
-import { ClipSuggestion } from '../../components/Clips/ClipSuggestion';
 import {
   DiscardGuard,
   Screen,
@@ -22,13 +16,14 @@ import { useDog, useSession } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
 import { saveSessionLog } from '../../store/sessionActions';
-import { EarlyReturnNotice } from './EarlyReturnNotice';
-import { toLogValues, toSessionLog, useLogForm } from './logForm';
+import { LogSuggestion } from './LogSuggestion';
+import { useLogForm } from './logForm';
 import { NoteSafetyAdvice } from './NoteSafetyAdvice';
 import { OutcomeField } from './OutcomeField';
 import { PlanPreview } from './PlanPreview';
 import { SaveButton } from './SaveButton';
 import { SignsField } from './SignsField';
+import { TimeAwayNotice } from './TimeAwayNotice';
 import { TimingFields } from './TimingFields';
 
 export function LogResultScreen({
@@ -56,11 +51,6 @@ export function LogResultScreen({
     saveSessionLog(store, session.id, log);
     haptics.playPattern('success');
     setSavedLog(log);
-  }
-
-  function acceptSuggestion(suggestion: SuggestedLog): void {
-    const log = applySuggestedLog(toSessionLog(form.getValues()), suggestion);
-    form.reset(toLogValues(log), { keepDefaultValues: true });
   }
 
   const footer = (
@@ -93,11 +83,13 @@ export function LogResultScreen({
           ? `How did ${dog.name} do?`
           : `How did ${dog.name} do on ${formatDate(session.date, 'full')}?`}
       </Text>
-      <ClipSuggestion session={session} onAccept={acceptSuggestion} />
+      <LogSuggestion form={form} session={session} />
       <OutcomeField control={control} />
-      <EarlyReturnNotice control={control} session={session} />
+      <TimeAwayNotice control={control} session={session} />
       <SignsField control={control} />
-      {session.type === 'absence' && <TimingFields control={control} />}
+      {session.type === 'absence' && (
+        <TimingFields control={control} session={session} />
+      )}
       <Controller
         control={control}
         name="note"

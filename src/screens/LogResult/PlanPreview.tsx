@@ -20,7 +20,7 @@ import { useCurrentDate } from '../../hooks/useClockValue';
 import { findEasierTarget } from '../../hooks/useEasierTarget';
 import { usePlan } from '../../hooks/usePlan';
 import { useSessions } from '../../hooks/useRecords';
-import type { LogControl } from './logForm';
+import { useIsTimeAwayMissing, type LogControl } from './logForm';
 
 interface Props {
   control: LogControl;
@@ -41,7 +41,8 @@ export function PlanPreview({
   const currentDate = useCurrentDate();
   const sessions = useSessions(dog.id);
   const currentPlan = usePlan(dog);
-  if (!outcome) {
+  const isTimeAwayMissing = useIsTimeAwayMissing(control, session);
+  if (!outcome || isTimeAwayMissing) {
     return null;
   }
 

@@ -55,6 +55,7 @@ export function SaveButton({
     showToast(
       'error',
       errors.outcome?.message ??
+        errors.actualSec?.message ??
         errors.note?.message ??
         'Please check your answers.',
     );

@@ -1,4 +1,4 @@
-import { formatDuration } from '@doorstep/core';
+import { formatDuration, type Session } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import {
@@ -10,16 +10,20 @@ import {
 import {
   createFirstSignSchema,
   timeAwaySchema,
+  useIsTimeAwayMissing,
   type LogControl,
 } from './logForm';
 
 export function TimingFields({
   control,
+  session,
 }: {
   control: LogControl;
+  session: Session;
 }): ReactElement {
   const { field: actual } = useController({ control, name: 'actualSec' });
   const { field: firstSign } = useController({ control, name: 'firstSignSec' });
+  const isTimeAwayMissing = useIsTimeAwayMissing(control, session);
   const timeAwaySheet = useSheet();
   const firstSignSheet = useSheet();
 
@@ -28,7 +32,7 @@ export function TimingFields({
       <ListGroup>
         <ListRow
           title="Time away"
-          value={formatDuration(actual.value)}
+          value={isTimeAwayMissing ? 'Not timed' : formatDuration(actual.value)}
           onPress={timeAwaySheet.open}
         />
         <ListRow
@@ -45,7 +49,7 @@ export function TimingFields({
         controller={timeAwaySheet}
         title="Time away"
         description="How long your last departure lasted."
-        valueSec={actual.value}
+        valueSec={isTimeAwayMissing ? undefined : actual.value}
         schema={timeAwaySchema}
         onChange={actual.onChange}
       />

@@ -7,15 +7,20 @@ import {
   type SessionLog,
 } from '@doorstep/core';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  useWatch,
+  type Control,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { array, object, string, type InferType } from 'yup';
 import { durationInputSchema } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { getSessionMeasurements } from '../../store/sessionActions';
 
-export const timeAwaySchema = durationInputSchema.required(
-  'Please enter how long you were out.',
-);
+const TIME_AWAY_MESSAGE = 'Please enter how long you were out.';
+
+export const timeAwaySchema = durationInputSchema.required(TIME_AWAY_MESSAGE);
 
 export function createFirstSignSchema(
   actualSec: number,
@@ -40,16 +45,44 @@ const logFormSchema = object({
     ),
 });
 
+const untimedLogFormSchema = logFormSchema.shape({
+  actualSec: timeAwaySchema.min(1, TIME_AWAY_MESSAGE),
+});
+
 export type LogValues = InferType<typeof logFormSchema>;
 export type LogControl = Control<LogValues>;
+
+/**
+ * True for an absence whose run was interrupted or is on another device. Its
+ * `actualSec` of 0 is not a measurement, and saving it would reset the target.
+ */
+function useIsUntimed(session: Session): boolean {
+  const { store } = useAccount();
+  return (
+    session.type === 'absence' &&
+    session.outcome === undefined &&
+    store.runs.getRow(session.id)?.endReason === undefined &&
+    getSessionMeasurements(store, session).actualSec === 0
+  );
+}
+
+/** True until the owner enters `actualSec` for an untimed absence. */
+export function useIsTimeAwayMissing(
+  control: LogControl,
+  session: Session,
+): boolean {
+  const actualSec = useWatch({ control, name: 'actualSec' });
+  return useIsUntimed(session) && actualSec === 0;
+}
 
 export function useLogForm(session: Session): UseFormReturn<LogValues> {
   const { store } = useAccount();
   const { actualSec, firstSignSec } = getSessionMeasurements(store, session);
   const wasEndedByDistress =
     store.runs.getRow(session.id)?.endReason === 'distressed';
+  const isUntimed = useIsUntimed(session);
   return useForm<LogValues>({
-    resolver: yupResolver(logFormSchema),
+    resolver: yupResolver(isUntimed ? untimedLogFormSchema : logFormSchema),
     mode: 'onChange',
     defaultValues: {
       outcome:

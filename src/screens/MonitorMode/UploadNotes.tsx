@@ -9,6 +9,7 @@ import { formatDate } from '../../format/dates';
 import { useUploadStatus } from '../../hooks/clips/useClip';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentDate } from '../../hooks/useClockValue';
+import { useDogs } from '../../hooks/useRecords';
 import {
   getUploadJobs,
   retryUpload,
@@ -37,11 +38,14 @@ function getClipName(
 function UploadNote({ job }: { job: UploadJob }): ReactElement | null {
   const { store } = useAccount();
   const status = useUploadStatus(job.id);
-  const date = useStore(
+  const session = useStore(
     store.sessions.rows,
-    rows => rows.get(job.sessionId)?.record.date,
+    rows => rows.get(job.sessionId)?.record,
   );
-  const clipName = getClipName(date, useCurrentDate());
+  const dogs = useDogs();
+  const dog = dogs.find(({ id }) => id === session?.dogId);
+  const dogSuffix = dog && dogs.length > 1 ? ` for ${dog.name}` : '';
+  const clipName = getClipName(session?.date, useCurrentDate()) + dogSuffix;
 
   switch (status?.kind) {
     case 'recording':

@@ -36,13 +36,20 @@ export function RunningCard({
           }
         />
       ) : (
-        <Button
-          label="Log it here instead"
-          variant="heroSecondary"
-          onPress={() =>
-            navigation.navigate('LogResult', { sessionId: session.id })
-          }
-        />
+        <>
+          <Button
+            label="Use this phone as a monitor"
+            variant="heroSecondary"
+            onPress={() => navigation.navigate('MonitorMode')}
+          />
+          <Button
+            label="Log it here instead"
+            variant="heroSecondary"
+            onPress={() =>
+              navigation.navigate('LogResult', { sessionId: session.id })
+            }
+          />
+        </>
       )}
     </StatusCard>
   );

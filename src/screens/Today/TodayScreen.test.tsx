@@ -107,3 +107,46 @@ it('counts completed levels as progress before the first absence', async () => {
   });
   expect(screen.getByText('3 of 6 levels done')).toBeOnTheScreen();
 });
+
+it.each([
+  [1.05, true],
+  [1.005, false],
+])(
+  'with a daily growth factor of %d, shows the milestone forecast: %s',
+  async (dailyFactor, isShown) => {
+    const entries = Array.from({ length: 12 }, (_, index) => ({
+      plannedSec: Math.round(610 * dailyFactor ** index),
+    }));
+    await renderApp({
+      sessions: buildHistory(entries, addDays(TEST_DATE, -12)),
+    });
+    expect(screen.queryByText(/About .* to go/) !== null).toBe(isShown);
+  },
+);
+
+it('switches to another dog whose session has no log', async () => {
+  await renderApp({
+    dogs: [buildDog(), buildDog({ id: 'dog-2', name: 'Biscuit' })],
+    sessions: [
+      buildSession({ dogId: 'dog-2', date: TEST_DATE, outcome: undefined }),
+    ],
+  });
+  expect(
+    screen.getByText('Biscuit’s session needs its log.'),
+  ).toBeOnTheScreen();
+  await pressControl('Switch');
+  expect(screen.getByText(/^Tell us how Biscuit did/)).toBeOnTheScreen();
+});
+
+it('opens Monitor Mode from a session that runs on another device', async () => {
+  const { services, store } = await renderApp();
+  const session = buildSession({
+    date: TEST_DATE,
+    startedAt: services.clock.getNow(),
+    status: 'running',
+    outcome: undefined,
+  });
+  await act(async () => store.sessions.saveRecords([session]));
+  await pressControl('Use this phone as a monitor');
+  expect(screen.getByText('Waiting for session')).toBeOnTheScreen();
+});

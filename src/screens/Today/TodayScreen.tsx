@@ -16,6 +16,7 @@ import { useInsights, usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../services/Services';
 import { completeElapsedSessions } from '../../store/sessionActions';
 import { DoneCard } from './DoneCard';
+import { OtherDogBanners } from './OtherDogBanners';
 import { PlannedCard } from './PlannedCard';
 import { RunningCard } from './RunningCard';
 import { TodayHeader } from './TodayHeader';
@@ -77,6 +78,7 @@ export function TodayScreen(): ReactElement {
     <Screen edges={['top']}>
       <TodayHeader dog={dog} currentDate={currentDate} />
       <ConnectionBanner />
+      <OtherDogBanners activeDogId={dog.id} />
       <VetNotice dog={dog} plan={plan} insights={insights} />
       {unloggedSession && !isAwaitingLog && (
         <EarlierLogCard dog={dog} session={unloggedSession} />

@@ -47,7 +47,8 @@ export function getCappedCalmSec(
 /**
  * Returns the calm time at the end of `absences`: the last one's when it was
  * calm, the shorter of the last two when both were distressed, and otherwise a
- * median, so that one bad session does not decide it.
+ * median, so that one bad session does not decide it. The median is capped at
+ * the longest calm absence.
  */
 export function getFinalCalmSec(
   absences: readonly LoggedSession[],
@@ -63,7 +64,12 @@ export function getFinalCalmSec(
   ) {
     return Math.min(getCalmSec(lastAbsence), getCalmSec(previousAbsence));
   }
-  return getLowerMedian(absences.slice(-MEDIAN_WINDOW_SIZE).map(getCalmSec));
+  const bestSec = findBestTime(absences)?.durationSec ?? Infinity;
+  return getLowerMedian(
+    absences
+      .slice(-MEDIAN_WINDOW_SIZE)
+      .map(absence => Math.min(getCalmSec(absence), bestSec)),
+  );
 }
 
 /** Unlike a trend, this falls after one distressed absence, because owners time real absences by it. */

@@ -72,6 +72,13 @@ describe('current calm time', () => {
     expect(computeInsightsAfter(entries).currentCalmSec).toBe(240);
   });
 
+  it('does not exceed the longest calm absence', () => {
+    const mildEntry = { plannedSec: 14, outcome: 'mild' };
+    expect(
+      computeInsightsAfter([13, mildEntry, mildEntry]).currentCalmSec,
+    ).toBe(13);
+  });
+
   it('falls to the next target after distress without a first sign', () => {
     const entries = [100, { plannedSec: 115, outcome: 'distressed' }];
     expect(computeInsightsAfter(entries).currentCalmSec).toBe(80);

@@ -1,4 +1,5 @@
 import type { ClipReading } from '../clips/types';
+import { OUTCOMES, type Outcome } from '../model/enums';
 import type { Session, SessionLog } from '../model/records';
 
 export type SuggestedLog = Pick<
@@ -22,6 +23,17 @@ export function getSuggestedLog(
     signs,
     firstSignSec: isWithinAbsence ? firstSignSec : undefined,
   };
+}
+
+/** Keeps `selectedOutcome` when it is more severe, since a clip can miss what the owner saw. */
+export function keepWorseOutcome(
+  suggestion: SuggestedLog,
+  selectedOutcome: Outcome | undefined,
+): SuggestedLog {
+  return selectedOutcome &&
+    OUTCOMES.indexOf(selectedOutcome) > OUTCOMES.indexOf(suggestion.outcome)
+    ? { ...suggestion, outcome: selectedOutcome }
+    : suggestion;
 }
 
 /** Keeps the signs that the owner logged, since most signs have no detector. */

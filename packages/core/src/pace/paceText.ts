@@ -12,7 +12,7 @@ const PACE_TEMPLATES: Record<PaceReasonCode, (name: string) => string> = {
   signWhileCalm: name =>
     `${name} stayed calm, but you noticed a sign along the way. The same time again will show if it’s comfortable.`,
   secondAttempt: name =>
-    `${name} needed two tries at that length. One more calm day there would make it solid.`,
+    `${name} needed more than one try at that length. One more calm day there would make it solid.`,
   firstAbsences: name =>
     `${name} has made a good start. Very small steps for a few days let it settle in.`,
   rebuilding: name =>
@@ -22,7 +22,7 @@ const PACE_TEMPLATES: Record<PaceReasonCode, (name: string) => string> = {
   longAbsence: name =>
     `At this length, a full step adds several minutes. A smaller one is easier for ${name} to take.`,
   sustainableRate: name =>
-    `${name} is doing well. A smaller step is an easier pace to keep up day after day.`,
+    `${name} stayed calm last time. A smaller step is an easier pace to keep up day after day.`,
   longBreak: name =>
     `It’s been a week or more since ${name} practiced, so an easier time is a good way back in.`,
   largeStep: name =>

@@ -141,6 +141,6 @@ describe('limits', () => {
 
 it('explains a suggestion with the name of the dog', () => {
   expect(describePaceSuggestion(suggestAfter(['mild', 'calm']), 'Maple')).toBe(
-    'Maple needed two tries at that length. One more calm day there would make it solid.',
+    'Maple needed more than one try at that length. One more calm day there would make it solid.',
   );
 });

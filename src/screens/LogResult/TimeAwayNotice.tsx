@@ -2,9 +2,9 @@ import { formatDuration, type Session } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Button, Card, Text } from '../../components/ui';
-import type { LogControl } from './logForm';
+import { useIsTimeAwayMissing, type LogControl } from './logForm';
 
-export function EarlyReturnNotice({
+export function TimeAwayNotice({
   control,
   session,
 }: {
@@ -13,15 +13,18 @@ export function EarlyReturnNotice({
 }): ReactElement | null {
   const outcome = useWatch({ control, name: 'outcome' });
   const { field: actual } = useController({ control, name: 'actualSec' });
-  if (outcome !== 'calm' || actual.value >= session.plannedSec) {
+  const isTimeAwayMissing = useIsTimeAwayMissing(control, session);
+  const isEarlyReturn = outcome === 'calm' && actual.value < session.plannedSec;
+  if (!isEarlyReturn && !isTimeAwayMissing) {
     return null;
   }
   const target = formatDuration(session.plannedSec);
   return (
     <Card>
       <Text color="textSecondary">
-        You came back after {formatDuration(actual.value)}, so {target} hasn’t
-        been tested yet and will repeat.
+        {isTimeAwayMissing
+          ? 'This phone didn’t time how long you were out. Set “Time away” below; your best guess is fine.'
+          : `You came back after ${formatDuration(actual.value)}, so ${target} hasn’t been tested yet and will repeat.`}
       </Text>
       <Button
         label={`We did the full ${target}`}
