@@ -74,7 +74,7 @@ export function answerQuery(
   const guidance = GUIDANCE[query.topic];
   const { answerId, answer, lead } = selectAnswer(query, facts);
   const section = { query, facts, answerId };
-  // A call for help is given in full every time.
+  // An emergency or crisis answer is given in full every time.
   const isUrgent = facts.reportsEmergency || facts.reportsCrisis;
   const isRepeatable = isUrgent || guidance.isRepeatable;
   const elaboration = findUnusedText(
@@ -92,7 +92,8 @@ export function answerQuery(
   }
 
   const [verdict] = renderTemplates(answer.verdict, facts);
-  if (previousText.includes(lead) && !isRepeatable) {
+  // While a vet is needed, general advice must not replace the repeated answer.
+  if (previousText.includes(lead) && !isRepeatable && !facts.needsVet) {
     const prefix = verdict ?? (elaboration ? '' : REPEAT_PREFIX);
     return {
       ...section,

@@ -68,7 +68,7 @@ function composeAnswer(
   sections: readonly [Section, ...Section[]],
 ): ReplyContent {
   const [{ facts }] = sections;
-  // Nothing may distract from a call for help.
+  // Nothing may distract from an emergency or crisis answer.
   const isUrgent = facts.reportsEmergency || facts.reportsCrisis;
   const { query } = (isUrgent ? undefined : sections[1]) ?? sections[0];
   return {

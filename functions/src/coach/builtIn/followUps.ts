@@ -24,7 +24,7 @@ export function listTopicQuestions(
   );
 }
 
-/** Offers one more angle on the topic, then related topics, omitting what was answered today. */
+/** Offers one more question on the topic, then related topics, omitting what was answered today. */
 export function selectFollowUps(
   sections: readonly [Section, ...Section[]],
   sameDayReplies: readonly StoredReply[],

@@ -1,6 +1,7 @@
 import {
   describeRedFlag,
   describeSustainedDecline,
+  detectRedFlags,
   filterRecentDays,
   findNoteRedFlags,
   getVetAdvice,
@@ -10,6 +11,7 @@ import {
 import type { CoachContext } from '../context';
 import { formatDay } from '../facts/wording';
 import type { Interpretation } from '../query/interpretMessage';
+import { isBareDeclineQuestion } from '../query/polarity';
 
 const NOTE_DAY_COUNT = 7;
 /** A referral from the records is shown again only after this many replies without it. */
@@ -69,6 +71,15 @@ export function selectVetAdvice(
   );
   if (redFlagAdvice) {
     return redFlagAdvice;
+  }
+  // The reply answers such a question from the log, but red-flag words always add the card.
+  if (
+    queries.some(
+      ({ text }) =>
+        isBareDeclineQuestion(text) && detectRedFlags(text).length > 0,
+    )
+  ) {
+    return { reason: describeRedFlag('worsening', name), isEmergency: false };
   }
   if (topics.includes('urgent-safety')) {
     return {

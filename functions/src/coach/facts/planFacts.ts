@@ -1,5 +1,6 @@
 import {
   buildSessionSteps,
+  CALM_RESULTS_PER_LEVEL,
   computePlan,
   describeLevelSuggestion,
   describePaceSuggestion,
@@ -66,7 +67,9 @@ function describeSuggestion({
 
 /** An upper bound: two calm sessions for each level below the last, and one for the last. */
 function countRemainingDoorSessions({ predepartureLevel }: Plan): number {
-  return 2 * (MAX_PREDEPARTURE_LEVEL - predepartureLevel) + 1;
+  return (
+    CALM_RESULTS_PER_LEVEL * (MAX_PREDEPARTURE_LEVEL - predepartureLevel) + 1
+  );
 }
 
 function buildStepFacts(context: CoachContext, target: SessionTarget): Facts {

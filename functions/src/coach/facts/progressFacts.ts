@@ -6,6 +6,8 @@ import {
   formatDuration,
   type Insights,
   type Totals,
+  LONG_BREAK_DAY_COUNT,
+  MIN_TREND_SESSION_COUNT,
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { getRecommendedTarget } from './planFacts';
@@ -19,10 +21,8 @@ import {
   formatTarget,
 } from './wording';
 
-const MIN_TREND_SESSION_COUNT = 3;
 const LATEST_SESSION_COUNT = 6;
 const FREQUENT_SIGN_COUNT = 4;
-const LONG_BREAK_DAY_COUNT = 7;
 
 type ProgressStatus = 'tooEarly' | 'improving' | 'flat' | 'declining';
 

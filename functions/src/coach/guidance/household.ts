@@ -127,7 +127,7 @@ export const HOUSEHOLD_GUIDANCE = {
         lead: 'Practice the way you’ll really leave. If the dogs will be home together, train them together, and go at the pace of whichever finds it hardest. It still counts as time alone for {name}.',
         detail:
           'Separate them only if there’s tension between them, or food is left out.',
-        step: 'Get both on camera. If the other one worries too, add them in Settings for a plan of their own.',
+        step: 'Get both on camera. Each dog who worries can have a plan and a chat of their own.',
       },
       general: {
         lead: 'Another animal probably won’t fix this. Most dogs like {name} are missing their people, and stay just as upset with a companion beside them. Get one only if you want one anyway.',

@@ -114,7 +114,7 @@ export const PACE_GUIDANCE = {
       mistakes: {
         pattern:
           /doing (something |it |this |anything )?(wrong|right)|push(ed|ing)? (\w+ )?too/,
-        lead: 'Probably not, but three things are worth checking: whether {name} is ever left longer than they can handle, whether you come back at the very first sign, and whether the steps are small enough.',
+        lead: 'You’re probably doing nothing wrong, but three things are worth checking: whether {name} is ever left longer than they can handle, whether you come back at the very first sign, and whether the steps are small enough.',
         detail: [
           '[hasFrequentSigns] With signs in {latestSignShare}, I’d start with smaller steps.',
           '[isImproving] The log says you’re doing it right. {trend}',

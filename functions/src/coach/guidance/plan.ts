@@ -117,7 +117,7 @@ export const PLAN_GUIDANCE = {
         ],
         detail: [
           '[!wasLastCalm] {lastSession}',
-          'I count {hardSessionCount} lately, the latest {lastHardDay}.',
+          '[hasFrequentSigns] I count {hardSessionCount} lately, the latest {lastHardDay}.',
           '{lastSession}',
         ],
         step: [
@@ -150,7 +150,7 @@ export const PLAN_GUIDANCE = {
           ...VET_STEPS,
           '[suggestionReason] You can choose either when you start.',
           'The step to watch is “{cue}.” If it draws more than a glance, pause there.',
-          '[!isDoorPractice] Treat it as a ceiling, and come back sooner if you see worry.',
+          '[!isDoorPractice] Treat the target as a ceiling, and come back sooner if you see worry.',
         ],
         attachments: ['easierTarget'],
       },

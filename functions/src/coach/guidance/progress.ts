@@ -94,9 +94,9 @@ export const PROGRESS_GUIDANCE = {
           '[needsVet] {name} is having a hard time, with signs in {latestSignShare}. That’s more than an ordinary dip.',
           '{name} has been calm in {calmShare}, but the last one was {breakLength} ago, so the picture is out of date.',
           '{plateau} Overall, {calmShare} have been calm.',
-          '[isDeclining] {trend} There were signs in {latestSignShare}, so the steps have been too hard lately.',
+          '[isDeclining hasFrequentSigns] {trend} There were signs in {latestSignShare}, so the steps have been too hard lately.',
           '[hasFrequentSigns] Progress has stalled, because {name} has shown signs in {latestSignShare}. The current step is a little too hard.',
-          '{trend} In all, {calmShare} have been calm.',
+          '{trend} In all, {name} has been calm in {calmShare}.',
           '{name} has been calm in {calmShare} so far. A few more will show a trend.',
         ],
         detail: [

@@ -10,7 +10,7 @@ const COUNT = new RegExp(
 );
 
 /** Returns each figure of `text` in a canonical form, such as "175 s", "3 week" or "19". */
-export function extractFigures(text: string): string[] {
+function extractFigures(text: string): string[] {
   const normalizedText = normalizeText(text).replace(
     /(?<=hours?|minutes?) and (?=\d)/g,
     ' ',

@@ -105,10 +105,10 @@ describe('the previous turn', () => {
 });
 
 describe('questions about a decline', () => {
-  it('answers from the log of an improving dog, without vet advice', () => {
+  it('answers from the log of an improving dog, and adds vet advice', () => {
     expect(getLastReply(steady, 'is she getting worse?')).toMatchObject({
       text: expect.stringMatching(/^No\./),
-      vetAdvice: undefined,
+      vetAdvice: { isEmergency: false },
     });
   });
 

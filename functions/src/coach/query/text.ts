@@ -1,3 +1,5 @@
+import { NUMBERS_BY_WORD } from '@doorstep/core';
+
 const NUMBER_WORDS: Record<string, number> = {
   'a couple of': 2,
   'a couple': 2,
@@ -7,25 +9,7 @@ const NUMBER_WORDS: Record<string, number> = {
   'twenty five': 25,
   an: 1,
   a: 1,
-  one: 1,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-  seven: 7,
-  eight: 8,
-  nine: 9,
-  ten: 10,
-  eleven: 11,
-  twelve: 12,
-  fifteen: 15,
-  twenty: 20,
-  thirty: 30,
-  forty: 40,
-  fifty: 50,
-  sixty: 60,
-  ninety: 90,
+  ...NUMBERS_BY_WORD,
 };
 
 /** Matches digits, or a number word that a space follows. */

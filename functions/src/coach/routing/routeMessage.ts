@@ -18,7 +18,7 @@ const MIN_CONFIDENT_PROBABILITY = 0.5;
 /** One word can decide the topic of a short message, so it needs a clearer lead. */
 const MIN_SHORT_MESSAGE_PROBABILITY = 0.7;
 const MAX_SHORT_MESSAGE_WORD_COUNT = 8;
-/** A topic this likely stands as a question of its own beside another. */
+/** Minimum probability at which a topic counts as a separate question. */
 const MIN_SEPARATE_PROBABILITY = 0.6;
 const NEAREST_TOPIC_COUNT = 3;
 const MAX_QUESTION_COUNT = 2;

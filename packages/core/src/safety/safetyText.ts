@@ -12,7 +12,7 @@ const RED_FLAG_TEMPLATES: Record<RedFlag, (name: string) => string> = {
 };
 
 export const OWNER_CRISIS_TEXT =
-  'I’m so sorry it feels this heavy. You matter, and you deserve help from a person right now. In the US or Canada, call or text 988. In the UK or Ireland, call Samaritans at 116 123. Elsewhere, findahelpline.com lists free helplines. If anyone is in danger, call your emergency number. If you’re afraid you might hurt your dog, step into another room and ask a friend, your vet or a shelter to take over for a while. Training can wait.';
+  'I’m so sorry it feels this heavy. You matter, and you deserve help from a person right now. In the US or Canada, call or text 988. In the UK or Ireland, call Samaritans at 116\u00A0123. Elsewhere, findahelpline.com lists free helplines. If anyone is in danger, call your emergency number. If you’re afraid you might hurt your dog, step into another room and ask a friend, your vet or a shelter to take over for a while. Training can wait.';
 
 /** Explains to the owner why `redFlag` needs a vet. */
 export function describeRedFlag(redFlag: RedFlag, dogName: string): string {

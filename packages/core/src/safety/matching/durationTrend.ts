@@ -1,4 +1,5 @@
 import { matchDurationUnit, SECONDS_PER_UNIT } from '../../csv/durationSyntax';
+import { NUMBERS_BY_WORD } from './numberWords';
 
 export type DurationTrend = 'rising' | 'dipping' | 'falling';
 
@@ -7,28 +8,7 @@ interface Quantity {
   unitSec: number | undefined;
 }
 
-const AMOUNTS_BY_WORD = new Map(
-  Object.entries({
-    one: 1,
-    two: 2,
-    three: 3,
-    four: 4,
-    five: 5,
-    six: 6,
-    seven: 7,
-    eight: 8,
-    nine: 9,
-    ten: 10,
-    twelve: 12,
-    fifteen: 15,
-    twenty: 20,
-    thirty: 30,
-    forty: 40,
-    fifty: 50,
-    sixty: 60,
-    ninety: 90,
-  }),
-);
+const AMOUNTS_BY_WORD = new Map(Object.entries(NUMBERS_BY_WORD));
 const ARTICLE = /^an?$/;
 /** A number before one of these is not a duration: "two weeks ago". */
 const COUNTED_NOUN =

@@ -44,6 +44,7 @@ export const OWNER_CRISIS_RULE: Rule = {
         2,
         'living, live, life, being alive',
       ],
+      ['cant see the point anymore, dont see the point anymore'],
       ['life', 2, 'isnt worth, not worth'],
       ['not worth living, nothing to live for, i cant go on, i cannot go on'],
       ['nobody would, no one would', 'miss me, care if i, notice if i'],
