@@ -1,4 +1,7 @@
+import { buildDog, buildSession } from '@doorstep/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildClip } from '../../../packages/core/src/monitor/testing/clipBuilders';
+import { getUploadJobs } from '../../monitor/uploads/uploadJobs';
 import { FREE_SESSION_USED } from '../../testing/billingFakes';
 import {
   advanceTimers,
@@ -92,4 +95,28 @@ it('asks before leaving during a recording', async () => {
   expect(backend.monitor.getLinks()[0].recordingClipId).toBe('clip-1');
   await pressControl('Stop and leave');
   expect(backend.monitor.getLinks()).toEqual([]);
+});
+
+it('names the dog of a queued clip when the account has several', async () => {
+  const { services, store } = await renderApp({
+    dogs: [buildDog(), buildDog({ id: 'dog-2', name: 'Biscuit' })],
+    sessions: [
+      buildSession({ id: 'session-1', dogId: 'dog-2', clipId: 'clip-1' }),
+    ],
+  });
+  await pressControl('Settings');
+  await pressControl(/^Use this phone as a monitor/);
+  await act(async () => {
+    services.connectivity.setOnline(false);
+    store.clips.saveRecords([buildClip()]);
+    getUploadJobs(store).putRows([
+      {
+        id: 'clip-1',
+        sessionId: 'session-1',
+        contentType: 'video/mp4',
+        durationSec: 60,
+      },
+    ]);
+  });
+  expect(screen.getByText(/the clip from Mar 2 for Biscuit/)).toBeOnTheScreen();
 });
