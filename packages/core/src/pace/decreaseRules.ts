@@ -11,6 +11,7 @@ const DECREASE_PERCENTS = {
 };
 /** Without `firstSignSec`, signs are assumed to begin at this percent of the absence. */
 const ASSUMED_ONSET_PERCENT = 90;
+const MIN_MILD_PERCENT = 40;
 
 export const LONG_BREAK_DAY_COUNT = 7;
 const LONG_BREAK_PERCENT = 80;
@@ -43,8 +44,16 @@ export function decreaseAfterSigns(
       ? scaleDuration(observedCalmSec, ASSUMED_ONSET_PERCENT)
       : observedCalmSec;
   const reasonCode = getDecreaseReason(context);
+  // A session that ended after a short warm-up does not show when its mild signs began.
+  const minTargetSec =
+    lastAbsence.outcome === 'mild' && lastAbsence.firstSignSec === undefined
+      ? scaleDuration(lastAbsence.plannedSec, MIN_MILD_PERCENT)
+      : 0;
   return {
-    targetSec: scaleDuration(onsetSec, DECREASE_PERCENTS[reasonCode]),
+    targetSec: Math.max(
+      minTargetSec,
+      scaleDuration(onsetSec, DECREASE_PERCENTS[reasonCode]),
+    ),
     reasonCode,
   };
 }

@@ -20,6 +20,8 @@ const FREQUENT_SETBACK_COUNT = 3;
 const ACCELERATION_CALM_COUNT = 30;
 const CALM_COUNT_PER_PERCENT = 10;
 const PLAN_RATE_WINDOW_SIZE = 8;
+const RECOVERY_WINDOW_SIZE = 20;
+const RECOVERY_MAX_PERCENT = 60;
 
 function countConsecutiveCalm(absences: readonly LoggedSession[]): number {
   return absences.reduce(
@@ -50,6 +52,22 @@ function hasSustainedPlanRate(
   );
 }
 
+/** True when mild results alone took the target far below a recent calm one. Small steps would keep it there. */
+function isFarBelowRecentCalm(
+  absences: readonly LoggedSession[],
+  lastSec: number,
+): boolean {
+  const recentAbsences = absences.slice(-RECOVERY_WINDOW_SIZE);
+  return (
+    recentAbsences.every(({ outcome }) => outcome !== 'distressed') &&
+    recentAbsences.some(
+      absence =>
+        isCalmAbsence(absence) &&
+        lastSec < scaleDuration(absence.actualSec, RECOVERY_MAX_PERCENT),
+    )
+  );
+}
+
 function getStepReason(
   { absences, bestSec }: PaceContext,
   lastAbsence: LoggedSession,
@@ -72,7 +90,8 @@ export function limitStepRate(
   const { absences, lastAbsence } = context;
   if (
     lastAbsence?.outcome !== 'calm' ||
-    hasSustainedPlanRate(absences, lastAbsence.plannedSec)
+    hasSustainedPlanRate(absences, lastAbsence.plannedSec) ||
+    isFarBelowRecentCalm(absences, lastAbsence.plannedSec)
   ) {
     return undefined;
   }

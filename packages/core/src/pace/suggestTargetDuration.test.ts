@@ -144,3 +144,20 @@ it('explains a suggestion with the name of the dog', () => {
     'Maple needed more than one try at that length. One more calm day there would make it solid.',
   );
 });
+
+it('keeps 40% of the target after mild signs in a session that ended in a warm-up', () => {
+  expect(
+    suggestAfter([{ plannedSec: 1300, actualSec: 9, outcome: 'mild' }])
+      .targetSec,
+  ).toBe(520);
+});
+
+it('returns null far below a recent calm time when no result was distressed', () => {
+  expect(
+    suggestAfter([
+      { plannedSec: 190 },
+      MILD_ENTRY,
+      ...buildCalmEntries(100, 106),
+    ]),
+  ).toBeNull();
+});
