@@ -111,6 +111,21 @@ test('acceptance 11: 10 sessions give 10 chart points and a newest-first history
   );
 });
 
+test('scrolling the history reaches the first session', async ({
+  device,
+  page,
+}) => {
+  await device.signIn('office');
+  await device.tapControl('Progress');
+  await getChart(device).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(
+      page.getByTestId('history-row').getByText('40 s', { exact: true }),
+    ).toBeInViewport({ timeout: 300 });
+  }).toPass();
+});
+
 test.describe('with a touch screen', () => {
   test.use({ hasTouch: true });
 

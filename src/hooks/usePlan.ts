@@ -6,19 +6,23 @@ import {
   type Plan,
 } from '@doorstep/core';
 import { useMemo } from 'react';
+import { memoizeLastCall } from './memoizeLastCall';
 import { useCurrentDate } from './useClockValue';
 import { useSessions } from './useRecords';
 
+const selectPlan = memoizeLastCall(computePlan);
+const selectInsights = memoizeLastCall(computeInsights);
+
 export function usePlan(dog: Dog): Plan {
   const sessions = useSessions(dog.id);
-  return useMemo(() => computePlan(dog, sessions), [dog, sessions]);
+  return useMemo(() => selectPlan(dog, sessions), [dog, sessions]);
 }
 
 export function useInsights(dog: Dog): Insights {
   const sessions = useSessions(dog.id);
   const currentDate = useCurrentDate();
   return useMemo(
-    () => computeInsights(dog, sessions, currentDate),
+    () => selectInsights(dog, sessions, currentDate),
     [dog, sessions, currentDate],
   );
 }

@@ -1,7 +1,16 @@
 import type { Dog, Session, SessionRun, User } from '@doorstep/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { SyncedRow } from '../store/syncedRow';
+import { memoizeLastCall } from './memoizeLastCall';
 import { useAccount } from './useAccount';
+
+const selectSessions = memoizeLastCall(
+  (rows: ReadonlyMap<string, SyncedRow<Session>>, dogId: string) =>
+    Array.from(rows.values(), row => row.record).filter(
+      session => session.dogId === dogId && session.deletedAt === undefined,
+    ),
+);
 
 /** Undefined until the account's first pull on this device has finished. */
 export function useUser(): User | undefined {
@@ -29,13 +38,7 @@ export function useDog(dogId: string): Dog {
 /** Returns the dog's sessions that are not deleted, in no particular order. */
 export function useSessions(dogId: string): Session[] {
   const rows = useStore(useAccount().store.sessions.rows);
-  return useMemo(
-    () =>
-      Array.from(rows.values(), row => row.record).filter(
-        session => session.dogId === dogId && session.deletedAt === undefined,
-      ),
-    [rows, dogId],
-  );
+  return useMemo(() => selectSessions(rows, dogId), [rows, dogId]);
 }
 
 export function useSession(sessionId: string): Session {

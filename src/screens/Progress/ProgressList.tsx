@@ -1,7 +1,7 @@
 import { buildChartPoints, type Dog } from '@doorstep/core';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ConnectionBanner } from '../../components/Account/ConnectionBanner';
 import { Button, EmptyState } from '../../components/ui';
@@ -12,6 +12,9 @@ import { HistoryRow } from './HistoryRow';
 import { buildHistoryEntries, type HistoryEntry } from './progressData';
 import { ProgressOverview } from './ProgressOverview';
 import { TodayButton } from './TodayButton';
+
+/** Bounds the rows that a list without a measured height, such as a hidden one, renders. */
+const HISTORY_PAGE_SIZE = 20;
 
 function EmptyProgress({ dog }: { dog: Dog }): ReactElement {
   const navigation = useNavigation();
@@ -36,7 +39,9 @@ function EmptyProgress({ dog }: { dog: Dog }): ReactElement {
 }
 
 export function ProgressList({ dog }: { dog: Dog }): ReactElement {
+  const navigation = useNavigation();
   const currentDate = useCurrentDate();
+  const [rowCount, setRowCount] = useState(HISTORY_PAGE_SIZE);
   const sessions = useSessions(dog.id);
   const points = useMemo(
     () => buildChartPoints(dog, sessions),
@@ -49,13 +54,21 @@ export function ProgressList({ dog }: { dog: Dog }): ReactElement {
   const listRef = useRef<FlashListRef<HistoryEntry>>(null);
   useScrollToTop(listRef);
 
+  function showNextPage(): void {
+    if (navigation.isFocused() && rowCount < entries.length) {
+      setRowCount(rowCount + HISTORY_PAGE_SIZE);
+    }
+  }
+
   if (entries.length === 0) {
     return <EmptyProgress dog={dog} />;
   }
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={entries.slice(0, rowCount)}
+      onEndReached={showNextPage}
+      onEndReachedThreshold={1}
       keyExtractor={entry => entry.session.id}
       renderItem={({ item, index }) => (
         <HistoryRow
