@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   // The fixed basis truncates a long name instead of wrapping the next sibling.
-  header: { flexGrow: 1, flexBasis: 150 },
+  header: { flexGrow: 1, flexBasis: '52%' },
   compact: {
     maxWidth: 160,
     paddingHorizontal: spacing.sm,

@@ -25,16 +25,18 @@ export function Banner({
   return (
     <Row style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={16} color={foreground} />
-      <Text variant="caption" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <TextLink
-          label={action.label}
-          color={foreground}
-          onPress={action.onPress}
-        />
-      )}
+      <Row isFlexible isWrapping style={styles.content}>
+        <Text variant="caption" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextLink
+            label={action.label}
+            color={foreground}
+            onPress={action.onPress}
+          />
+        )}
+      </Row>
     </Row>
   );
 }
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: { rowGap: 0 },
+  message: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.sm },
 });

@@ -93,8 +93,10 @@ export function SessionDetailScreen({
     </>
   );
 
+  // The key scrolls to the top, where a video that was just attached appears.
   return (
     <Screen
+      key={String(hasClip)}
       header={<ScreenHeader title={title} trailing={isLogged && editButton} />}
       footer={footer}
     >
