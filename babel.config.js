@@ -1,4 +1,12 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // With the runtime's version, Babel imports every helper instead of inlining a copy per file.
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: runtimeVersion },
+    ],
+  ],
   plugins: ['react-native-worklets/plugin'],
 };
