@@ -47,7 +47,6 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_CONTENT_HEIGHT + insets.bottom },
       }}
