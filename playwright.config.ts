@@ -15,7 +15,7 @@ export default defineConfig<DisplayOptions>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
