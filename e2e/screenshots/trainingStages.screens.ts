@@ -16,7 +16,7 @@ test.beforeEach(({ device }) => device.signIn('newSubscriber'));
 
 test('captures a setback', async ({ device, captureScreen, dogName }) => {
   await seedDog(device, { name: dogName }, SETBACK_HISTORY);
-  await device.scrollToText('From your coach');
+  await device.scrollToText(/^Your coach suggests/);
   await captureScreen('stage-setback-today');
   await device.tapControl('Progress');
   await captureScreen('stage-setback-progress');

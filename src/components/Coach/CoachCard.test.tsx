@@ -51,7 +51,7 @@ it('shows the daily line offline when there is no suggestion', async () => {
   expect(screen.getByText('From your coach')).toBeOnTheScreen();
 });
 
-it('shows the daily line together with a suggestion', async () => {
+it('shows a suggestion in place of the daily line', async () => {
   await renderApp({ dogs: [PUPPY_OVER_LIMIT] });
-  expect(screen.getByText('From your coach')).toBeOnTheScreen();
+  expect(screen.queryByText('From your coach')).toBeNull();
 });

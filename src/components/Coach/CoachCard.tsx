@@ -7,13 +7,11 @@ import {
 } from '@doorstep/core';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { useEasierTarget } from '../../hooks/useEasierTarget';
 import type { TabRoutes } from '../../navigators/routes';
-import { colors, spacing } from '../../theme';
 import { formatSuggestion } from '../Session/formatTarget';
-import { Button, Column, Row, Text } from '../ui';
+import { Button, Row, Text } from '../ui';
 import { CoachNote } from './CoachNote';
 
 interface Props extends DogProgress {
@@ -48,18 +46,16 @@ function AskRow({
 
 export function CoachCard({ sessionDate, ...progress }: Props): ReactElement {
   const easierTarget = useEasierTarget(progress.dog, sessionDate);
-  const { title, text, topic } = chooseDailyLine(progress, useCurrentDate());
-  const askMoreRow = (
-    <AskRow
-      caption="From your coach"
-      label="Ask more"
-      question={SUGGESTED_QUESTIONS[topic](progress)}
-    />
-  );
+  const currentDate = useCurrentDate();
   if (!easierTarget) {
+    const { title, text, topic } = chooseDailyLine(progress, currentDate);
     return (
       <CoachNote title={title} text={text}>
-        {askMoreRow}
+        <AskRow
+          caption="From your coach"
+          label="Ask more"
+          question={SUGGESTED_QUESTIONS[topic](progress)}
+        />
       </CoachNote>
     );
   }
@@ -72,22 +68,6 @@ export function CoachCard({ sessionDate, ...progress }: Props): ReactElement {
         label="Ask why"
         question={formatPaceQuestion(target)}
       />
-      <Column gap="xs" style={styles.dailyLine}>
-        <Text role="heading" variant="cardTitle">
-          {title}
-        </Text>
-        <Text color="textSecondary">{text}</Text>
-        {askMoreRow}
-      </Column>
     </CoachNote>
   );
 }
-
-const styles = StyleSheet.create({
-  dailyLine: {
-    marginTop: spacing.sm,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.cardBorder,
-  },
-});
