@@ -1,56 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import {
   addDays,
-  countDaysBetween,
   getEntitlementPath,
   MS_PER_DAY,
   toTimestamp,
-  type Dog,
   type Entitlement,
   type LocalDate,
-  type Outcome,
-  type Session,
 } from '@doorstep/core';
-import { buildDog, simulateOutcomes } from '@doorstep/core/testing';
 import type { AccountRequest, SeededAccount } from '../devServerClient';
 import { getEmulatorAdmin, writeRecords } from './emulatorAdmin';
+import { buildSeedHistory, type SeedHistory } from './seedHistory';
 import { TEST_LOGINS, type SeedDog, type TestLogin } from './testLogins';
 
-const OUTCOMES_BY_CHARACTER: Record<string, Outcome> = {
-  c: 'calm',
-  m: 'mild',
-  d: 'distressed',
-};
 const PROVIDER_ID = 'apple.com';
 
 function buildSeedRecords(
   uid: string,
-  { outcomes, notes, adoptedDaysAgo, goalInDays, ...fields }: SeedDog,
+  seedDog: SeedDog,
   currentDate: LocalDate,
-): { dog: Dog; sessions: Session[] } {
-  const dog = buildDog({
-    ...fields,
-    id: randomUUID(),
-    userId: uid,
-    adoptedOn: adoptedDaysAgo
-      ? addDays(currentDate, -adoptedDaysAgo)
-      : undefined,
-    goalDate: goalInDays ? addDays(currentDate, goalInDays) : undefined,
-    createdAt: toTimestamp(addDays(currentDate, -outcomes.length), '07:00'),
-  });
-  const dailyOutcomes = [...outcomes].map(
-    character => OUTCOMES_BY_CHARACTER[character] ?? null,
+): SeedHistory {
+  const createdAt = toTimestamp(
+    addDays(currentDate, -seedDog.outcomes.length),
+    '07:00',
   );
-  const sessions = simulateOutcomes(dog, dailyOutcomes, {
-    lastDate: addDays(currentDate, -1),
-  });
-  return {
-    dog,
-    sessions: sessions.map(session => ({
-      ...session,
-      note: notes?.[countDaysBetween(session.date, currentDate)],
-    })),
-  };
+  return buildSeedHistory(
+    { ...seedDog, id: randomUUID(), userId: uid, createdAt },
+    currentDate,
+  );
 }
 
 async function writeEntitlement(

@@ -1,5 +1,5 @@
-import { addDays, assessSafety, countDaysBetween } from '@doorstep/core';
-import { buildDog, simulateOutcomes } from '@doorstep/core/testing';
+import { assessSafety } from '@doorstep/core';
+import { buildSeedHistory } from '../../../../dev/server/seedHistory';
 import { TEST_LOGINS } from '../../../../dev/server/testLogins';
 import { composeReply } from '../builtIn/composeReply';
 import { buildCoachContext } from '../context';
@@ -8,27 +8,9 @@ import { interpretMessage } from '../query/interpretMessage';
 /** A Saturday. */
 export const CURRENT_DATE = '2027-01-09';
 
-const OUTCOMES_BY_CHARACTER = { c: 'calm', m: 'mild', d: 'distressed' };
-
 /** Builds a dog and its sessions from one character per day, ending the day before `CURRENT_DATE`. */
-export function buildDogHistory(
-  outcomes,
-  { notes, adoptedDaysAgo, goalInDays, ...fields } = {},
-) {
-  const dog = buildDog({
-    ...fields,
-    adoptedOn: adoptedDaysAgo && addDays(CURRENT_DATE, -adoptedDaysAgo),
-    goalDate: goalInDays && addDays(CURRENT_DATE, goalInDays),
-  });
-  const sessions = simulateOutcomes(
-    dog,
-    [...outcomes].map(character => OUTCOMES_BY_CHARACTER[character] ?? null),
-    { lastDate: addDays(CURRENT_DATE, -1) },
-  ).map(session => ({
-    ...session,
-    note: notes?.[countDaysBetween(session.date, CURRENT_DATE)],
-  }));
-  return { dog, sessions };
+export function buildDogHistory(outcomes, fields = {}) {
+  return buildSeedHistory({ ...fields, outcomes }, CURRENT_DATE);
 }
 
 export function buildLoginHistory(loginId) {
