@@ -5,11 +5,20 @@ import type { SyncedRow } from '../store/syncedRow';
 import { memoizeLastCall } from './memoizeLastCall';
 import { useAccount } from './useAccount';
 
-const selectSessions = memoizeLastCall(
-  (rows: ReadonlyMap<string, SyncedRow<Session>>, dogId: string) =>
-    Array.from(rows.values(), row => row.record).filter(
-      session => session.dogId === dogId && session.deletedAt === undefined,
-    ),
+const NO_SESSIONS: Session[] = [];
+
+const groupSessionsByDog = memoizeLastCall(
+  (rows: ReadonlyMap<string, SyncedRow<Session>>) => {
+    const sessionsByDogId = new Map<string, Session[]>();
+    for (const { record } of rows.values()) {
+      if (record.deletedAt === undefined) {
+        const sessions = sessionsByDogId.get(record.dogId) ?? [];
+        sessions.push(record);
+        sessionsByDogId.set(record.dogId, sessions);
+      }
+    }
+    return sessionsByDogId;
+  },
 );
 
 /** Undefined until the account's first pull on this device has finished. */
@@ -38,7 +47,7 @@ export function useDog(dogId: string): Dog {
 /** Returns the dog's sessions that are not deleted, in no particular order. */
 export function useSessions(dogId: string): Session[] {
   const rows = useStore(useAccount().store.sessions.rows);
-  return useMemo(() => selectSessions(rows, dogId), [rows, dogId]);
+  return groupSessionsByDog(rows).get(dogId) ?? NO_SESSIONS;
 }
 
 export function useSession(sessionId: string): Session {
