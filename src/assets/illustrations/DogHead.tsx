@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
+import { DogPaletteContext } from './dogPalettes';
 
 export function DogHead(): ReactElement {
+  const palette = useContext(DogPaletteContext);
   return (
     <G>
       <Path
         d="M39 50c0-24 17-40 41-40s41 16 41 40c0 22-18 35-41 35S39 72 39 50z"
-        fill="#F2B26E"
+        fill={palette.head}
       />
       <Path
         d="M76 10.2h8c0 16 2 30 9 39 8 4 12 10 12 17 0 13-12 19-25 19s-25-6-25-19c0-7 4-13 12-17 7-9 9-23 9-39z"
@@ -14,7 +16,7 @@ export function DogHead(): ReactElement {
       />
       <Path
         d="M59 15C43 10 25 26 23 50c-1 12 5 18 12 16 12-4 14-30 24-51zM101 15c16-5 34 11 36 35 1 12-5 18-12 16-12-4-14-30-24-51z"
-        fill="#9C5A2B"
+        fill={palette.ears}
       />
       <Circle cx="62" cy="43" r="4.5" fill="#33231A" />
       <Circle cx="98" cy="43" r="4.5" fill="#33231A" />

@@ -1,21 +1,43 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DogFace } from '../../assets/illustrations/DogFace';
-import { colors, radii } from '../../theme';
+import { DogPaletteContext } from '../../assets/illustrations/dogPalettes';
+import { radii } from '../../theme';
+import { DogPaletteProvider } from './DogPaletteProvider';
 
-export function DogAvatar({ size = 44 }: { size?: number }): ReactElement {
+interface Props {
+  /** Defaults to the dog of the enclosing `DogPaletteProvider`. */
+  dogId?: string;
+  size?: number;
+}
+
+function AvatarCircle({ size }: { size: number }): ReactElement {
+  const { backdrop } = useContext(DogPaletteContext);
   return (
-    <View style={[styles.avatar, { width: size, height: size }]}>
+    <View
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor: backdrop },
+      ]}
+    >
       <DogFace width={size * 0.8} />
     </View>
   );
 }
 
+export function DogAvatar({ dogId, size = 44 }: Props): ReactElement {
+  const circle = <AvatarCircle size={size} />;
+  return dogId === undefined ? (
+    circle
+  ) : (
+    <DogPaletteProvider dogId={dogId}>{circle}</DogPaletteProvider>
+  );
+}
+
 const styles = StyleSheet.create({
-  avatar: {
+  circle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
-    backgroundColor: colors.infoSoft,
   },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DogSleeping } from '../../assets/illustrations/DogSleeping';
+import { DogPaletteProvider } from '../../components/Dog/DogPaletteProvider';
 import { formatTarget } from '../../components/Session/formatTarget';
 import { Column, HeroBackground, Text } from '../../components/ui';
 import { useOptionalActiveDog } from '../../hooks/useActiveDog';
@@ -12,15 +13,17 @@ import { radii, spacing } from '../../theme';
 
 const MAX_LARGE_TITLE_LENGTH = 30;
 
-function Headline({
+function HeroContent({
   title,
   subtitle,
 }: {
   title: string;
   subtitle: string;
 }): ReactElement {
+  const window = useWindowDimensions();
   return (
     <>
+      <DogSleeping width={window.height * 0.22} />
       <Text
         role="heading"
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
@@ -36,14 +39,16 @@ function Headline({
   );
 }
 
-function DogHeadline({ dog }: { dog: Dog }): ReactElement {
+function DogHeroContent({ dog }: { dog: Dog }): ReactElement {
   const target = formatTarget(getPlanTarget(usePlan(dog)));
   const day = useDayStatus(dog.id).completedSession ? 'Tomorrow' : 'Today';
   return (
-    <Headline
-      title={`Keep ${dog.name}’s plan going`}
-      subtitle={`${day}’s step is ready: ${target}.`}
-    />
+    <DogPaletteProvider dogId={dog.id}>
+      <HeroContent
+        title={`Keep ${dog.name}’s plan going`}
+        subtitle={`${day}’s step is ready: ${target}.`}
+      />
+    </DogPaletteProvider>
   );
 }
 
@@ -58,11 +63,10 @@ export function PaywallHero(): ReactElement {
       style={[styles.hero, { paddingTop: insets.top + window.height * 0.05 }]}
     >
       <HeroBackground />
-      <DogSleeping width={window.height * 0.22} />
       {dog ? (
-        <DogHeadline dog={dog} />
+        <DogHeroContent dog={dog} />
       ) : (
-        <Headline
+        <HeroContent
           title="A calmer dog, day by day"
           subtitle="One subscription covers all your dogs."
         />

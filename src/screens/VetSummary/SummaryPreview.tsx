@@ -26,12 +26,15 @@ import { spacing } from '../../theme';
 import { SummarySection } from './SummarySection';
 
 interface Props {
+  /** Undefined during setup, when the dog is not stored yet. */
+  dogId?: string;
   profile: DogProfile;
   sessions: readonly Session[];
   coachQuestions: readonly CoachQuestion[];
 }
 
 export function SummaryPreview({
+  dogId,
   profile,
   sessions,
   coachQuestions,
@@ -68,7 +71,7 @@ export function SummaryPreview({
     >
       <HeroCard>
         <Row gap="md">
-          <DogAvatar size={52} />
+          <DogAvatar dogId={dogId} size={52} />
           <Text role="heading" variant="heading" color="onHero">
             {summary.title}
           </Text>

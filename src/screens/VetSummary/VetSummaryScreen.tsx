@@ -10,6 +10,7 @@ function StoredDogSummary({ dogId }: { dogId: string }): ReactElement {
   const coachQuestions = useCoachQuestions(dogId);
   return (
     <SummaryPreview
+      dogId={dogId}
       profile={dog}
       sessions={sessions}
       coachQuestions={coachQuestions}
