@@ -17,6 +17,7 @@ export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './LeaveGuard';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Pill';
