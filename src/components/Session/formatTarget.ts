@@ -10,3 +10,8 @@ export function formatTarget(target: SessionTarget): string {
 export function formatSuggestion(target: SessionTarget): string {
   return `Your coach suggests ${formatTarget(target).toLowerCase()}`;
 }
+
+/** Rounds to whole minutes, since the rests make the total an estimate. */
+export function formatSessionLength(estimatedTotalSec: number): string {
+  return formatDuration(Math.round(estimatedTotalSec / 60) * 60);
+}

@@ -11,7 +11,10 @@ import { FirstSessionNotice } from '../../components/Audience/FirstSessionNotice
 import { RunnerAdvice } from '../../components/Audience/RunnerAdvice';
 import { MonitorLinkRow } from '../../components/Monitor/MonitorLinkRow';
 import { TimerAlertHint } from '../../components/Reminders/TimerAlertHint';
-import { formatTarget } from '../../components/Session/formatTarget';
+import {
+  formatSessionLength,
+  formatTarget,
+} from '../../components/Session/formatTarget';
 import {
   Button,
   Column,
@@ -20,6 +23,7 @@ import {
   ScreenHeader,
   ScreenIntro,
   Text,
+  useToast,
 } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentDate } from '../../hooks/useClockValue';
@@ -30,6 +34,7 @@ import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
 import { beginSession } from '../../store/sessionActions';
 import { ReadyChecklist } from './ReadyChecklist';
+import { useStartRefusal } from './useStartRefusal';
 
 export function SessionReadyScreen({
   navigation,
@@ -41,6 +46,8 @@ export function SessionReadyScreen({
   const date = useCurrentDate();
   const plan = usePlan(dog);
   const easier = useEasierTarget(dog, date);
+  const refusal = useStartRefusal(dog);
+  const showToast = useToast();
   const [isEasierSelected, setIsEasierSelected] = useState(true);
 
   const planTarget = getPlanTarget(plan);
@@ -52,6 +59,11 @@ export function SessionReadyScreen({
   const isAbsence = target.type === 'absence';
 
   function handleBegin(): void {
+    if (refusal) {
+      showToast('error', refusal);
+      navigation.goBack();
+      return;
+    }
     haptics.playPattern('impact');
     const session = beginSession(store, dog.id, target, clock.getNow());
     navigation.replace('SessionRunner', { sessionId: session.id });
@@ -80,7 +92,7 @@ export function SessionReadyScreen({
     >
       <ScreenIntro
         title={`Ready when ${dog.name} is`}
-        description={`${formatTarget(target)} today, about ${Math.round(estimatedTotalSec / 60)} minutes in all.`}
+        description={`${formatTarget(target)} today, about ${formatSessionLength(estimatedTotalSec)} in all.`}
       />
       {easier && (
         <Column gap="sm" role="radiogroup" aria-label="Today’s target">

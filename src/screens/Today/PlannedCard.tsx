@@ -16,7 +16,10 @@ import Timer from 'lucide-react-native/icons/timer';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
-import { formatTarget } from '../../components/Session/formatTarget';
+import {
+  formatSessionLength,
+  formatTarget,
+} from '../../components/Session/formatTarget';
 import { Column, HeroCard, Pill, Row, Text } from '../../components/ui';
 import { DepartureBars, LevelTiles } from './SessionOutline';
 import { StartButton } from './StartButton';
@@ -110,10 +113,9 @@ export function PlannedCard({ dog, plan, date }: Props): ReactElement {
         <Text variant="caption" color="onHeroSecondary">
           {describeRepetitions(plan)}
         </Text>
-        <Text
-          variant="caption"
-          color="onHeroSecondary"
-        >{`${Math.round(estimatedTotalSec / 60)}\u00A0min`}</Text>
+        <Text variant="caption" color="onHeroSecondary">
+          {formatSessionLength(estimatedTotalSec)}
+        </Text>
       </Row>
       <Text color="onHero">
         {describePlanReason(plan.reasonCode, dog.name)}
