@@ -109,6 +109,15 @@ it('asks before saving a timer that ran far past the target', async () => {
   expect(getSession().actualSec).toBe(60);
 });
 
+it('asks about an implausible timer after asking about panic', async () => {
+  const getSession = await openLog({ actualSec: 5400 });
+  await pressControl('Panic');
+  await saveAsCalm();
+  await pressControl('Save as calm');
+  await pressControl('No, about 60 s');
+  expect(getSession().actualSec).toBe(60);
+});
+
 it('saves the log before showing vet advice for a red flag in the note', async () => {
   const getSession = await openLog();
   await enterNote('Her paws were bleeding');

@@ -19,7 +19,7 @@ interface Props {
   onSave(log: SessionLog): void;
 }
 
-/** Validates the form, and asks one question first when the answers look mistaken. */
+/** Validates the form, and first asks about each answer that looks mistaken. */
 export function SaveButton({
   form,
   dog,
@@ -35,18 +35,27 @@ export function SaveButton({
     onSave({ ...toSessionLog(form.getValues()), ...corrections });
   }
 
-  function handleValid(values: LogValues): void {
+  function confirmTimeAndSave(): void {
+    const { actualSec } = form.getValues();
     const isTimerValue =
-      session.outcome === undefined && values.actualSec === session.actualSec;
-    if (isLogContradictory(values)) {
-      panicSheet.open();
-    } else if (
-      isTimerValue &&
-      isOvertimeImplausible(session.plannedSec, values.actualSec)
-    ) {
+      session.outcome === undefined && actualSec === session.actualSec;
+    if (isTimerValue && isOvertimeImplausible(session.plannedSec, actualSec)) {
       overtimeSheet.open();
     } else {
       saveLog();
+    }
+  }
+
+  function saveAsDistressed(): void {
+    form.setValue('outcome', 'distressed', { shouldDirty: true });
+    confirmTimeAndSave();
+  }
+
+  function handleValid(values: LogValues): void {
+    if (isLogContradictory(values)) {
+      panicSheet.open();
+    } else {
+      confirmTimeAndSave();
     }
   }
 
@@ -74,14 +83,12 @@ export function SaveButton({
       >
         <Button
           label="Save as distressed"
-          onPress={() =>
-            panicSheet.close(() => saveLog({ outcome: 'distressed' }))
-          }
+          onPress={() => panicSheet.close(saveAsDistressed)}
         />
         <Button
           label="Save as calm"
           variant="secondary"
-          onPress={() => panicSheet.close(saveLog)}
+          onPress={() => panicSheet.close(confirmTimeAndSave)}
         />
         <Button
           label="Change my answers"
