@@ -2,6 +2,7 @@ import { useAccountDeletionWatcher } from '../hooks/account/useAccountDeletionWa
 import { useEntitlementSync } from '../hooks/billing/useEntitlementSync';
 import { useClipUploads } from '../hooks/clips/useClipUploads';
 import { useMonitorControl } from '../hooks/monitor/useMonitorControl';
+import { useMonitorModeRestore } from '../hooks/monitor/useMonitorModeRestore';
 import { useNotifications } from '../hooks/notifications/useNotifications';
 
 /** Runs the work that continues on every screen while an account is signed in. */
@@ -10,6 +11,7 @@ export function AccountEffects(): null {
   useClipUploads();
   useEntitlementSync();
   useMonitorControl();
+  useMonitorModeRestore();
   useNotifications();
   return null;
 }

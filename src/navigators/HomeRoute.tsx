@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DogPaletteProvider } from '../components/Dog/DogPaletteProvider';
 import { ActiveDogContext, useOptionalActiveDog } from '../hooks/useActiveDog';
 import { useUser } from '../hooks/useRecords';
 import { RestoringScreen } from '../screens/Account/RestoringScreen';
@@ -17,7 +18,9 @@ export function HomeRoute(): ReactElement {
   }
   return (
     <ActiveDogContext value={activeDog}>
-      <TabNavigator />
+      <DogPaletteProvider dogId={activeDog.id}>
+        <TabNavigator />
+      </DogPaletteProvider>
     </ActiveDogContext>
   );
 }

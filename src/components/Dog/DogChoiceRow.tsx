@@ -35,7 +35,7 @@ export function DogChoiceRow({
 
   return (
     <ListRow
-      leading={<DogAvatar />}
+      leading={<DogAvatar dogId={dog.id} />}
       title={dog.name}
       subtitle={describeDayStatus()}
       selection={{ role: 'radio', isSelected }}

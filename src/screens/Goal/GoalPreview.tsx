@@ -42,11 +42,7 @@ export function GoalPreview({ control, dog }: Props): ReactElement {
   return (
     <>
       <Card aria-live="polite">
-        <GoalForecast
-          goal={goal}
-          dogName={dog.name}
-          currentCalmSec={insights.currentCalmSec}
-        />
+        <GoalForecast goal={goal} dogName={dog.name} />
       </Card>
       {dog.ageBand === 'puppy' && goal.goalSec > MAX_PUPPY_TARGET_SEC && (
         <Banner

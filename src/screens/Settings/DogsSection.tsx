@@ -16,7 +16,7 @@ function DogRow({ dog }: { dog: Dog }): ReactElement {
   const subtitle = `${AGE_BAND_LABELS[dog.ageBand]}${dog.isRescue ? ' · Rescue' : ''}`;
   return (
     <ListRow
-      leading={<DogAvatar size={AVATAR_SIZE} />}
+      leading={<DogAvatar dogId={dog.id} size={AVATAR_SIZE} />}
       title={dog.name}
       subtitle={subtitle}
       trailing={isActive && <Pill tone="calm" label="Active" />}
