@@ -11,7 +11,7 @@ import { useServices } from '../../services/Services';
 import { yieldToEventLoop } from '../../store/yieldToEventLoop';
 import { useSessions } from '../useRecords';
 
-export interface HistoryExport {
+interface HistoryExport {
   /** The number of sessions that the file would have. */
   sessionCount: number;
   isExporting: boolean;

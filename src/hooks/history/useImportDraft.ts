@@ -1,5 +1,6 @@
 import {
   buildImportedSessions,
+  isRepeatableField,
   parseHistoryCsv,
   toLocalDate,
   type CsvField,
@@ -68,7 +69,7 @@ export function useImportDraft(dogId: string): ImportDraftEditor {
     const otherAssignments = Object.entries(input.columnFields).map(
       ([index, otherField]) => [
         index,
-        otherField === field ? null : otherField,
+        otherField === field && !isRepeatableField(field) ? null : otherField,
       ],
     );
     setInput({

@@ -81,6 +81,17 @@ it('asks for the unit again when the field moves to another column', async () =>
   expect(screen.getByLabelText('300 minutes')).not.toBeChecked();
 });
 
+it('keeps two columns that the owner assigns as units', async () => {
+  await openFile('Date,Target,A,Actual,B,Result\n2026-03-20,3,m,45,s,bad');
+  for (const columnLabel of ['A: Skipped', 'B: Skipped']) {
+    await pressControl(columnLabel);
+    await pressControl('Unit');
+    await advanceTimers();
+  }
+  await pressControl('Continue');
+  expect(screen.getByText('45 s (target 3 min)')).toBeOnTheScreen();
+});
+
 it('lists a future date with its line', async () => {
   await openPreview(`${VALID_LOG}\n2026-04-02,60s,calm,`);
   expect(screen.getByText('Line 3')).toBeOnTheScreen();

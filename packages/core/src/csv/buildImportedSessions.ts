@@ -1,8 +1,9 @@
 import type { Dog, LoggedSession, Session } from '../model/records';
-import { toLocalDate, toLocalTime, toTimestamp } from '../time/localDate';
+import { toLocalDate, toTimestamp } from '../time/localDate';
+import { findDuplicates, getResultKey, type Candidate } from './findDuplicates';
 import type { HistoryRow } from './types';
 
-export interface ImportRequest {
+interface ImportRequest {
   dog: Pick<Dog, 'id'>;
   rows: readonly HistoryRow[];
   /** Must include soft-deleted sessions. Sessions of other dogs are ignored. */
@@ -16,11 +17,6 @@ export interface ImportedSessions {
   duplicateCount: number;
   /** The part of `duplicateCount` that matches a deleted session, which stays deleted. */
   deletedCount: number;
-}
-
-interface Candidate {
-  row: HistoryRow;
-  session: LoggedSession;
 }
 
 // The product of these two is below Number.MAX_SAFE_INTEGER.
@@ -42,17 +38,6 @@ function hashRow(dogId: string, row: HistoryRow): string {
     hash = (hash * HASH_MULTIPLIER + text.charCodeAt(index)) % HASH_MODULUS;
   }
   return hash.toString(36);
-}
-
-function getResultKey(entry: HistoryRow | Session): string {
-  return [
-    entry.date,
-    entry.type,
-    entry.predepartureLevel,
-    entry.plannedSec,
-    entry.actualSec,
-    entry.outcome,
-  ].join();
 }
 
 function getStartedAt({ date, startTime }: HistoryRow, now: number): number {
@@ -99,55 +84,6 @@ function preserveRowOrder(candidates: readonly Candidate[]): void {
     countsByStartedAt.set(session.startedAt, offsetMs + 1);
     session.startedAt += offsetMs;
   }
-}
-
-/**
- * Pairs candidates with existing sessions, one to one: first by id, which
- * survives edits in the app, then by result, which survives an edited note in the file.
- */
-function findDuplicates(
-  candidates: readonly Candidate[],
-  existingSessions: readonly Session[],
-): Map<Candidate, Session> {
-  const duplicates = new Map<Candidate, Session>();
-  const sessionsById = new Map(
-    existingSessions.map(entry => [entry.id, entry]),
-  );
-  const unmatchedSessions = new Set(existingSessions);
-  for (const candidate of candidates) {
-    const { row, session } = candidate;
-    const source = sessionsById.get(row.sessionId ?? '');
-    // A row copied within an exported file repeats the id of its source.
-    const match =
-      source?.date === row.date && unmatchedSessions.has(source)
-        ? source
-        : sessionsById.get(session.id);
-    if (match) {
-      duplicates.set(candidate, match);
-      unmatchedSessions.delete(match);
-    }
-  }
-
-  const sessionsByResult = new Map<string, Session[]>();
-  for (const session of unmatchedSessions) {
-    const key = getResultKey(session);
-    const group = sessionsByResult.get(key) ?? [];
-    group.push(session);
-    sessionsByResult.set(key, group);
-  }
-  for (const candidate of candidates.filter(entry => !duplicates.has(entry))) {
-    const { row } = candidate;
-    const group = sessionsByResult.get(getResultKey(row)) ?? [];
-    const match = group.find(
-      ({ startedAt }) =>
-        !row.startTime || row.startTime === toLocalTime(startedAt),
-    );
-    if (match) {
-      duplicates.set(candidate, match);
-      group.splice(group.indexOf(match), 1);
-    }
-  }
-  return duplicates;
 }
 
 /** Ids depend only on the dog and the row, so imports on two devices converge. */

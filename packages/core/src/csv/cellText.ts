@@ -40,6 +40,11 @@ export function normalizeWords(text: string): string {
     .trim();
 }
 
+/** Also splits camel case: "actualSec" becomes "actual sec". */
+export function normalizeHeader(header: string): string {
+  return normalizeWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
+}
+
 /** Quotes a cell for a message, shortened to `MAX_QUOTED_LENGTH` code points. */
 export function quoteValue(text: string): string {
   const excerpt = Array.from(text.slice(0, 2 * MAX_QUOTED_LENGTH))

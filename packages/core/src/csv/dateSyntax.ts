@@ -12,7 +12,7 @@ import { parseDecimal } from './durationSyntax';
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface DateParts {
+interface DateParts {
   year?: number;
   month: number;
   day: number;

@@ -1,203 +1,116 @@
 import { MAX_RECORDED_SEC } from '../model/limits';
-import { formatDuration } from '../time/duration';
 import { normalizeValue, quoteValue, RowError } from './cellText';
-import { normalizeHeader } from './columns';
+import { createDurationConverter } from './durationFormat';
 import {
-  DURATION_UNITS,
-  matchDurationUnit,
-  matchDurationWithUnits,
-  NUMBER_PATTERN,
-  parseClockDuration,
-  parseDecimal,
-  SECONDS_PER_UNIT,
-  THREE_PART_CLOCK_PATTERN,
+  getHeaderUnits,
+  getTwoPartClockUnit,
+  isUnitlessNumber,
+  matchUnitCell,
   TWO_PART_CLOCK_PATTERN,
-  type DurationUnit,
 } from './durationSyntax';
-import type { CsvField } from './fields';
-import type { CellParser, CsvCell, RequestAnswer } from './types';
+import type { CellParser, CsvCell, CsvColumn, RequestAnswer } from './types';
+import { findPairedUnitColumn, requestUnitColumn } from './unitColumn';
 
-interface DurationColumn {
-  field: CsvField;
-  header: string;
-  headerUnits: DurationUnit[];
-  values: string[];
+interface DurationContext {
+  columns: readonly CsvColumn[];
+  getCells(column: CsvColumn): CsvCell[];
   requestAnswer: RequestAnswer;
 }
-
-/** Beside a value this long, such as "45 min", "1:30" can mean 90 minutes. */
-const LONG_ABSENCE_SEC = 20 * 60;
-/** "1,200" seconds. The grouped reading of minutes or hours exceeds any absence. */
-const GROUPED_SECONDS_PATTERN = /^[1-9]\d?[.,]\d{3}( ?s[a-z]*\.?)?$/;
 
 /** Also removes a space that groups thousands, as in "1 200". */
 function normalizeDuration(text: string): string {
   return normalizeValue(text).replace(/^(\d\d?) (?=\d{3}\b)/, '$1');
 }
 
-function getHeaderUnits(header: string): DurationUnit[] {
-  const units = normalizeHeader(header).split(' ').map(matchDurationUnit);
-  return DURATION_UNITS.filter(unit => units.includes(unit));
-}
-
-function formatQuestion({ header }: DurationColumn, example: string): string {
-  return `How long is ${quoteValue(example)} in the ${quoteValue(header)} column?`;
-}
-
-function resolveNumberUnit(column: DurationColumn): DurationUnit | undefined {
-  if (column.headerUnits.length === 1) {
-    return column.headerUnits[0];
+function resolveUnitColumn(
+  column: CsvColumn,
+  cells: readonly CsvCell[],
+  { columns, requestAnswer }: DurationContext,
+): CsvColumn | undefined {
+  const pairedColumn = findPairedUnitColumn(column, columns);
+  if (pairedColumn || getHeaderUnits(column.header).length === 1) {
+    return pairedColumn;
   }
-  const example = column.values.find(
-    value => NUMBER_PATTERN.test(value) && parseDecimal(value) > 0,
+  const example = cells.find(({ text }) =>
+    isUnitlessNumber(normalizeDuration(text)),
   );
-  // Zero is the same in every unit.
-  if (!example) {
-    return 'seconds';
-  }
-  return column.requestAnswer({
-    id: `durationUnit:${column.field}`,
-    message: formatQuestion(column, example),
-    choices: DURATION_UNITS.map(unit => ({
-      value: unit,
-      label: `${example} ${example === '1' ? unit.slice(0, -1) : unit}`,
-    })),
-  });
-}
-
-function requestClockUnit(
-  column: DurationColumn,
-  questionName: string,
-  example: string,
-): DurationUnit | undefined {
-  return column.requestAnswer({
-    id: `${questionName}:${column.field}`,
-    message: formatQuestion(column, example),
-    choices: (['minutes', 'hours'] as const).map(unit => ({
-      value: unit,
-      label: formatDuration(Math.round(parseClockDuration(example, unit))),
-    })),
-  });
-}
-
-function filterNonZeroValues(
-  column: DurationColumn,
-  pattern: RegExp,
-): string[] {
-  return column.values.filter(
-    value => pattern.test(value) && /[1-9]/.test(value),
+  return (
+    example && requestUnitColumn(column, example.text, columns, requestAnswer)
   );
 }
 
-function resolveTwoPartUnit(
-  column: DurationColumn,
-  numberUnit: DurationUnit = 'seconds',
-): DurationUnit | undefined {
-  const { headerUnits, values } = column;
-  if (headerUnits.length > 0) {
-    return headerUnits.includes('hours') && !headerUnits.includes('seconds')
-      ? 'hours'
-      : 'minutes';
+/**
+ * Joins "5" and "min" into "5 minutes". An empty `unitText` takes the unit of
+ * `header`. Returns `undefined` when `value` needs a unit and has no valid one.
+ */
+function appendUnit(
+  value: string,
+  unitText: string | undefined,
+  header: string,
+): string | undefined {
+  const units = unitText ? matchUnitCell(unitText) : getHeaderUnits(header);
+  if (isUnitlessNumber(value)) {
+    return units.length === 1 ? `${value} ${units[0]}` : undefined;
   }
-  const [example] = filterNonZeroValues(column, TWO_PART_CLOCK_PATTERN);
-  const hasLongAbsence = values
-    .map(value =>
-      NUMBER_PATTERN.test(value) ? `${value} ${numberUnit}` : value,
-    )
-    .some(value => (matchDurationWithUnits(value) ?? 0) >= LONG_ABSENCE_SEC);
-  return example && hasLongAbsence
-    ? requestClockUnit(column, 'twoPartClock', example)
-    : 'minutes';
-}
-
-/** A spreadsheet saves a typed "1:30" as "1:30:00", so a column of such values is ambiguous. */
-function resolveThreePartUnit(
-  column: DurationColumn,
-): DurationUnit | undefined {
-  const values = filterNonZeroValues(column, THREE_PART_CLOCK_PATTERN);
-  const [example] = values;
-  const isAmbiguous =
-    !column.headerUnits.includes('hours') &&
-    values.every(value => value.endsWith(':00'));
-  return example && isAmbiguous
-    ? requestClockUnit(column, 'threePartClock', example)
-    : 'hours';
-}
-
-/** Returns the values whose separator groups thousands. */
-function resolveGroupedValues(
-  column: DurationColumn,
-  numberUnit: DurationUnit | undefined,
-): Set<string> {
-  const values = column.values.filter(
-    value =>
-      GROUPED_SECONDS_PATTERN.test(value) &&
-      (numberUnit === 'seconds' || !NUMBER_PATTERN.test(value)),
-  );
-  const [example] = values;
-  if (!example) {
-    return new Set();
+  if (unitText && TWO_PART_CLOCK_PATTERN.test(value)) {
+    return units.length > 0
+      ? `${value} ${getTwoPartClockUnit(units)}`
+      : undefined;
   }
-  const groupedSec = Number(example.replace(/\D/g, ''));
-  const answer = column.requestAnswer({
-    id: `separator:${column.field}`,
-    message: formatQuestion(column, example),
-    choices: [
-      { value: 'thousands', label: formatDuration(groupedSec) },
-      {
-        value: 'decimal',
-        label: formatDuration(Math.round(groupedSec / 1000)),
-      },
-    ],
-  });
-  return new Set(answer === 'thousands' ? values : []);
+  return value;
 }
 
 export function createDurationParser(
-  field: CsvField,
-  header: string,
+  column: CsvColumn,
   cells: readonly CsvCell[],
-  requestAnswer: RequestAnswer,
+  context: DurationContext,
 ): CellParser<number> {
-  const column: DurationColumn = {
-    field,
-    header,
-    headerUnits: getHeaderUnits(header),
-    values: cells.map(cell => normalizeDuration(cell.text)),
-    requestAnswer,
-  };
-  const numberUnit = resolveNumberUnit(column);
-  const twoPartUnit = resolveTwoPartUnit(column, numberUnit);
-  const threePartUnit = resolveThreePartUnit(column);
-  const groupedValues = resolveGroupedValues(column, numberUnit);
+  const { header } = column;
+  const unitColumn = resolveUnitColumn(column, cells, context);
+  const unitCells = unitColumn ? context.getCells(unitColumn) : [];
+  const unitTextsByLine = new Map(
+    unitCells.map(({ line, text }) => [line, text]),
+  );
 
-  function convertToSeconds(value: string): number | undefined {
-    if (NUMBER_PATTERN.test(value)) {
-      return numberUnit && parseDecimal(value) * SECONDS_PER_UNIT[numberUnit];
-    }
-    if (TWO_PART_CLOCK_PATTERN.test(value)) {
-      return twoPartUnit && parseClockDuration(value, twoPartUnit);
-    }
-    if (THREE_PART_CLOCK_PATTERN.test(value)) {
-      return threePartUnit && parseClockDuration(value, threePartUnit);
-    }
-    return matchDurationWithUnits(value);
+  function getValue({ line, text }: CsvCell): string | undefined {
+    const value = normalizeDuration(text);
+    return unitColumn
+      ? appendUnit(value, unitTextsByLine.get(line), header)
+      : value;
   }
 
-  return ({ text }) => {
-    const value = normalizeDuration(text);
-    const durationSec = convertToSeconds(
-      groupedValues.has(value) ? value.replace(/[.,]/, '') : value,
-    );
-    if (durationSec !== undefined && durationSec <= MAX_RECORDED_SEC) {
-      return Math.round(durationSec);
-    }
-    const cause =
-      durationSec === undefined
-        ? 'isn’t a length of time we can read. Write it like 90s or 1m30.'
-        : 'is longer than 24 hours.';
-    throw new RowError(
+  const convertToSeconds = createDurationConverter({
+    ...column,
+    headerUnits: getHeaderUnits(header),
+    values: cells.flatMap(cell => getValue(cell) ?? []),
+    requestAnswer: context.requestAnswer,
+  });
+
+  function createError({ text }: CsvCell, cause: string): RowError {
+    return new RowError(
       `${quoteValue(text)} in the ${quoteValue(header)} column ${cause}`,
     );
+  }
+
+  return cell => {
+    const value = getValue(cell);
+    if (value === undefined) {
+      const unitText = unitTextsByLine.get(cell.line);
+      const cause = unitText
+        ? `has a unit we can’t read, ${quoteValue(unitText)}`
+        : 'has no unit';
+      throw createError(cell, `${cause}. Write sec, min or hours.`);
+    }
+    const durationSec = convertToSeconds(value);
+    if (durationSec === undefined) {
+      throw createError(
+        cell,
+        'isn’t a length of time we can read. Write it like 90s or 1m30.',
+      );
+    }
+    if (durationSec > MAX_RECORDED_SEC) {
+      throw createError(cell, 'is longer than 24 hours.');
+    }
+    return Math.round(durationSec);
   };
 }

@@ -1,4 +1,4 @@
-import { normalizeValue } from './cellText';
+import { normalizeHeader, normalizeValue } from './cellText';
 
 export const DURATION_UNITS = ['seconds', 'minutes', 'hours'] as const;
 export type DurationUnit = (typeof DURATION_UNITS)[number];
@@ -21,6 +21,34 @@ const UNIT_PATTERNS: Record<DurationUnit, RegExp> = {
 
 export function matchDurationUnit(word: string): DurationUnit | undefined {
   return DURATION_UNITS.find(unit => UNIT_PATTERNS[unit].test(word));
+}
+
+export function getHeaderUnits(header: string): DurationUnit[] {
+  const units = normalizeHeader(header).split(' ').map(matchDurationUnit);
+  return DURATION_UNITS.filter(unit => units.includes(unit));
+}
+
+/** Returns the units in "Min." or "mm:ss", and none when `text` has any other word. */
+export function matchUnitCell(text: string): DurationUnit[] {
+  const units = normalizeValue(text)
+    .replace(/\(s\)|[. ]/g, '')
+    .split(':')
+    .map(matchDurationUnit);
+  return units.every(unit => unit !== undefined) ? units : [];
+}
+
+/** Returns the unit of the first part of "1:30", given the `units` that are stated for it. */
+export function getTwoPartClockUnit(
+  units: readonly DurationUnit[],
+): DurationUnit {
+  return units.includes('hours') && !units.includes('seconds')
+    ? 'hours'
+    : 'minutes';
+}
+
+/** Excludes zero, which is the same in every unit. */
+export function isUnitlessNumber(value: string): boolean {
+  return NUMBER_PATTERN.test(value) && parseDecimal(value) > 0;
 }
 
 /** Accepts a decimal point or a decimal comma. */
@@ -48,7 +76,7 @@ export function matchDurationWithUnits(text: string): number | undefined {
   const tokens =
     normalizeValue(text)
       .replace(/([a-z])[.,](?!\d)| and /g, '$1 ')
-      .match(/[\d.,:]+|[^\d.,: ]+/g) ?? [];
+      .match(/[\d.,:]+(?:e[+-]?\d+)?|[^\d.,: ]+/g) ?? [];
   let totalSec = 0;
   let previousUnitSec = Infinity;
   for (let index = 0; index < tokens.length; index += 2) {

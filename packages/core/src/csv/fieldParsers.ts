@@ -1,12 +1,13 @@
 import type { Outcome, SessionType } from '../model/enums';
-import {
-  MAX_PREDEPARTURE_LEVEL,
-  MIN_PREDEPARTURE_LEVEL,
-} from '../model/limits';
 import type { LocalDate } from '../model/records';
-import { normalizeWords, quoteValue, RowError, unescapeText } from './cellText';
+import {
+  createDogNameValidator,
+  parseLevelCell,
+  parseStartTimeCell,
+  parseTypeCell,
+} from './cellParsers';
+import { unescapeText } from './cellText';
 import { createDateParser } from './dateColumn';
-import { matchStartTime } from './dateSyntax';
 import { createDurationParser } from './durationColumn';
 import { CSV_FIELD_LABELS, type CsvField } from './fields';
 import { createOutcomeParser } from './outcomeColumn';
@@ -18,7 +19,7 @@ import type {
   HistoryRow,
   RequestAnswer,
 } from './types';
-import { matchSessionType, NULL_VALUE_PATTERN } from './vocabulary';
+import { NULL_VALUE_PATTERN } from './vocabulary';
 
 /** Returns `undefined` for an empty cell, and throws `RowError` for an invalid one. */
 type FieldParser<Value> = (record: CsvRecord) => Value | undefined;
@@ -38,61 +39,13 @@ export interface FieldParsers {
 }
 
 /** Fields in which "none" or "-" is a value. */
-const LITERAL_FIELDS: CsvField[] = ['outcome', 'note', 'sessionId'];
+const LITERAL_FIELDS: CsvColumn['field'][] = ['outcome', 'note', 'sessionId'];
 
-function parseStartTimeCell({ text }: CsvCell): string {
-  const startTime = matchStartTime(text);
-  if (!startTime) {
-    throw new RowError(
-      `${quoteValue(text)} isn’t a time of day we can read. Write it like 6:30 PM.`,
-    );
-  }
-  return startTime;
-}
-
-function parseTypeCell({ text }: CsvCell): SessionType {
-  const type = matchSessionType(text);
-  if (!type) {
-    throw new RowError(
-      `${quoteValue(text)} isn’t a session type we know. Write absence or door practice.`,
-    );
-  }
-  return type;
-}
-
-function parseLevelCell({ text }: CsvCell): number {
-  const level = Number(text.replace(/^level/i, ''));
-  if (
-    !Number.isInteger(level) ||
-    level < MIN_PREDEPARTURE_LEVEL ||
-    level > MAX_PREDEPARTURE_LEVEL
-  ) {
-    throw new RowError(
-      `${quoteValue(text)} isn’t a door practice level from ${MIN_PREDEPARTURE_LEVEL} to ${MAX_PREDEPARTURE_LEVEL}.`,
-    );
-  }
-  return level;
-}
-
-function createDogNameValidator(
-  cells: readonly CsvCell[],
-  requestAnswer: RequestAnswer,
-): CellParser<void> {
-  const names = new Map(cells.map(({ text }) => [normalizeWords(text), text]));
-  const selectedName =
-    names.size > 1
-      ? requestAnswer({
-          id: 'dogName',
-          message:
-            'This file has more than one dog. Whose sessions should we import?',
-          choices: Array.from(names, ([value, label]) => ({ value, label })),
-        })
-      : undefined;
-  return ({ text }) => {
-    if (selectedName !== undefined && normalizeWords(text) !== selectedName) {
-      throw new RowError(`This row is for another dog, ${quoteValue(text)}.`);
-    }
-  };
+function readCellText({ cells }: CsvRecord, column: CsvColumn): string {
+  const text = unescapeText(cells[column.index] ?? '');
+  return LITERAL_FIELDS.includes(column.field) || !NULL_VALUE_PATTERN.test(text)
+    ? text
+    : '';
 }
 
 /** Inspects each column as a whole, and calls `requestAnswer` for every ambiguity. */
@@ -104,26 +57,31 @@ export function createFieldParsers(
 ): FieldParsers {
   const columnsByField = new Map(columns.map(column => [column.field, column]));
 
-  function getText({ cells }: CsvRecord, field: CsvField): string {
+  function getText(record: CsvRecord, field: CsvField): string {
     const column = columnsByField.get(field);
-    const text = column ? unescapeText(cells[column.index] ?? '') : '';
-    return LITERAL_FIELDS.includes(field) || !NULL_VALUE_PATTERN.test(text)
-      ? text
-      : '';
+    return column ? readCellText(record, column) : '';
+  }
+
+  function getCells(column: CsvColumn): CsvCell[] {
+    return records
+      .map(record => ({
+        line: record.line,
+        text: readCellText(record, column).trim(),
+      }))
+      .filter(({ text }) => text !== '');
   }
 
   function bindField<Value>(
     field: CsvField,
-    createParser: (cells: CsvCell[]) => CellParser<Value>,
+    createParser: (cells: CsvCell[], column: CsvColumn) => CellParser<Value>,
   ): FieldParser<Value> {
-    const cellsByLine = new Map<number, CsvCell>();
-    for (const record of records) {
-      const text = getText(record, field).trim();
-      if (text !== '') {
-        cellsByLine.set(record.line, { line: record.line, text });
-      }
+    const column = columnsByField.get(field);
+    if (!column) {
+      return () => undefined;
     }
-    const parseCell = createParser(Array.from(cellsByLine.values()));
+    const cells = getCells(column);
+    const cellsByLine = new Map(cells.map(cell => [cell.line, cell]));
+    const parseCell = createParser(cells, column);
     return ({ line }) => {
       const cell = cellsByLine.get(line);
       return cell && parseCell(cell);
@@ -131,9 +89,12 @@ export function createFieldParsers(
   }
 
   function bindDurationField(field: CsvField): FieldParser<number> {
-    const header = columnsByField.get(field)?.header || CSV_FIELD_LABELS[field];
-    return bindField(field, cells =>
-      createDurationParser(field, header, cells, requestAnswer),
+    return bindField(field, (cells, column) =>
+      createDurationParser(
+        { ...column, header: column.header || CSV_FIELD_LABELS[field] },
+        cells,
+        { columns, getCells, requestAnswer },
+      ),
     );
   }
 

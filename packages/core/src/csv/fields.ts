@@ -2,6 +2,7 @@ export const CSV_FIELDS = [
   'date',
   'actualSec',
   'plannedSec',
+  'unit',
   'outcome',
   'note',
   'signs',
@@ -18,6 +19,7 @@ export const CSV_FIELD_LABELS: Record<CsvField, string> = {
   date: 'Date',
   actualSec: 'Time alone',
   plannedSec: 'Target',
+  unit: 'Unit',
   outcome: 'How it went',
   note: 'Note',
   signs: 'Signs',
@@ -28,3 +30,14 @@ export const CSV_FIELD_LABELS: Record<CsvField, string> = {
   dogName: 'Dog',
   sessionId: 'Doorstep ID',
 };
+
+export function isDurationField(field: CsvField | null): boolean {
+  return (
+    field === 'actualSec' || field === 'plannedSec' || field === 'firstSignSec'
+  );
+}
+
+/** Each duration can have its own unit column. Any other field has one column at most. */
+export function isRepeatableField(field: CsvField | null): boolean {
+  return field === 'unit';
+}

@@ -6,9 +6,9 @@ import {
 } from '../model/labels';
 import type { Dog, LocalDate, LoggedSession, Session } from '../model/records';
 import { compareSessions, isLoggedSession } from '../plan/countedSessions';
-import { ESCAPED_TEXT_PATTERN } from './cellText';
 import { toLocalTime } from '../time/localDate';
-import { CSV_FIELD_LABELS, type CsvField } from './fields';
+import { ESCAPED_TEXT_PATTERN } from './cellText';
+import { CSV_FIELD_LABELS, isDurationField, type CsvField } from './fields';
 
 type GetValue = (
   session: LoggedSession,
@@ -37,7 +37,7 @@ export function formatHistoryCsv(
 ): string {
   const headers = EXPORT_COLUMNS.map(
     ([field]) =>
-      CSV_FIELD_LABELS[field] + (field.endsWith('Sec') ? ' (seconds)' : ''),
+      CSV_FIELD_LABELS[field] + (isDurationField(field) ? ' (seconds)' : ''),
   );
   const rows = sessions
     .filter(isLoggedSession)

@@ -32,6 +32,7 @@ describe('layouts', () => {
     'semicolons-with-title.csv',
     'total-is-not-absence.csv',
     'typed-durations.tsv',
+    'unit-per-row.csv',
   ])('parses %s', fileName => {
     expect(parseHistoryCsv(readFixture(fileName))).toMatchObject({
       rows: [

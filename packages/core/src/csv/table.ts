@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { normalizeValue } from './cellText';
-import { countHeaderFields } from './columns';
+import { countHeaderFields } from './columnRules';
 import { isDateText } from './dateSyntax';
 import {
   MAX_IMPORT_ROW_COUNT,
@@ -10,7 +10,7 @@ import {
 import type { CsvError, CsvRecord } from './types';
 import { matchOutcome } from './vocabulary';
 
-export interface CsvTable {
+interface CsvTable {
   /** One entry per column; all empty when the file has no header row. */
   headers: string[];
   records: CsvRecord[];
