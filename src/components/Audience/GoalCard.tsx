@@ -22,10 +22,7 @@ interface Props {
   insights: Insights;
 }
 
-export function GoalCard({
-  dog,
-  insights: { goal, currentCalmSec },
-}: Props): ReactElement {
+export function GoalCard({ dog, insights: { goal } }: Props): ReactElement {
   const navigation = useNavigation();
   if (!goal) {
     return (
@@ -39,25 +36,23 @@ export function GoalCard({
   const { label, question } = needsCover ? COVER_LINK : FORECAST_LINK;
   return (
     <Card style={styles.card}>
-      <GoalForecast
-        goal={goal}
-        dogName={dog.name}
-        currentCalmSec={currentCalmSec}
-      />
+      <GoalForecast goal={goal} dogName={dog.name} />
       <Row isWrapping>
-        <Button
-          label={label}
-          icon={Sparkles}
-          variant="secondary"
-          size="small"
-          onPress={() =>
-            navigation.navigate('Home', {
-              screen: 'Coach',
-              params: { question },
-            })
-          }
-          style={styles.button}
-        />
+        {goal.status !== 'reached' && (
+          <Button
+            label={label}
+            icon={Sparkles}
+            variant="secondary"
+            size="small"
+            onPress={() =>
+              navigation.navigate('Home', {
+                screen: 'Coach',
+                params: { question },
+              })
+            }
+            style={styles.button}
+          />
+        )}
         <Button
           label="Edit goal"
           variant="secondary"

@@ -26,17 +26,12 @@ const STATUS_PILLS: Record<GoalStatus, ComponentProps<typeof Pill>> = {
 interface Props {
   goal: GoalAssessment;
   dogName: string;
-  currentCalmSec: number | undefined;
 }
 
 /** The distance to the goal and the forecast, as the content of a card. */
-export function GoalForecast({
-  goal,
-  dogName,
-  currentCalmSec = 0,
-}: Props): ReactElement {
-  const { status, goalSec, goalDate, forecast } = goal;
-  const remainingSec = goalSec - currentCalmSec;
+export function GoalForecast({ goal, dogName }: Props): ReactElement {
+  const { status, goalSec, goalDate, confirmedCalmSec, forecast } = goal;
+  const remainingSec = goalSec - confirmedCalmSec;
   return (
     <Column gap="sm">
       <Row justify="space-between" isWrapping>
@@ -53,8 +48,8 @@ export function GoalForecast({
       />
       <Row justify="space-between" isWrapping>
         <Text variant="caption" color="textSecondary">
-          {currentCalmSec > 0
-            ? `Calm for ${formatDuration(currentCalmSec)} now`
+          {confirmedCalmSec > 0
+            ? `Calm for ${formatDuration(confirmedCalmSec)} now`
             : 'No calm time measured yet'}
         </Text>
         {remainingSec > 0 && (

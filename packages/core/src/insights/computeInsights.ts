@@ -9,8 +9,8 @@ import { getMilestoneProgress, type MilestoneProgress } from './milestones';
 import { findPatterns, type Pattern } from './patterns';
 import { detectPlateau, type Plateau } from './plateau';
 import { filterRecentDays } from './recentDays';
-import { findSetbacks, type SetbackHistory } from './recoveries';
 import { findRecurringSigns, type RecurringSign } from './recurringSigns';
+import { findSetbacks, type SetbackHistory } from './setbacks';
 import { computeTotals, type Totals } from './totals';
 import {
   computeLevelTrend,
@@ -22,7 +22,7 @@ import { computeWeeklySummary, type WeeklySummary } from './weeklySummary';
 
 export const TREND_DAY_COUNT = 30;
 
-export interface InsightOptions {
+interface InsightOptions {
   /** The owner's IANA time zone, for time-of-day patterns. Defaults to the runtime's. */
   timeZone?: string;
 }
@@ -80,7 +80,7 @@ export function computeInsights(
     recurringSigns: findRecurringSigns(countedSessions),
     patterns: findPatterns(countedSessions, timeZone),
     growth,
-    goal: assessGoal(dog, { currentCalmSec, growth }, currentDate),
+    goal: assessGoal(dog, { currentCalmSec, bestTime, growth }, currentDate),
     sustainedDecline: detectSustainedDecline(countedSessions, currentDate),
     milestones: getMilestoneProgress(bestTime?.durationSec ?? 0),
   };

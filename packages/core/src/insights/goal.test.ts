@@ -1,15 +1,14 @@
 import { buildDog, FIRST_DATE } from '../testing';
 import { addDays } from '../time/localDate';
 import { assessGoal, describeGoalAssessment } from './goal';
+import { computeInsightsAfter } from './testing/computeInsightsAfter';
 
 const IMPROVING = {
   currentCalmSec: 300,
+  bestTime: { durationSec: 300 },
   growth: { currentCalmSec: 300, dailyRate: 0.05 },
 };
-const FLAT = {
-  currentCalmSec: 300,
-  growth: { currentCalmSec: 300, dailyRate: 0 },
-};
+const FLAT = { ...IMPROVING, growth: { currentCalmSec: 300, dailyRate: 0 } };
 
 it('is absent without a goal', () => {
   expect(assessGoal(buildDog(), IMPROVING, FIRST_DATE)).toBeUndefined();
@@ -43,6 +42,17 @@ describe.each([
     expect(describeGoalAssessment(assessment, 'Maple')).toContain('Maple');
   });
 });
+
+it.each(['mild', 'distressed'])(
+  'is not reached by a %s absence longer than goalSec',
+  outcome => {
+    const { goal } = computeInsightsAfter([{ plannedSec: 7200, outcome }], {
+      baselineCalmSec: 7200,
+      goalSec: 3600,
+    });
+    expect(goal).toMatchObject({ status: 'tooEarly', progress: 0 });
+  },
+);
 
 it('asks for a new date on the goal date itself', () => {
   const dog = buildDog({ goalSec: 1800, goalDate: FIRST_DATE });

@@ -3,6 +3,7 @@ import type { Dog, LocalDate } from '../model/records';
 import { clampTarget, increaseTarget } from '../plan/targets';
 import { formatDuration } from '../time/duration';
 import { countDaysBetween } from '../time/localDate';
+import type { BestTime } from './calmTime';
 import {
   computeForecast,
   formatForecast,
@@ -24,13 +25,16 @@ export interface GoalAssessment {
   goalDate?: LocalDate;
   /** Days until `goalDate`; negative once it has passed. */
   remainingDayCount?: number;
-  /** The current calm time as a fraction of `goalSec`, from 0 to 1. */
+  /** The current calm time, capped at the longest calm absence; 0 without one. */
+  confirmedCalmSec: number;
+  /** `confirmedCalmSec` as a fraction of `goalSec`, from 0 to 1. */
   progress: number;
   forecast?: Forecast;
 }
 
 interface GoalEvidence {
   currentCalmSec?: number;
+  bestTime?: Pick<BestTime, 'durationSec'>;
   growth?: Growth;
 }
 
@@ -60,7 +64,7 @@ function getGoalStatus(
   const minDayCount =
     forecast?.minDayCount ??
     countMinimumSteps(currentCalmSec ?? dog.baselineCalmSec, goalSec);
-  if (remainingDayCount < minDayCount) {
+  if (remainingDayCount <= 0 || remainingDayCount < minDayCount) {
     return 'outOfReach';
   }
   if (!growth) {
@@ -81,13 +85,18 @@ export function assessGoal(
   if (!goalSec) {
     return undefined;
   }
+  const confirmedCalmSec = Math.min(
+    evidence.currentCalmSec ?? 0,
+    evidence.bestTime?.durationSec ?? 0,
+  );
   const goal = {
     goalSec,
     goalDate,
     remainingDayCount: goalDate
       ? countDaysBetween(currentDate, goalDate)
       : undefined,
-    progress: Math.min(1, (evidence.currentCalmSec ?? 0) / goalSec),
+    confirmedCalmSec,
+    progress: Math.min(1, confirmedCalmSec / goalSec),
     forecast: computeForecast(evidence.growth, goalSec),
   };
   return { ...goal, status: getGoalStatus(dog, evidence, goal) };
