@@ -5,6 +5,7 @@ export * from './coach';
 export * from './csv';
 export * from './insights';
 export * from './model/coachTopics';
+export * from './model/deletionStatus';
 export * from './model/documentPaths';
 export * from './model/enums';
 export * from './model/labels';

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface DogPalette {
+interface DogPalette {
   head: string;
   body: string;
   patches: string;

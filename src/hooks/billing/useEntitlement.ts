@@ -79,7 +79,7 @@ export function useAccessStatus(): AccessStatus | 'loading' {
   return isSubscribed ? 'subscribed' : unsubscribedStatus;
 }
 
-export type SubscriptionStatus = AccessStatus | 'loading' | 'verifying';
+type SubscriptionStatus = AccessStatus | 'loading' | 'verifying';
 
 /** Adds `verifying`: the store has been paid, and the server has yet to verify the receipt. */
 export function useSubscriptionStatus(): SubscriptionStatus {

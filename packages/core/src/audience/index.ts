@@ -4,8 +4,4 @@ export { findNoteRedFlags } from './reportedRedFlags';
 export * from './runnerAdvice';
 export * from './vetSummary/buildVetSummary';
 export * from './vetSummary/formatVetSummary';
-export type {
-  VetSummary,
-  VetSummaryEntry,
-  VetSummarySection,
-} from './vetSummary/types';
+export type { VetSummaryEntry, VetSummarySection } from './vetSummary/types';

@@ -17,7 +17,7 @@ interface DatedText {
 }
 
 /** The latest text that reports `redFlag`. */
-export interface ReportedRedFlag extends DatedText {
+interface ReportedRedFlag extends DatedText {
   redFlag: RedFlag;
 }
 

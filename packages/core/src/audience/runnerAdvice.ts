@@ -4,7 +4,7 @@ import { getLifeStageGuideIds, type LifeStageGuideId } from './guideSelection';
 
 const LONG_ABSENCE_SEC = 30 * 60;
 
-export interface RunnerTip {
+interface RunnerTip {
   guideId: LifeStageGuideId;
   title: string;
   text: string;

@@ -1,4 +1,5 @@
 import type { Session } from '../model/records';
+import { isRunningSession } from '../session/dayStatus';
 import { usesFreeSession, type Entitlement } from './entitlement';
 
 export type AccessStatus =
@@ -8,10 +9,6 @@ export type AccessStatus =
   | 'freeSessionRunning'
   | 'freeSessionUsed'
   | 'expired';
-
-export function isRunningSession({ status, deletedAt }: Session): boolean {
-  return status === 'running' && deletedAt === undefined;
-}
 
 /** The status without an active subscription. `sessions` are those of all the account's dogs, deleted ones included. */
 export function getUnsubscribedStatus(

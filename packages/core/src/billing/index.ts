@@ -1,4 +1,3 @@
 export * from './accessStatus';
-export * from './deletionStatus';
 export * from './entitlement';
 export * from './products';

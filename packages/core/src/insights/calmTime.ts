@@ -25,7 +25,7 @@ export function getCalmSec(session: LoggedSession): number {
     : getObservedCalmSec(session);
 }
 
-/** False for a calm absence that the owner cut short, which does not measure the dog's limit. */
+/** False for a calm absence that ended early, which does not measure the dog's limit. */
 export function isMeasuredAbsence(session: LoggedSession): boolean {
   return (
     session.type === 'absence' &&

@@ -34,12 +34,12 @@ export interface RestStep {
 
 export type SessionStep = DepartureStep | CueStep | RestStep;
 
-export interface SessionSteps {
+interface SessionSteps {
   steps: SessionStep[];
   estimatedTotalSec: number;
 }
 
-export type SessionStepsInput = SessionTarget & Pick<Session, 'dogId' | 'date'>;
+type SessionStepsInput = SessionTarget & Pick<Session, 'dogId' | 'date'>;
 
 export function isDepartureStep(step: SessionStep): step is DepartureStep {
   return step.kind === 'warmUp' || step.kind === 'target';

@@ -1,4 +1,4 @@
-export interface Cue {
+interface Cue {
   title: string;
   instruction: string;
   /** Estimated time for one repetition. */

@@ -20,6 +20,10 @@ export interface DayStatus {
   completedSession?: Session;
 }
 
+export function isRunningSession({ status, deletedAt }: Session): boolean {
+  return status === 'running' && deletedAt === undefined;
+}
+
 /** A running session has no `run` on a device other than the one that started it. */
 export function isSessionInProgress(
   session: Session,

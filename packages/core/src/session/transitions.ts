@@ -4,7 +4,7 @@ import type { Plan } from '../plan/types';
 import { toLocalDate } from '../time/localDate';
 import { getRepetitionCount, type SessionTarget } from './repetitions';
 
-/** What the runner measured by the time that it ended. */
+/** The fields that the runner measures. */
 export type SessionMeasurements = Pick<
   Session,
   'actualSec' | 'firstSignSec' | 'completedCueCount'

@@ -1,7 +1,9 @@
+import { padNumber } from './localDate';
+
 const NO_BREAK_SPACE = '\u00A0';
 const MAX_SECONDS_ONLY_SEC = 120;
 
-export interface DurationPart {
+interface DurationPart {
   value: number;
   unit: 'h' | 'min' | 's';
 }
@@ -36,8 +38,8 @@ export function formatDuration(durationSec: number): string {
 export function formatTimer(durationSec: number): string {
   const hours = Math.floor(durationSec / 3600);
   const minutes = Math.floor(durationSec / 60) % 60;
-  const seconds = String(durationSec % 60).padStart(2, '0');
+  const seconds = padNumber(durationSec % 60);
   return hours > 0
-    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    ? `${hours}:${padNumber(minutes)}:${seconds}`
     : `${minutes}:${seconds}`;
 }
