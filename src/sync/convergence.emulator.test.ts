@@ -48,7 +48,7 @@ function applyRandomChange(device, getRandom, expectedSessions, edit) {
   Object.assign(expectedSessions[target.id], changes);
 }
 
-function hasMetEveryFault(devices) {
+function hasInjectedEveryFault(devices) {
   return FAULTS.every(fault =>
     devices.some(device => device.faults.pushFaults.has(fault)),
   );
@@ -72,7 +72,7 @@ it.each([1, 2])(
     devices.forEach(device => device.startSync());
     for (
       let round = 0;
-      round < MIN_ROUND_COUNT || !hasMetEveryFault(devices);
+      round < MIN_ROUND_COUNT || !hasInjectedEveryFault(devices);
       round += 1
     ) {
       applyRandomChange(devices[0], getRandom, expectedSessions, {
@@ -81,7 +81,7 @@ it.each([1, 2])(
       applyRandomChange(devices[1], getRandom, expectedSessions, {
         firstSignSec: round,
       });
-      // Often shorter than a cycle, so that edits also land during a push.
+      // Often shorter than a cycle, so that edits also occur during a push.
       await sleep(getRandom() * REQUEST_TIMEOUT_MS);
     }
     devices.forEach(device => device.stopSync());

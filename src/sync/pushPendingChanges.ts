@@ -3,12 +3,12 @@ import { toApiError } from '../api/ApiError';
 import type { RecordWrite } from '../api/syncApi';
 import type { AccountStore } from '../store/accountStore';
 import { confirmEdits, getPendingValues } from '../store/syncedRow';
+import { pullChanges } from './pullChanges';
 import {
   awaitResponse,
-  pullChanges,
   type SyncContext,
   type SyncedRowTable,
-} from './pullChanges';
+} from './syncContext';
 
 const MAX_BATCH_SIZE = 200;
 /** Equal to the limit on `appliedEditIds` in firestore.rules. */

@@ -70,14 +70,14 @@ describe('merging', () => {
     expect(getSession(second).note).toBeUndefined();
   });
 
-  it('does not resurrect a session that another device edits', async () => {
+  it('keeps deletedAt when another device edits the session', async () => {
     editSession(first, { deletedAt: 5 });
     editSession(second, { note: 'edited' });
     await syncInOrder(first, second, first);
     expect(getSession(first).deletedAt).toBe(5);
   });
 
-  it('keeps a completed session that a device which was behind discards', async () => {
+  it('keeps status completed when a stale device abandons the session', async () => {
     first.store.sessions.saveRecords([
       buildSession({ id: 'open', status: 'running' }),
     ]);

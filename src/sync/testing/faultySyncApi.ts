@@ -18,7 +18,7 @@ interface FaultOptions {
   restartProcess(): void;
 }
 
-/** Wraps `api` so that a seeded share of its requests meets one of `FAULTS`. */
+/** Wraps `api` and injects one of `FAULTS` into a seeded fraction of its requests. */
 export function createFaultySyncApi(
   api: SyncApi,
   { getRandom, requestTimeoutMs, restartProcess }: FaultOptions,
