@@ -41,7 +41,7 @@ function buildSchedule(
   return [...timers, ...reminders];
 }
 
-/** Keeps the schedule in step with `store`. The returned function stops that and, after a sign-out, cancels every notification. */
+/** Rebuilds the schedule after each change to `store`. The returned function stops that and, after a sign-out, cancels every notification. */
 export function startScheduling(
   store: AccountStore,
   {

@@ -24,6 +24,13 @@ function getTimerNotifications() {
     ]);
 }
 
+function setPermission(isAllowed) {
+  services.notifier.getSettings.mockResolvedValue({
+    isAllowed,
+    allowsExactAlarms: true,
+  });
+}
+
 async function renderRunningAbsence() {
   const { store } = await renderApp({ services });
   const session = await act(async () =>
@@ -93,6 +100,15 @@ describe('daily reminder', () => {
     expect(services.notifier.scheduled.has(TODAY_REMINDER_ID)).toBe(false);
   });
 
+  it('is cancelled when the permission is revoked', async () => {
+    await renderApp({ services });
+    await advanceTimers();
+    setPermission(false);
+    await changeAppState('active');
+    await advanceTimers();
+    expect(services.notifier.scheduled.size).toBe(0);
+  });
+
   it('is cancelled on sign-out', async () => {
     await renderApp({ services });
     for (const label of ['Settings', 'Sign out', 'Yes, sign out']) {
@@ -105,10 +121,7 @@ describe('daily reminder', () => {
 
 describe('without permission', () => {
   beforeEach(async () => {
-    services.notifier.getSettings.mockResolvedValue({
-      isAllowed: false,
-      allowsExactAlarms: true,
-    });
+    setPermission(false);
     await renderApp({ services });
   });
 
@@ -128,10 +141,7 @@ describe('without permission', () => {
   });
 
   it('schedules reminders on returning from the settings with permission', async () => {
-    services.notifier.getSettings.mockResolvedValue({
-      isAllowed: true,
-      allowsExactAlarms: true,
-    });
+    setPermission(true);
     await changeAppState('active');
     await advanceTimers();
     expect(services.notifier.scheduled.has(TODAY_REMINDER_ID)).toBe(true);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { writeSchedule } from '../../notifications/scheduleWriter';
 import { startScheduling } from '../../notifications/startScheduling';
 import type { NotificationTarget } from '../../services/notifier';
 import { useServices } from '../../services/Services';
@@ -13,12 +14,18 @@ export function useNotifications(): void {
   const services = useServices();
   const { notifier } = services;
   const { store } = useAccount();
-  const isAllowed = useNotificationStatus().permission === 'granted';
+  const { permission } = useNotificationStatus();
 
-  useEffect(
-    () => (isAllowed ? startScheduling(store, services) : undefined),
-    [isAllowed, services, store],
-  );
+  useEffect(() => {
+    if (permission === 'granted') {
+      return startScheduling(store, services);
+    }
+    // The system keeps the schedule after a revocation, and would deliver it outdated after a later grant.
+    if (permission !== undefined) {
+      writeSchedule(notifier, []);
+    }
+    return undefined;
+  }, [notifier, permission, services, store]);
 
   const openTarget = useEffectEvent(
     ({ dogId, sessionId }: NotificationTarget) => {
