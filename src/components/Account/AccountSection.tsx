@@ -1,13 +1,12 @@
 import { formatCount } from '@doorstep/core';
 import { useNavigation } from '@react-navigation/native';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useAuthSession } from '../../hooks/useAuthSession';
 import { useUnsyncedCount } from '../../hooks/useUnsyncedCount';
 import { ConfirmSheet, ListGroup, ListRow, useSheet } from '../ui';
+import { BackupStatusRow } from './BackupStatusRow';
 
 export function AccountSection(): ReactElement {
   const navigation = useNavigation();
@@ -20,21 +19,7 @@ export function AccountSection(): ReactElement {
   return (
     <>
       <ListGroup title="Account">
-        {hasUnsynced ? (
-          <ListRow
-            icon={CloudOff}
-            tone="mild"
-            title={`${changes} not synced yet`}
-            subtitle="Saved on this phone"
-          />
-        ) : (
-          <ListRow
-            icon={CloudCheck}
-            tone="calm"
-            title="Everything is backed up"
-            subtitle="Signed in with Apple"
-          />
-        )}
+        <BackupStatusRow unsyncedCount={unsyncedCount} />
         <ListRow icon={LogOut} title="Sign out" onPress={signOutSheet.open} />
         <ListRow
           icon={Trash}

@@ -69,12 +69,6 @@ it('keeps the records until an interrupted deletion has been resumed', async () 
 
 it('removes the clip files of a deleted account', async () => {
   const services = createServices('completed');
-  const removeFile = jest.fn(async () => {});
-  services.fileSystem = {
-    ...services.fileSystem,
-    clipDirectory: '/clips',
-    removeFile,
-  };
   dropSignIn(services);
   getUploadJobs(getAccountStore(services.keyValueStore, TEST_UID)).putRows([
     {
@@ -85,5 +79,7 @@ it('removes the clip files of a deleted account', async () => {
     },
   ]);
   await renderApp({ services });
-  expect(removeFile).toHaveBeenCalledWith('/clips/clip-1.mp4');
+  expect(services.fileSystem.removeFile).toHaveBeenCalledWith(
+    '/clips/clip-1.mp4',
+  );
 });

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/Services';
+import { retryWithBackoff } from '../../sync/backoff';
 import { useAccount } from '../useAccount';
 import { useAuthSession } from '../useAuthSession';
 import { useIsOnline } from '../useIsOnline';
-import { retryWithBackoff } from '../../sync/backoff';
 import { useClearDeletedAccount } from './useClearDeletedAccount';
 
 /**

@@ -18,7 +18,7 @@ export function useClearDeletedAccount(): () => Promise<void> {
   const showToast = useToast();
 
   return useCallback(async () => {
-    // The files go first, because only the store lists them.
+    // The files are removed first, because only the store lists them.
     await Promise.allSettled([
       fileSystem.clearCache(),
       ...getUploadJobs(store)

@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { toApiError, type ApiErrorCode } from '../../api/ApiError';
-import { withTimeout } from '../../api/withTimeout';
 import type { AppleCredential } from '../../services/appleSignIn';
 import { useServices, type Services } from '../../services/Services';
 import { useAccount } from '../useAccount';
@@ -49,9 +48,7 @@ async function authorizeDeletion(
   }
 
   try {
-    await withTimeout(
-      appleTokenRevoker.revokeToken({ authorizationCode, firebaseIdToken }),
-    );
+    await appleTokenRevoker.revokeToken({ authorizationCode, firebaseIdToken });
     return undefined;
   } catch {
     return 'revocationFailed';
@@ -63,11 +60,12 @@ async function deleteServerAccount(
   uid: string,
 ): Promise<DeletionFailure | undefined> {
   const { account } = services.backend;
+  if (!services.connectivity.isOnline()) {
+    return 'offline';
+  }
   // An earlier attempt can have reached the server, although its response was lost.
-  const status =
-    services.connectivity.isOnline() &&
-    (await account.getDeletionStatus(uid).catch(() => undefined));
-  if (!status) {
+  const status = await account.getDeletionStatus(uid).catch(() => undefined);
+  if (status === undefined) {
     return 'offline';
   }
   const failure =

@@ -5,6 +5,7 @@ import {
   buildStoreEntitlement,
   FREE_SESSION_USED,
 } from '../../testing/billingFakes';
+import { createPendingPromise } from '../../testing/pendingPromise';
 import {
   advanceTimers,
   launchApp,
@@ -36,7 +37,7 @@ it('does not verify an unchanged subscription at the next launch', async () => {
 it('verifies a pending receipt after a restart', async () => {
   const services = createBillingServices(FREE_SESSION_USED);
   const { syncEntitlement } = services.backend.entitlement;
-  syncEntitlement.mockReturnValueOnce(new Promise(() => {}));
+  syncEntitlement.mockReturnValueOnce(createPendingPromise());
   await renderApp({ services });
   await pressControl('Start session');
   await pressControl(/^Subscribe for/);
@@ -69,10 +70,16 @@ it('verifies the renewal when the cached entitlement expires', async () => {
   expect(syncEntitlement).toHaveBeenCalledWith(receipt);
 });
 
-it('opens one listener, and another only after an error', async () => {
+it('opens one listener at launch', async () => {
+  const { services } = await renderApp();
+  expect(
+    services.backend.entitlement.subscribeToEntitlement,
+  ).toHaveBeenCalledTimes(1);
+});
+
+it('reopens the listener after an error', async () => {
   const { services } = await renderApp();
   const { subscribeToEntitlement } = services.backend.entitlement;
-  expect(subscribeToEntitlement).toHaveBeenCalledTimes(1);
   const [, , onError] = subscribeToEntitlement.mock.lastCall;
   onError();
   await advanceTimers();

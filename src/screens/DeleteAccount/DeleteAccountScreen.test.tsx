@@ -1,7 +1,7 @@
 import { buildSession } from '@doorstep/core/testing';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../api/ApiError';
-import { setOnline } from '../../hooks/billing/testing/billingServices';
+import { invalidateSignIn, setOnline } from '../../testing/deviceEvents';
 import { pressControl, renderApp } from '../../testing/renderApp';
 import { TEST_UID } from '../../testing/testServices';
 
@@ -41,18 +41,27 @@ it('revokes the Apple token with the new credentials', async () => {
   });
 });
 
-it('erases the store and signs out', async () => {
+it('deletes the account on the server', async () => {
   const { services } = await renderDeleteAccount();
   await confirmDeletion();
   expect(services.backend.account.deleteAccount).toHaveBeenCalledWith(TEST_UID);
+});
+
+it('erases the store', async () => {
+  const { services } = await renderDeleteAccount();
+  await confirmDeletion();
   expect(getAccountKeys(services)).toEqual([]);
+});
+
+it('signs out', async () => {
+  await renderDeleteAccount();
+  await confirmDeletion();
   expect(screen.getByLabelText('Sign in with Apple')).toBeOnTheScreen();
 });
 
 it('asks for a sign-in first when Firebase has dropped it', async () => {
   const { services } = await renderDeleteAccount();
-  const [setFirebaseUid] = services.backend.auth.subscribeToUid.mock.lastCall;
-  await act(async () => setFirebaseUid(null));
+  await invalidateSignIn(services);
   expect(screen.getByText(/sign in again first/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Delete my account')).toBeNull();
 });

@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../api/ApiError';
 import { REQUEST_TIMEOUT_MS } from '../../api/withTimeout';
-import {
-  createBillingServices,
-  setOnline,
-} from '../../hooks/billing/testing/billingServices';
+import { createBillingServices } from '../../hooks/billing/testing/billingServices';
 import { unavailableBilling } from '../../platform/unavailableBilling';
 import { BillingError } from '../../services/billing';
 import {
   buildStoreEntitlement,
   FREE_SESSION_USED,
 } from '../../testing/billingFakes';
+import { setOnline } from '../../testing/deviceEvents';
 import { createPendingPromise } from '../../testing/pendingPromise';
 import {
   advanceTimers,
@@ -41,7 +39,11 @@ describe('products', () => {
       screen.getByLabelText('Three months, €24.00, €8.00 a month'),
     ).toBeChecked();
     expect(screen.getByLabelText(/^Monthly, €10.00/)).not.toBeChecked();
-    expect(screen.getByText('Save 20%')).toBeOnTheScreen();
+  });
+
+  it('shows the saving of the longer term', async () => {
+    await renderPaywall();
+    expect(screen.getByText('Save 33%')).toBeOnTheScreen();
   });
 
   it('states the renewal period of the selected term', async () => {
@@ -75,11 +77,16 @@ describe('products', () => {
 });
 
 describe('purchase', () => {
-  it('buys the selected term and confirms it', async () => {
+  it('buys the selected term', async () => {
     const { billing } = await renderPaywall();
     await pressControl(/^Monthly/);
     await pressControl(SUBSCRIBE_LABEL);
     expect(billing.purchase.mock.calls).toEqual([['monthly']]);
+  });
+
+  it('confirms a verified purchase', async () => {
+    await renderPaywall();
+    await pressControl(SUBSCRIBE_LABEL);
     expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
   });
 
