@@ -1,4 +1,4 @@
-import { toLocalDate, toTimestamp } from '@doorstep/core';
+import { toLocalDate, toLocalTime, toTimestamp } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { DateTimePickerProps } from '../../src/services/device';
@@ -39,7 +39,7 @@ export function BrowserDateTimePicker({
             defaultValue={
               mode === 'date'
                 ? initialDate
-                : initialValue.toTimeString().slice(0, 5)
+                : toLocalTime(initialValue.getTime())
             }
             min={minimumDate && toLocalDate(minimumDate.getTime())}
             max={maximumDate && toLocalDate(maximumDate.getTime())}

@@ -21,22 +21,34 @@ async function promptForLogin(): Promise<string | null> {
   return loginId;
 }
 
+/** Returns a function that throws while the control is set to `fail`. */
+function addFailureControl(
+  registry: ControlRegistry,
+  id: string,
+  label: string,
+): () => void {
+  const behavior = registry.addChoice({
+    id,
+    group: 'Apple',
+    label,
+    options: ['succeed', 'fail'],
+  });
+  return () => {
+    if (behavior.getValue() === 'fail') {
+      throw new Error(`the ${id} control is set to fail`);
+    }
+  };
+}
+
 export function createFakeAppleSignIn(
   keyValueStore: KeyValueStore,
   clock: Clock,
   registry: ControlRegistry,
 ): AppleSignIn {
-  const behavior = registry.addChoice({
-    id: 'appleSignIn',
-    group: 'Apple',
-    label: 'Sign-in',
-    options: ['succeed', 'fail'],
-  });
+  const throwIfFailing = addFailureControl(registry, 'appleSignIn', 'Sign-in');
   return {
     async requestCredential() {
-      if (behavior.getValue() === 'fail') {
-        throw new Error('the appleSignIn control is set to fail');
-      }
+      throwIfFailing();
       const loginId = await promptForLogin();
       if (loginId === null) {
         return null;
@@ -57,17 +69,10 @@ export function createFakeAppleSignIn(
 export function createFakeAppleTokenRevoker(
   registry: ControlRegistry,
 ): AppleTokenRevoker {
-  const behavior = registry.addChoice({
-    id: 'appleRevocation',
-    group: 'Apple',
-    label: 'Token revocation',
-    options: ['succeed', 'fail'],
-  });
-  return {
-    async revokeToken() {
-      if (behavior.getValue() === 'fail') {
-        throw new Error('the appleRevocation control is set to fail');
-      }
-    },
-  };
+  const throwIfFailing = addFailureControl(
+    registry,
+    'appleRevocation',
+    'Token revocation',
+  );
+  return { revokeToken: async () => throwIfFailing() };
 }

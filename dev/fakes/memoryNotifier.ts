@@ -4,7 +4,7 @@ import type {
   ScheduledNotification,
 } from '../../src/services/notifier';
 
-export interface MemoryNotifier extends Notifier {
+interface MemoryNotifier extends Notifier {
   scheduled: Map<string, ScheduledNotification>;
   pressNotification(target: NotificationTarget): void;
 }

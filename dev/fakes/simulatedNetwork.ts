@@ -14,7 +14,7 @@ const EMULATOR_ORIGINS = [
 ].map(port => `http://${DEV_HOST}:${port}/`);
 
 /**
- * Adds a control that cuts the app off from the emulators. `offline` fails
+ * Adds a control that disconnects the app from the emulators. `offline` fails
  * requests and reports no connection; `hung` reports one and never answers.
  */
 export function simulateNetwork(

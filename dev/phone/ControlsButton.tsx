@@ -48,7 +48,7 @@ function ChoiceField({ choice }: { choice: ChoiceControl }): ReactElement {
   );
 }
 
-/** Floats over the app and opens the controls that the preview shows beside its frame. */
+/** An overlay button that opens the controls that the preview shows beside its frame. */
 export function ControlsButton({
   registry,
 }: {

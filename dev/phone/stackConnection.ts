@@ -27,7 +27,7 @@ type StackConnection =
       logins: LoginSummary[];
     };
 
-/** Lives outside React, because Android remounts the root when it recreates the activity. */
+/** Stored outside React, because Android remounts the root when it recreates the activity. */
 export const stackConnection = createStore<StackConnection>(() => ({
   status: 'connecting',
 }));

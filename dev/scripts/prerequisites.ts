@@ -6,17 +6,17 @@ const REQUIRED_PROGRAMS = [
   {
     command: 'java',
     versionFlag: '-version',
-    remedy: 'Install a JDK, version 17 or later.',
+    installHint: 'Install a JDK, version 17 or later.',
   },
   {
     command: 'firebase',
     versionFlag: '--version',
-    remedy: 'Run: npm install --global firebase-tools@14',
+    installHint: 'Run: npm install --global firebase-tools@14',
   },
   {
     command: 'ffmpeg',
     versionFlag: '-version',
-    remedy: 'Install ffmpeg 4.4 or later.',
+    installHint: 'Install ffmpeg 4.4 or later.',
   },
 ];
 
@@ -29,9 +29,9 @@ export function assertPrerequisites(): void {
       `Node.js must be ${MIN_NODE_VERSION} or later, found ${nodeVersion}.`,
     );
   }
-  for (const { command, versionFlag, remedy } of REQUIRED_PROGRAMS) {
+  for (const { command, versionFlag, installHint } of REQUIRED_PROGRAMS) {
     if (spawnSync(command, [versionFlag], { stdio: 'ignore' }).status !== 0) {
-      throw new Error(`${command} was not found on PATH. ${remedy}`);
+      throw new Error(`${command} was not found on PATH. ${installHint}`);
     }
   }
 }
