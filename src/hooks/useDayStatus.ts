@@ -6,15 +6,14 @@ import {
   type DayStatus,
 } from '@doorstep/core';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../services/Services';
-import { useAccount } from './useAccount';
 import { useClockValue } from './useClockValue';
 import { useSessions } from './useRecords';
+import { useSessionRuns } from './useSessionSnapshot';
 
 export function useDayStatus(dogId: string): DayStatus {
   const { clock } = useServices();
-  const runs = useStore(useAccount().store.runs.rows);
+  const runs = useSessionRuns();
   const sessions = useSessions(dogId);
   const openSessions = useMemo(
     () => sessions.filter(isOpenSession),

@@ -1,25 +1,10 @@
 import type { Dog, Session, SessionRun, User } from '@doorstep/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { SyncedRow } from '../store/syncedRow';
-import { memoizeLastCall } from './memoizeLastCall';
 import { useAccount } from './useAccount';
+import { useSessionsByDogId } from './useSessionSnapshot';
 
 const NO_SESSIONS: Session[] = [];
-
-const groupSessionsByDog = memoizeLastCall(
-  (rows: ReadonlyMap<string, SyncedRow<Session>>) => {
-    const sessionsByDogId = new Map<string, Session[]>();
-    for (const { record } of rows.values()) {
-      if (record.deletedAt === undefined) {
-        const sessions = sessionsByDogId.get(record.dogId) ?? [];
-        sessions.push(record);
-        sessionsByDogId.set(record.dogId, sessions);
-      }
-    }
-    return sessionsByDogId;
-  },
-);
 
 /** Undefined until the account's first pull on this device has finished. */
 export function useUser(): User | undefined {
@@ -46,8 +31,7 @@ export function useDog(dogId: string): Dog {
 
 /** Returns the dog's sessions that are not deleted, in no particular order. */
 export function useSessions(dogId: string): Session[] {
-  const rows = useStore(useAccount().store.sessions.rows);
-  return groupSessionsByDog(rows).get(dogId) ?? NO_SESSIONS;
+  return useSessionsByDogId().get(dogId) ?? NO_SESSIONS;
 }
 
 export function useSession(sessionId: string): Session {

@@ -28,6 +28,7 @@ import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { colors } from '../theme';
 import { AccountEffects } from './AccountEffects';
 import { HomeRoute } from './HomeRoute';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -62,7 +63,10 @@ function SignedOutStack(): ReactElement {
 
 function SignedInStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+    >
       <Stack.Screen name="Home" component={HomeRoute} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

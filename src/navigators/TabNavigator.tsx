@@ -13,6 +13,7 @@ import { CoachScreen } from '../screens/Coach/CoachScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 
 const TAB_BAR_CONTENT_HEIGHT = 62;
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -1,10 +1,10 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../theme';
 
 /** Fills its parent with the navy gradient. */
-export function HeroBackground(): ReactElement {
+function UnmemoizedHeroBackground(): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
@@ -25,6 +25,8 @@ export function HeroBackground(): ReactElement {
     </View>
   );
 }
+
+export const HeroBackground = memo(UnmemoizedHeroBackground);
 
 const styles = StyleSheet.create({
   background: { backgroundColor: colors.heroEnd, pointerEvents: 'none' },

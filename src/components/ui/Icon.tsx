@@ -1,5 +1,5 @@
 import type Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, type ColorName } from '../../theme';
 
@@ -12,7 +12,7 @@ interface Props {
   strokeWidth?: number;
 }
 
-export function Icon({
+function UnmemoizedIcon({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -24,3 +24,5 @@ export function Icon({
     </View>
   );
 }
+
+export const Icon = memo(UnmemoizedIcon);

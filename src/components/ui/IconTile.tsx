@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, tones, type Tone } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -10,7 +10,7 @@ interface Props {
   isRound?: boolean;
 }
 
-export function IconTile({
+function UnmemoizedIconTile({
   icon,
   tone = 'info',
   size = 36,
@@ -29,6 +29,8 @@ export function IconTile({
     </View>
   );
 }
+
+export const IconTile = memo(UnmemoizedIconTile);
 
 const styles = StyleSheet.create({
   tile: {

@@ -4,6 +4,7 @@ import {
   StatusBar,
   StyleSheet,
   View,
+  type StatusBarProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -31,6 +32,11 @@ interface Props {
   children: ReactNode;
 }
 
+/** A separate component, so that a change of focus does not re-render the screen. */
+function FocusedStatusBar(props: StatusBarProps): ReactElement | null {
+  return useIsFocused() ? <StatusBar {...props} /> : null;
+}
+
 export function Screen({
   background = 'page',
   statusBarStyle = background === 'hero' ? 'light-content' : 'dark-content',
@@ -41,7 +47,6 @@ export function Screen({
   contentStyle,
   children,
 }: Props): ReactElement {
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const topInset = edges.includes('top') ? insets.top : 0;
   const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
@@ -59,7 +64,7 @@ export function Screen({
         },
       ]}
     >
-      {isFocused && <StatusBar barStyle={statusBarStyle} />}
+      <FocusedStatusBar barStyle={statusBarStyle} />
       {background === 'hero' && <HeroBackground />}
       {header}
       {isScrollable ? (

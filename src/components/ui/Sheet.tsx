@@ -1,5 +1,8 @@
 import {
   createRef,
+  useEffect,
+  useImperativeHandle,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -17,8 +20,10 @@ import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
 
+type SheetHandle = Pick<ActionSheetRef, 'show' | 'hide'>;
+
 export interface SheetController {
-  ref: RefObject<ActionSheetRef | null>;
+  ref: RefObject<SheetHandle | null>;
   open(): void;
   /** `nextAction` runs after the sheet has closed, because iOS presents one modal at a time. */
   close(nextAction?: () => void): void;
@@ -38,7 +43,7 @@ interface Props {
 }
 
 function createSheetController(): SheetController {
-  const ref = createRef<ActionSheetRef>();
+  const ref = createRef<SheetHandle>();
   let pendingAction: (() => void) | undefined;
   return {
     ref,
@@ -79,7 +84,22 @@ export function Sheet({
   tone,
   onDismiss,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
+  const actionSheetRef = useRef<ActionSheetRef>(null);
+  const [showCount, setShowCount] = useState(0);
+
+  useImperativeHandle(
+    controller.ref,
+    () => ({
+      show: () => setShowCount(count => count + 1),
+      hide: () => actionSheetRef.current?.hide(),
+    }),
+    [],
+  );
+  useEffect(() => {
+    actionSheetRef.current?.show();
+  }, [showCount]);
+
   function handleClose(): void {
     const nextAction = controller.takeNextAction() ?? onDismiss;
     // The library calls `onClose` before React has unmounted its modal.
@@ -88,9 +108,13 @@ export function Sheet({
     }
   }
 
+  // Even a closed ActionSheet is slow to mount, and most are never opened.
+  if (showCount === 0) {
+    return null;
+  }
   return (
     <ActionSheet
-      ref={controller.ref}
+      ref={actionSheetRef}
       gestureEnabled
       keyboardHandlerEnabled={false}
       drawUnderStatusBar={false}

@@ -2,13 +2,7 @@ import { MAX_NOTE_LENGTH, type SessionLog } from '@doorstep/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { AttachVideoRow } from '../../components/Clips/AttachVideoRow';
-import {
-  DiscardGuard,
-  Screen,
-  ScreenHeader,
-  Text,
-  TextField,
-} from '../../components/ui';
+import { Screen, ScreenHeader, Text, TextField } from '../../components/ui';
 import { formatDate } from '../../format/dates';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentDate } from '../../hooks/useClockValue';
@@ -16,6 +10,7 @@ import { useDog, useSession } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
 import { saveSessionLog } from '../../store/sessionActions';
+import { LogDiscardGuard } from './LogDiscardGuard';
 import { LogSuggestion } from './LogSuggestion';
 import { useLogForm } from './logForm';
 import { NoteSafetyAdvice } from './NoteSafetyAdvice';
@@ -106,7 +101,7 @@ export function LogResultScreen({
         )}
       />
       <AttachVideoRow session={session} />
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !savedLog} />
+      <LogDiscardGuard control={control} isSaved={savedLog !== undefined} />
       {savedLog?.note ? (
         <NoteSafetyAdvice
           dog={dog}

@@ -1,5 +1,5 @@
 import { OUTCOME_LABELS, OUTCOMES, type Outcome } from '@doorstep/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { OUTCOME_FACES } from '../../components/Session/outcomeIcons';
@@ -20,7 +20,7 @@ const OUTCOME_DESCRIPTIONS: Record<Outcome, string> = {
   distressed: 'worry that kept building or wouldn’t stop.',
 };
 
-export function OutcomeField({
+function UnmemoizedOutcomeField({
   control,
 }: {
   control: LogControl;
@@ -60,6 +60,8 @@ export function OutcomeField({
     </Column>
   );
 }
+
+export const OutcomeField = memo(UnmemoizedOutcomeField);
 
 const styles = StyleSheet.create({
   card: {

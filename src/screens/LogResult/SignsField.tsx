@@ -1,10 +1,14 @@
 import { SIGN_LABELS, SIGNS } from '@doorstep/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Chip, Column, Row, Text, toggleItem } from '../../components/ui';
 import type { LogControl } from './logForm';
 
-export function SignsField({ control }: { control: LogControl }): ReactElement {
+function UnmemoizedSignsField({
+  control,
+}: {
+  control: LogControl;
+}): ReactElement {
   const { field } = useController({ control, name: 'signs' });
   return (
     <Column gap="sm">
@@ -25,3 +29,5 @@ export function SignsField({ control }: { control: LogControl }): ReactElement {
     </Column>
   );
 }
+
+export const SignsField = memo(UnmemoizedSignsField);

@@ -143,3 +143,18 @@ it('shows the only cue of level 1 once', async () => {
   await renderRunner(buildDog({ onsetTiming: 'departureCues' }));
   expect(screen.getAllByText('Pick up your keys')).toHaveLength(1);
 });
+
+it('re-renders only the timer on a tick', async () => {
+  const { advanceClock } = await renderRunner(SINGLE_DEPARTURE_DOG);
+  // A render gives each element that it returns a new props object.
+  const findViews = root => root.findAll(node => typeof node.type === 'string');
+  const previousProps = new Set(findViews(screen.root).map(view => view.props));
+
+  await advanceClock(1);
+
+  const countRenderedViews = root =>
+    findViews(root).filter(view => !previousProps.has(view.props)).length;
+  const timerViewCount = countRenderedViews(screen.getByRole('timer'));
+  expect(timerViewCount).toBeGreaterThan(0);
+  expect(countRenderedViews(screen.root)).toBe(timerViewCount);
+});

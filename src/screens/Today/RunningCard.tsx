@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { DogSitting } from '../../assets/illustrations/DogSitting';
 import { formatTarget } from '../../components/Session/formatTarget';
 import { Button } from '../../components/ui';
-import { useSessionRun } from '../../hooks/useRecords';
+import { useSessionRuns } from '../../hooks/useSessionSnapshot';
 import { StatusCard } from './StatusCard';
 
 export function RunningCard({
@@ -16,7 +16,7 @@ export function RunningCard({
   session: Session;
 }): ReactElement {
   const navigation = useNavigation();
-  const isOnThisDevice = useSessionRun(session.id) !== undefined;
+  const isOnThisDevice = useSessionRuns().has(session.id);
   const hint = isOnThisDevice
     ? 'Pick up right where you left off.'
     : 'It was started on another phone.';
