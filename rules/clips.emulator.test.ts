@@ -1,8 +1,5 @@
 import { getRecordPath, MAX_DEPARTURE_COUNT } from '@doorstep/core';
-import {
-  buildClip,
-  buildClipReading,
-} from '../packages/core/src/monitor/testing/clipBuilders';
+import { buildClip, buildClipReading } from '@doorstep/core/testing';
 import {
   createCallers,
   pushRecord,

@@ -28,14 +28,27 @@ const CANVAS_STYLE = {
   objectFit: 'cover',
 } as const;
 
+interface RoomPreviewProps extends CameraPreviewProps {
+  getBehavior(): DogBehavior;
+  /** Dispatches `error` when the control makes the camera fail. */
+  faults: EventTarget;
+}
+
 function RoomPreview({
   hasAudio,
   onControllerChange,
+  onError,
   getBehavior,
-}: CameraPreviewProps & { getBehavior(): DogBehavior }): ReactElement {
+  faults,
+}: RoomPreviewProps): ReactElement {
   const [canvas, setCanvas] = useState<HTMLCanvasElement | null>(null);
   const [illustration, setIllustration] = useState<HTMLElement | null>(null);
   const [dogImage, setDogImage] = useState<HTMLImageElement>();
+
+  useEffect(() => {
+    faults.addEventListener('error', onError);
+    return () => faults.removeEventListener('error', onError);
+  }, [faults, onError]);
 
   useEffect(() => {
     const svg = illustration?.querySelector('svg');
@@ -54,13 +67,13 @@ function RoomPreview({
     drawFrame();
     const timer = setInterval(drawFrame, FRAME_INTERVAL_MS);
     onControllerChange(
-      createCanvasController(canvas, hasAudio ? startSound : undefined),
+      createCanvasController(canvas, faults, hasAudio ? startSound : undefined),
     );
     return () => {
       clearInterval(timer);
       onControllerChange(undefined);
     };
-  }, [canvas, dogImage, getBehavior, hasAudio, onControllerChange]);
+  }, [canvas, dogImage, faults, getBehavior, hasAudio, onControllerChange]);
 
   return (
     <>
@@ -104,10 +117,19 @@ export function createBrowserCamera({ registry }: BrowserContext): Camera {
     label: 'The dog on camera',
     options: DOG_BEHAVIORS,
   });
+  const faults = new EventTarget();
+  registry.addAction({
+    id: 'failCamera',
+    group: 'Monitor',
+    label: 'Fail the camera',
+    runAction() {
+      faults.dispatchEvent(new Event('error'));
+    },
+  });
 
   return {
     Preview: props => (
-      <RoomPreview {...props} getBehavior={behavior.getValue} />
+      <RoomPreview {...props} getBehavior={behavior.getValue} faults={faults} />
     ),
     getPermissionStatus: permission => permissions[permission].getValue(),
     async requestPermission(permission) {

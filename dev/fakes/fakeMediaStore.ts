@@ -1,4 +1,5 @@
 import { getClipObjectKey } from '@doorstep/core';
+import { unavailableMediaStore } from '../../src/platform/unavailableMediaStore';
 import type { MediaStore } from '../../src/services/media';
 import { loadCurrentUid } from '../../src/store/currentUid';
 import { getMediaUrl, sendMediaRequest } from '../mediaClient';
@@ -18,7 +19,7 @@ export function createFakeMediaStore({
     id: 'mediaStore',
     group: 'Monitor',
     label: 'Clip uploads',
-    options: ['succeed', 'slow', 'fail'],
+    options: ['succeed', 'slow', 'fail', 'unavailable'],
   });
 
   function assertOnline(): void {
@@ -44,6 +45,9 @@ export function createFakeMediaStore({
       const uid = loadCurrentUid(keyValueStore);
       if (uid === undefined) {
         throw new Error('put requires a signed-in user');
+      }
+      if (behavior.getValue() === 'unavailable') {
+        return unavailableMediaStore.put(clipId, localPath, onProgress);
       }
       await delayWhileSlow(onProgress);
       assertOnline();

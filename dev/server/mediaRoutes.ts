@@ -10,7 +10,7 @@ import {
   isValidObjectKey,
 } from '../functions/directoryClipStorage';
 
-/** Renames a complete file into place, so that no reader sees a partial object. */
+/** Renames the file once it is complete, so that no reader sees a partial object. */
 async function storeObject(
   request: IncomingMessage,
   objectPath: string,

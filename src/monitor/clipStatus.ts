@@ -13,7 +13,7 @@ export type ClipStatus =
   | 'reading'
   | 'readingFailed';
 
-export interface ClipStatusInput {
+interface ClipStatusInput {
   clip: Clip;
   /** Whether the file is on this device. */
   isLocal: boolean;

@@ -28,9 +28,12 @@ export type CameraPosition = (typeof CAMERA_POSITIONS)[number];
 export type CapturePermission = 'camera' | 'microphone';
 export type CapturePermissionStatus = 'undetermined' | 'granted' | 'denied';
 
+/** A stop or a limit completes a recording. A failed one can leave a partial file. */
+export type RecordingResult = 'completed' | 'failed';
+
 export interface Recording {
-  /** Resolves when the file is closed: after a stop, a limit or a recorder error. */
-  finished: Promise<void>;
+  /** Resolves when the file is closed. */
+  finished: Promise<RecordingResult>;
   /** Does nothing once the recording has ended. */
   stopRecording(): void;
 }

@@ -37,8 +37,9 @@ function createFakeCamera(files: Map<string, string>) {
       files.set(filePath, 'video');
       let stopRecording;
       const finished = new Promise(resolve => {
-        stopRecording = resolve;
-        setTimeout(resolve, maxDurationSec * 1000);
+        stopRecording = () => resolve('completed');
+        controller.failRecording = () => resolve('failed');
+        setTimeout(stopRecording, maxDurationSec * 1000);
       });
       return { finished, stopRecording };
     }),
@@ -74,9 +75,10 @@ function createFakeMonitorApi() {
   const stills = createStore(() => ({}));
   const updateLink = (id, fields) =>
     links.setState(state => ({ [id]: { ...state[id], ...fields } }));
+  const getLinks = () => Object.values(links.getState()).filter(Boolean);
   return {
     updateLink,
-    getLinks: () => Object.values(links.getState()).filter(Boolean),
+    getLinks,
     getStill: clipId => stills.getState()[clipId]?.jpegBase64,
     sendHeartbeat: jest.fn(async (userId, heartbeat) =>
       updateLink(heartbeat.id, {
@@ -94,10 +96,8 @@ function createFakeMonitorApi() {
       links.setState({ [id]: undefined }),
     ),
     subscribeToLinks: jest.fn((_uid, listener) => {
-      const reportLinks = () =>
-        listener(Object.values(links.getState()).filter(Boolean));
-      reportLinks();
-      return links.subscribe(reportLinks);
+      listener(getLinks());
+      return links.subscribe(() => listener(getLinks()));
     }),
     putStill: jest.fn(async (_uid, clipId, jpegBase64) =>
       stills.setState({ [clipId]: { jpegBase64, capturedAt: Date.now() } }),

@@ -2,6 +2,7 @@ import {
   STILL_JPEG_QUALITY,
   VIDEO_BIT_RATE,
   type CameraController,
+  type RecordingResult,
 } from '../../../src/services/media';
 import { writeBlob } from '../browserFiles';
 import type { RoomSound } from './roomSound';
@@ -27,6 +28,7 @@ function waitForEvent<T extends Event>(
 /** Records `canvas` into a real video file. Without `startSound` the file has no audio track. */
 export function createCanvasController(
   canvas: HTMLCanvasElement,
+  faults: EventTarget,
   startSound?: () => RoomSound,
 ): CameraController {
   return {
@@ -37,15 +39,24 @@ export function createCanvasController(
       const recorder = new MediaRecorder(stream, RECORDER_OPTIONS);
       const stopRecording = (): void => recorder.stop();
       const timer = setTimeout(stopRecording, maxDurationSec * 1000);
+      let result: RecordingResult = 'completed';
 
-      async function saveRecording(): Promise<void> {
+      function failRecording(): void {
+        result = 'failed';
+        stopRecording();
+      }
+
+      async function saveRecording(): Promise<RecordingResult> {
         const event = await waitForEvent<BlobEvent>(recorder, 'dataavailable');
         clearTimeout(timer);
+        faults.removeEventListener('error', failRecording);
         sound?.stopSound();
         stream.getTracks().forEach(track => track.stop());
         await writeBlob(filePath, event.data);
+        return result;
       }
 
+      faults.addEventListener('error', failRecording);
       recorder.start();
       return { finished: saveRecording(), stopRecording };
     },

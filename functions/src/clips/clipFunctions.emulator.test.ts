@@ -1,13 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 import { MAX_CLIP_SIZE_BYTES } from '@doorstep/core';
-import { buildSession } from '@doorstep/core/testing';
+import { buildClip, buildSession } from '@doorstep/core/testing';
 import { getMediaUrl, sendMediaRequest } from '../../../dev/mediaClient';
 import {
   getEmulatorAdmin,
   writeRecords,
 } from '../../../dev/server/emulatorAdmin';
 import { createTestAccount } from '../../../dev/server/testAccount';
-import { buildClip } from '../../../packages/core/src/monitor/testing/clipBuilders';
 
 const POLL_INTERVAL_MS = 200;
 const REMOVAL_TIMEOUT_MS = 45_000;

@@ -1,12 +1,17 @@
 import type { Session } from '@doorstep/core';
 import Film from 'lucide-react-native/icons/film';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useAttachVideo } from '../../hooks/clips/useAttachVideo';
 import { useSessionClip } from '../../hooks/clips/useClip';
 import { colors } from '../../theme';
-import { Column, FieldError, ListGroup, ListRow } from '../ui';
+import { Banner, Column, FieldError, ListGroup, ListRow } from '../ui';
 import { AttachedVideoRow } from './AttachedVideoRow';
+
+/** The system picker lists files, which on iOS excludes the photo library. */
+const MISSING_VIDEO_HINT =
+  'Can’t find your video? In Photos or your camera’s app, share it and save it to Files first.';
 
 export function AttachVideoRow({
   session,
@@ -14,7 +19,9 @@ export function AttachVideoRow({
   session: Session;
 }): ReactElement | null {
   const clip = useSessionClip(session);
-  const { pickVideo, isAttaching, errorMessage } = useAttachVideo(session.id);
+  const { pickVideo, isAttaching, wasCanceled, errorMessage } = useAttachVideo(
+    session.id,
+  );
 
   if (clip) {
     return clip.source === 'file' ? <AttachedVideoRow clip={clip} /> : null;
@@ -34,6 +41,7 @@ export function AttachVideoRow({
           onPress={isAttaching ? undefined : pickVideo}
         />
       </ListGroup>
+      {wasCanceled && <Banner icon={Info} message={MISSING_VIDEO_HINT} />}
       <FieldError message={errorMessage} />
     </Column>
   );

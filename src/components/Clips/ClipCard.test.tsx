@@ -1,12 +1,10 @@
 import { MAX_CLIP_SIZE_BYTES } from '@doorstep/core';
+import { buildClipReading } from '@doorstep/core/testing';
 import { act, screen } from '@testing-library/react-native';
 import Video from 'react-native-video';
 import { ApiError } from '../../api/ApiError';
 import { advanceTimers, pressControl } from '../../testing/renderApp';
-import {
-  buildClipReading,
-  renderSessionDetail,
-} from './testing/renderWithClip';
+import { renderSessionDetail } from './testing/renderWithClip';
 
 const READ_CLIP = { reading: buildClipReading() };
 
@@ -78,6 +76,19 @@ it('plays an attached video from the phone while offline', async () => {
   expect(getVideoProps().source.uri).toBe(
     `file:///clips/${app.getSession().clipId}.mov`,
   );
+});
+
+it('explains how to find a video after the picker is canceled', async () => {
+  await renderSessionDetail();
+  await pressControl(/^Attach a video/);
+  expect(screen.getByText(/save it to Files first/)).toBeOnTheScreen();
+});
+
+it('removes the cached copy of a video that cannot be stored', async () => {
+  const app = await renderSessionDetail();
+  app.fileSystem.moveFile.mockRejectedValue(new Error('disk full'));
+  await pickVideo(app);
+  expect(app.fileSystem.files.size).toBe(0);
 });
 
 it.each([

@@ -1,6 +1,7 @@
+import { buildClipReading } from '@doorstep/core/testing';
 import { act, screen } from '@testing-library/react-native';
 import { advanceTimers, pressControl } from '../../testing/renderApp';
-import { buildClipReading, renderLogResult } from './testing/renderWithClip';
+import { renderLogResult } from './testing/renderWithClip';
 
 it('fills in the log when the reading is accepted', async () => {
   const { getSession } = await renderLogResult({ reading: buildClipReading() });

@@ -51,7 +51,7 @@ export function LateReadingNotice({ session, reading }: Props): ReactElement {
         title="Use the clip’s reading?"
         description={`The result will be “${OUTCOME_LABELS[log.outcome]}”, and ${dog.name}’s plan follows it. Signs from the clip are added to yours, and your note stays.`}
         confirmLabel="Update result"
-        cancelLabel="Keep my answer"
+        cancelLabel={session.outcome ? 'Keep my answer' : 'Not now'}
         onConfirm={acceptSuggestion}
       />
     </>

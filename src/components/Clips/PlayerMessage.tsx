@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { colors, radii, spacing } from '../../theme';
 import { Button, Column, Icon, Text } from '../ui';
 
-/** Takes the player's place when the clip cannot be loaded. */
+/** Replaces the player when the clip cannot be loaded. */
 export function PlayerMessage({ onRetry }: { onRetry(): void }): ReactElement {
   const isOnline = useIsOnline();
   return (

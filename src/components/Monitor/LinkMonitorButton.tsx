@@ -1,8 +1,10 @@
 import type { MonitorLink } from '@doorstep/core';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
+import { useLiveMonitors } from '../../hooks/monitor/useLiveMonitors';
 import { useAccount } from '../../hooks/useAccount';
 import { assignMonitor } from '../../monitor/owner/assignments';
+import { findSingleIdleLink } from '../../monitor/owner/liveMonitors';
 import { useServices } from '../../services/Services';
 import { Button, useSheet } from '../ui';
 import { MonitorPickerSheet } from './MonitorPickerSheet';
@@ -10,19 +12,15 @@ import { MonitorPickerSheet } from './MonitorPickerSheet';
 interface Props {
   label: string;
   sessionId: string;
-  links: readonly MonitorLink[];
 }
 
-/** Links a single live monitor in one tap, and asks when there are several. */
-export function LinkMonitorButton({
-  label,
-  sessionId,
-  links,
-}: Props): ReactElement {
+/** Links a single idle monitor in one tap, and otherwise opens the picker. */
+export function LinkMonitorButton({ label, sessionId }: Props): ReactElement {
   const { clock } = useServices();
   const { store } = useAccount();
+  const { links } = useLiveMonitors();
   const sheet = useSheet();
-  const onlyLink = links.length === 1 ? links[0] : undefined;
+  const singleLink = findSingleIdleLink(links);
 
   function linkMonitor(link: MonitorLink | null): void {
     if (link) {
@@ -37,7 +35,7 @@ export function LinkMonitorButton({
         variant="heroSecondary"
         size="small"
         icon={Video}
-        onPress={onlyLink ? () => linkMonitor(onlyLink) : sheet.open}
+        onPress={singleLink ? () => linkMonitor(singleLink) : sheet.open}
       />
       <MonitorPickerSheet
         controller={sheet}

@@ -1,4 +1,4 @@
-import type { MonitorLink } from '@doorstep/core';
+import { isMonitorIdle, type MonitorLink } from '@doorstep/core';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect, type ReactElement } from 'react';
 import { useLiveMonitors } from '../../hooks/monitor/useLiveMonitors';
@@ -13,14 +13,18 @@ import { MonitorPickerSheet } from './MonitorPickerSheet';
 
 function describeSelection(
   selectedLink: MonitorLink | undefined,
-  linkCount: number,
+  links: readonly MonitorLink[],
 ): string {
   if (selectedLink) {
     return `${selectedLink.deviceName} will record`;
   }
-  return linkCount === 0
-    ? 'Optional: use a spare phone as a camera'
-    : 'Not recording. Tap to choose a monitor.';
+  if (links.some(isMonitorIdle)) {
+    return 'Not recording. Tap to choose a monitor.';
+  }
+  const [busyLink] = links;
+  return busyLink
+    ? `${busyLink.deviceName} is busy recording another session`
+    : 'Optional: use a spare phone as a camera';
 }
 
 export function MonitorLinkRow(): ReactElement {
@@ -42,7 +46,7 @@ export function MonitorLinkRow(): ReactElement {
           title="Link monitor device"
           subtitle={
             isOnline
-              ? describeSelection(selectedLink, monitors.links.length)
+              ? describeSelection(selectedLink, monitors.links)
               : 'You’re offline, so a monitor can’t record.'
           }
           onPress={sheet.open}

@@ -1,4 +1,4 @@
-import type { MonitorLink } from '@doorstep/core';
+import { isMonitorIdle, type MonitorLink } from '@doorstep/core';
 import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -12,6 +12,7 @@ import {
   Sheet,
   type SheetController,
 } from '../ui';
+import { BusyMonitorRow } from './BusyMonitorRow';
 import { MonitorSetupSteps } from './MonitorSetupSteps';
 
 interface Props {
@@ -50,20 +51,24 @@ export function MonitorPickerSheet({
       )}
       {hasLinks ? (
         <ListGroup>
-          {links.map(link => (
-            <ListRow
-              key={link.id}
-              icon={Video}
-              tone="calm"
-              title={link.deviceName}
-              subtitle="Ready to record"
-              selection={{
-                role: 'radio',
-                isSelected: link.id === selectedLinkId,
-              }}
-              onPress={() => selectLink(link)}
-            />
-          ))}
+          {links.map(link =>
+            isMonitorIdle(link) ? (
+              <ListRow
+                key={link.id}
+                icon={Video}
+                tone="calm"
+                title={link.deviceName}
+                subtitle="Ready to record"
+                selection={{
+                  role: 'radio',
+                  isSelected: link.id === selectedLinkId,
+                }}
+                onPress={() => selectLink(link)}
+              />
+            ) : (
+              <BusyMonitorRow key={link.id} link={link} />
+            ),
+          )}
           <ListRow
             icon={VideoOff}
             tone="neutral"

@@ -1,4 +1,4 @@
-import type { Session } from '@doorstep/core';
+import { isMonitorIdle, type Session } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useLiveMonitors } from '../../hooks/monitor/useLiveMonitors';
@@ -9,18 +9,20 @@ import { LinkLostNotice } from './LinkLostNotice';
 import { LinkMonitorButton } from './LinkMonitorButton';
 import { LiveStill } from './LiveStill';
 
-export function MonitorStill({
-  session,
-}: {
-  session: Session;
-}): ReactElement | null {
+/** Shows the monitor's live picture in the runner, or the way to get one. */
+export function MonitorStill({ session }: { session: Session }): ReactElement {
   const { store } = useAccount();
   const { links } = useLiveMonitors();
   const assignment = useStore(getAssignments(store).rows, rows =>
     rows.get(session.id),
   );
 
-  if (assignment && session.monitorLostAt === undefined) {
+  if (!assignment) {
+    return (
+      <LinkMonitorButton label="Link monitor device" sessionId={session.id} />
+    );
+  }
+  if (session.monitorLostAt === undefined) {
     return (
       <LiveStill
         key={assignment.clipId}
@@ -29,21 +31,13 @@ export function MonitorStill({
       />
     );
   }
-  if (!assignment && links.length === 0) {
-    return null;
-  }
   return (
     <Column gap="sm">
-      {assignment && <LinkLostNotice deviceName={assignment.deviceName} />}
-      {links.length > 0 && (
+      <LinkLostNotice deviceName={assignment.deviceName} />
+      {links.some(isMonitorIdle) && (
         <LinkMonitorButton
-          label={
-            assignment
-              ? 'Link again and restart the clip'
-              : 'Link monitor device'
-          }
+          label="Link again and restart the clip"
           sessionId={session.id}
-          links={links}
         />
       )}
     </Column>

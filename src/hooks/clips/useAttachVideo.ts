@@ -18,6 +18,7 @@ const COPY_FAILURE_MESSAGE =
 interface AttachVideoState {
   pickVideo(): void;
   isAttaching: boolean;
+  wasCanceled: boolean;
   errorMessage: string | undefined;
 }
 
@@ -27,13 +28,16 @@ export function useAttachVideo(sessionId: string): AttachVideoState {
   const mutation = useMutation({
     async mutationFn() {
       const file = await services.filePicker.pickFile('video');
-      return file ? attachVideo(store, services, sessionId, file) : undefined;
+      return file ? attachVideo(store, services, sessionId, file) : null;
     },
   });
-  const refusalMessage = mutation.data && REFUSAL_MESSAGES[mutation.data];
+  const refusalMessage = mutation.data
+    ? REFUSAL_MESSAGES[mutation.data]
+    : undefined;
   return {
     pickVideo: () => mutation.mutate(),
     isAttaching: mutation.isPending,
+    wasCanceled: mutation.data === null,
     errorMessage: mutation.isError ? COPY_FAILURE_MESSAGE : refusalMessage,
   };
 }

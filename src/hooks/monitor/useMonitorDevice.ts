@@ -6,25 +6,30 @@ import {
 import type { CameraController } from '../../services/media';
 import { useServices } from '../../services/Services';
 import { useAccount } from '../useAccount';
+import { useAuthSession } from '../useAuthSession';
 import { useIsOnline } from '../useIsOnline';
 
 const CAMERA_RESTART_DELAY_MS = 5_000;
 
-export type MonitorConnection = 'connecting' | 'linked' | 'offline';
+type MonitorConnection = 'connecting' | 'linked' | 'offline' | 'signedOut';
 
 export interface MonitorDevice {
   connection: MonitorConnection;
   recording: ActiveRecording | undefined;
   /** The preview must be unmounted meanwhile; mounting it again restarts the camera. */
   hasCameraError: boolean;
+  /** True from a recording that failed until the next one starts. */
+  hasRecordingFailed: boolean;
   setController(controller: CameraController | undefined): void;
   reportCameraError(): void;
 }
 
-function getConnection(
-  isOnline: boolean,
-  isReachable: boolean | undefined,
-): MonitorConnection {
+function useConnection(isReachable: boolean | undefined): MonitorConnection {
+  const isOnline = useIsOnline();
+  const { isSignInRequired } = useAuthSession();
+  if (isOnline && isSignInRequired) {
+    return 'signedOut';
+  }
   if (!isOnline || isReachable === false) {
     return 'offline';
   }
@@ -35,11 +40,12 @@ function getConnection(
 export function useMonitorDevice(): MonitorDevice {
   const { backend, clock, fileSystem } = useServices();
   const { store, sync } = useAccount();
-  const isOnline = useIsOnline();
   const [controller, setController] = useState<CameraController>();
   const [recording, setRecording] = useState<ActiveRecording>();
   const [isReachable, setIsReachable] = useState<boolean>();
   const [hasCameraError, setHasCameraError] = useState(false);
+  const [hasRecordingFailed, setHasRecordingFailed] = useState(false);
+  const connection = useConnection(controller && isReachable);
 
   useEffect(
     () =>
@@ -51,9 +57,17 @@ export function useMonitorDevice(): MonitorDevice {
         api: backend.monitor,
         camera: controller,
         requestSync: sync.requestSync,
-        onRecordingChange: setRecording,
+        onRecordingChange(activeRecording) {
+          setRecording(activeRecording);
+          if (activeRecording) {
+            setHasRecordingFailed(false);
+          }
+        },
         onReachabilityChange: setIsReachable,
-        onCameraError: () => setHasCameraError(true),
+        onCameraError() {
+          setHasCameraError(true);
+          setHasRecordingFailed(true);
+        },
       }),
     [backend, clock, controller, fileSystem, store, sync],
   );
@@ -70,9 +84,10 @@ export function useMonitorDevice(): MonitorDevice {
   }, [hasCameraError]);
 
   return {
-    connection: getConnection(isOnline, controller && isReachable),
+    connection,
     recording,
     hasCameraError,
+    hasRecordingFailed,
     setController,
     reportCameraError: () => setHasCameraError(true),
   };

@@ -137,6 +137,15 @@ it('reports a camera that fails to start', async () => {
   expect(device.onCameraError).toHaveBeenCalledTimes(1);
 });
 
+it('queues the partial file of a recording that fails', async () => {
+  const { store, camera, advanceTime } = await startDevice();
+  await advanceTime(20);
+  camera.failRecording();
+  await advanceTime();
+  expect(getUploadJobs(store).getRow('clip-1').durationSec).toBe(20);
+  expect(getUploadStatuses(store).getState()['clip-1']).toBeUndefined();
+});
+
 it('removes its link when it stops', async () => {
   const { api, stopDevice, advanceTime } = await startDevice();
   stopDevice();

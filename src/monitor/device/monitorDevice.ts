@@ -8,7 +8,7 @@ import type { Unsubscribe } from '../../services/device';
 import { getUploadJobs } from '../uploads/uploadJobs';
 import type { DeviceContext } from './deviceContext';
 import { loadMonitorSettings } from './monitorSettings';
-import { isCommandCancelled, recordClip } from './recordClip';
+import { isCommandCanceled, recordClip } from './recordClip';
 
 export interface ActiveRecording {
   clipId: string;
@@ -106,7 +106,7 @@ export function startMonitorDevice(options: MonitorDeviceOptions): Unsubscribe {
       command &&
       !isHandlingCommand &&
       isNewCommand(command) &&
-      !isCommandCancelled(store, command)
+      !isCommandCanceled(store, command)
     ) {
       isHandlingCommand = true;
       await executeCommand(command);

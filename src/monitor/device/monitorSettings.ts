@@ -1,5 +1,5 @@
 import { idSchema, MAX_DEVICE_NAME_LENGTH } from '@doorstep/core';
-import { object, string, type ObjectSchema } from 'yup';
+import { boolean, object, string, type ObjectSchema } from 'yup';
 import { CAMERA_POSITIONS, type CameraPosition } from '../../services/media';
 import type { AccountStore } from '../../store/accountStore';
 import { createId } from '../../store/createId';
@@ -10,6 +10,8 @@ export interface MonitorSettings {
   id: string;
   deviceName: string;
   cameraPosition: CameraPosition;
+  /** True from opening Monitor Mode until the owner closes it, across restarts. */
+  isMonitorModeOpen?: boolean;
 }
 
 export const deviceNameSchema = string()
@@ -24,6 +26,7 @@ const settingsSchema: ObjectSchema<MonitorSettings> = object({
   id: idSchema.required(),
   deviceName: deviceNameSchema,
   cameraPosition: string().oneOf(CAMERA_POSITIONS).required(),
+  isMonitorModeOpen: boolean(),
 });
 
 function getSettingsTable(store: AccountStore): Table<MonitorSettings> {
@@ -33,7 +36,7 @@ function getSettingsTable(store: AccountStore): Table<MonitorSettings> {
   });
 }
 
-export function saveMonitorSettings(
+function saveMonitorSettings(
   store: AccountStore,
   settings: MonitorSettings,
 ): MonitorSettings {
@@ -51,4 +54,14 @@ export function loadMonitorSettings(store: AccountStore): MonitorSettings {
       cameraPosition: 'back',
     })
   );
+}
+
+export function updateMonitorSettings(
+  store: AccountStore,
+  changes: Partial<MonitorSettings>,
+): MonitorSettings {
+  return saveMonitorSettings(store, {
+    ...loadMonitorSettings(store),
+    ...changes,
+  });
 }

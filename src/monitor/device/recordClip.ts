@@ -5,7 +5,7 @@ import {
   type RecordingCommand,
 } from '@doorstep/core';
 import { withTimeout } from '../../api/withTimeout';
-import type { Recording } from '../../services/media';
+import type { Recording, RecordingResult } from '../../services/media';
 import type { AccountStore } from '../../store/accountStore';
 import { subscribeToRecords } from '../../sync/unsyncedRecords';
 import {
@@ -26,7 +26,7 @@ interface RecordClipOptions {
 }
 
 /** False while the records have not arrived, since a command travels faster than sync. */
-export function isCommandCancelled(
+export function isCommandCanceled(
   store: AccountStore,
   { sessionId, clipId }: RecordingCommand,
 ): boolean {
@@ -58,21 +58,25 @@ async function waitUntilFinished(
   store: AccountStore,
   recording: Recording,
   { command, signal }: RecordClipOptions,
-): Promise<void> {
-  function stopIfCancelled(): void {
-    if (signal.aborted || isCommandCancelled(store, command)) {
+): Promise<RecordingResult> {
+  function stopIfCanceled(): void {
+    if (signal.aborted || isCommandCanceled(store, command)) {
       recording.stopRecording();
     }
   }
-  const unsubscribe = subscribeToRecords(store, stopIfCancelled);
-  signal.addEventListener('abort', stopIfCancelled);
-  stopIfCancelled();
-  await recording.finished;
-  signal.removeEventListener('abort', stopIfCancelled);
+  const unsubscribe = subscribeToRecords(store, stopIfCanceled);
+  signal.addEventListener('abort', stopIfCanceled);
+  stopIfCanceled();
+  const result = await recording.finished;
+  signal.removeEventListener('abort', stopIfCanceled);
   unsubscribe();
+  return result;
 }
 
-/** Records until the session ends, the deadline passes or `signal` aborts, and queues the upload. */
+/**
+ * Records until the session ends, the deadline passes or `signal` aborts, and queues
+ * the upload. Rejects when the recorder fails; a partial file is still queued.
+ */
 export async function recordClip(
   context: DeviceContext,
   options: RecordClipOptions,
@@ -99,7 +103,7 @@ export async function recordClip(
   onStart(startedAt);
 
   const stopStills = streamStills(context, job.id);
-  await waitUntilFinished(store, recording, options);
+  const result = await waitUntilFinished(store, recording, options);
   stopStills();
 
   // After an abort the account may have been erased. The reading then supplies the duration.
@@ -108,4 +112,7 @@ export async function recordClip(
     jobs.putRows([{ ...job, startOffsetSec, durationSec }]);
   }
   setUploadStatus(store, job.id, undefined);
+  if (result === 'failed') {
+    throw new Error(`the recorder failed during clip ${job.id}`);
+  }
 }

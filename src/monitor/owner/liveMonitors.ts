@@ -1,4 +1,8 @@
-import { LINK_TIMEOUT_SEC, type MonitorLink } from '@doorstep/core';
+import {
+  isMonitorIdle,
+  LINK_TIMEOUT_SEC,
+  type MonitorLink,
+} from '@doorstep/core';
 import { createStore } from 'zustand/vanilla';
 import type { MonitorApi } from '../../api/monitorApi';
 import type { Unsubscribe } from '../../services/device';
@@ -6,7 +10,7 @@ import type { AccountStore } from '../../store/accountStore';
 import { memoizeByAccount } from '../memoizeByAccount';
 
 export interface LiveMonitors {
-  /** The monitors that send heartbeats and are not recording, ordered by id. */
+  /** The monitors that send heartbeats, ordered by id. */
   links: MonitorLink[];
   /** `null` when the owner declined to record; `undefined` before any choice. */
   chosenLinkId?: string | null;
@@ -16,14 +20,21 @@ export const getLiveMonitors = memoizeByAccount(() =>
   createStore<LiveMonitors>(() => ({ links: [] })),
 );
 
-/** Before any choice, a single live monitor is selected. */
+export function findSingleIdleLink(
+  links: readonly MonitorLink[],
+): MonitorLink | undefined {
+  const idleLinks = links.filter(isMonitorIdle);
+  return idleLinks.length === 1 ? idleLinks[0] : undefined;
+}
+
+/** Before any choice, a single idle monitor is selected. */
 export function findSelectedLink({
   links,
   chosenLinkId,
 }: LiveMonitors): MonitorLink | undefined {
-  return chosenLinkId === undefined && links.length === 1
-    ? links[0]
-    : links.find(link => link.id === chosenLinkId);
+  return chosenLinkId === undefined
+    ? findSingleIdleLink(links)
+    : links.find(link => link.id === chosenLinkId && isMonitorIdle(link));
 }
 
 /**
@@ -41,9 +52,7 @@ export function trackLiveMonitors(
 
   function publishLinks(): void {
     liveMonitors.setState({
-      links: (latestLinks ?? []).filter(
-        link => expiryTimers.has(link.id) && !link.recordingClipId,
-      ),
+      links: (latestLinks ?? []).filter(link => expiryTimers.has(link.id)),
     });
   }
 

@@ -98,8 +98,8 @@ it('restores the clip when the link returns', async () => {
 
 it('keeps the link by polling while its listener is hung', async () => {
   const { api, advanceTime, getSession } = await startRecordedSession();
-  const { value: silenceListener } = api.subscribeToLinks.mock.results[0];
-  silenceListener();
+  const { value: unsubscribe } = api.subscribeToLinks.mock.results[0];
+  unsubscribe();
   await advanceTime(30);
   expect(getSession().monitorLostAt).toBeUndefined();
 });

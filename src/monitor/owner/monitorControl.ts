@@ -1,52 +1,37 @@
 import {
   createRecordingRequest,
   HEARTBEAT_INTERVAL_SEC,
+  isMonitorIdle,
   isRecordable,
-  LINK_TIMEOUT_SEC,
-  type MonitorLink,
   type Session,
 } from '@doorstep/core';
-import type { MonitorApi } from '../../api/monitorApi';
-import type { Clock, Unsubscribe } from '../../services/device';
-import type { AccountStore } from '../../store/accountStore';
+import type { Unsubscribe } from '../../services/device';
 import {
   assignMonitor,
   closeAssignment,
   getAssignments,
   type MonitorAssignment,
 } from './assignments';
+import { startLinkWatchdog } from './linkWatchdog';
 import {
   findSelectedLink,
   getLiveMonitors,
   trackLiveMonitors,
 } from './liveMonitors';
-import { POLL_INTERVAL_SEC } from './watchStills';
+import type { OwnerContext } from './ownerContext';
 
 /** Covers a session that begins before the first heartbeat after a launch. */
 const AUTO_ASSIGN_WINDOW_MS = 2 * HEARTBEAT_INTERVAL_SEC * 1000;
-
-interface MonitorControlOptions {
-  store: AccountStore;
-  api: MonitorApi;
-  clock: Clock;
-}
 
 /**
  * Drives the monitors of this device's running sessions. There is no stop
  * command: a monitor stops when sync delivers the ended session.
  */
-export function startMonitorControl({
-  store,
-  api,
-  clock,
-}: MonitorControlOptions): Unsubscribe {
+export function startMonitorControl(context: OwnerContext): Unsubscribe {
+  const { store, api, clock } = context;
   const assignments = getAssignments(store);
   const liveMonitors = getLiveMonitors(store);
   const sendingClipIds = new Set<string>();
-  // Counted in timer ticks, so that time during which this app is suspended is not a link loss.
-  const heartbeatAgeSecByClipId = new Map<string, number>();
-  const lastSeenAtByLinkId = new Map<string, number>();
-  let isStopped = false;
 
   function assignSelectedMonitor(sessionId: string): void {
     const session = store.sessions.findRecord(sessionId);
@@ -68,10 +53,10 @@ export function startMonitorControl({
     assignment: MonitorAssignment,
   ): Promise<void> {
     const { linkId, clipId } = assignment;
-    const isLive = liveMonitors
+    const isIdle = liveMonitors
       .getState()
-      .links.some(({ id }) => id === linkId);
-    if (!isLive || sendingClipIds.has(clipId)) {
+      .links.some(link => link.id === linkId && isMonitorIdle(link));
+    if (!isIdle || sendingClipIds.has(clipId)) {
       return;
     }
     sendingClipIds.add(clipId);
@@ -100,56 +85,16 @@ export function startMonitorControl({
     }
   }
 
-  function confirmRecording(link: MonitorLink): void {
-    lastSeenAtByLinkId.set(link.id, link.lastSeenAt);
-    for (const { id, clipId } of assignments.getAllRows()) {
-      if (clipId === link.recordingClipId) {
-        heartbeatAgeSecByClipId.delete(clipId);
-        store.sessions.updateRecord(id, { clipId, monitorLostAt: undefined });
-      }
-    }
-  }
-
-  async function pollLink(linkId: string): Promise<void> {
-    const link = await api.readLink(store.uid, linkId).catch(() => undefined);
-    if (!link || isStopped) {
-      return;
-    }
-    const lastSeenAt = lastSeenAtByLinkId.get(linkId);
-    if (lastSeenAt === undefined) {
-      lastSeenAtByLinkId.set(linkId, link.lastSeenAt);
-    } else if (link.lastSeenAt > lastSeenAt) {
-      confirmRecording(link);
-    }
-  }
-
-  function detectLinkLoss(): void {
-    for (const { id, linkId, clipId } of assignments.getAllRows()) {
-      const heartbeatAgeSec = (heartbeatAgeSecByClipId.get(clipId) ?? 0) + 1;
-      heartbeatAgeSecByClipId.set(clipId, heartbeatAgeSec);
-      if (heartbeatAgeSec % POLL_INTERVAL_SEC === 0) {
-        pollLink(linkId);
-      }
-      if (heartbeatAgeSec === LINK_TIMEOUT_SEC) {
-        store.sessions.updateRecord(id, {
-          clipId: undefined,
-          monitorLostAt: clock.getNow(),
-        });
-      }
-    }
-  }
-
   reconcileAssignments();
-  const timer = setInterval(detectLinkLoss, 1000);
+  const watchdog = startLinkWatchdog(context);
   const subscriptions = [
     store.sessions.rows.subscribe(reconcileAssignments),
     assignments.rows.subscribe(reconcileAssignments),
     liveMonitors.subscribe(reconcileAssignments),
-    trackLiveMonitors(store, api, confirmRecording),
+    trackLiveMonitors(store, api, watchdog.handleHeartbeat),
   ];
   return () => {
-    isStopped = true;
-    clearInterval(timer);
+    watchdog.stopWatchdog();
     subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }

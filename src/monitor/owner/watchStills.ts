@@ -1,8 +1,6 @@
+import { LISTENER_TIMEOUT_SEC } from '@doorstep/core';
 import type { MonitorApi, StoredStill } from '../../api/monitorApi';
 import type { Unsubscribe } from '../../services/device';
-
-/** The listener can hang when the owner walks out of Wi-Fi range, so silence this long causes a poll. */
-export const POLL_INTERVAL_SEC = 4;
 
 /** Reports each new still. One from before the call is omitted, because its age is unknown. */
 export function watchStills(
@@ -33,7 +31,7 @@ export function watchStills(
       api.readStill(uid, clipId).then(handleStill, () => {});
     }
     hasListenerFired = false;
-  }, POLL_INTERVAL_SEC * 1000);
+  }, LISTENER_TIMEOUT_SEC * 1000);
 
   return () => {
     unsubscribe();

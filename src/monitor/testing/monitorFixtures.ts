@@ -1,6 +1,6 @@
-import { createTestServices, TEST_UID } from '../../testing/testServices';
 import { openAccountStore } from '../../store/accountStore';
 import { beginSession } from '../../store/sessionActions';
+import { createTestServices, TEST_UID } from '../../testing/testServices';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -25,13 +25,15 @@ export function createEngineContext() {
   };
 }
 
-/** Stands in for another phone, whose heartbeats confirm the latest command. */
+/** A fake of another phone. Its heartbeats confirm the latest command while `isRecorderWorking`. */
 export function startRemoteMonitor(api, deviceName = 'Hallway phone') {
   const id = deviceName.replace(' ', '-');
-  const monitor = { id, isConnected: true, obeysCommands: true };
+  const monitor = { id, isConnected: true, isRecorderWorking: true };
   setInterval(() => {
     const command = api.getLinks().find(link => link.id === id)?.command;
-    const recordingClipId = monitor.obeysCommands ? command?.clipId : undefined;
+    const recordingClipId = monitor.isRecorderWorking
+      ? command?.clipId
+      : undefined;
     if (monitor.isConnected) {
       api.sendHeartbeat(TEST_UID, { id, deviceName, recordingClipId });
     }

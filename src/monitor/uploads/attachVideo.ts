@@ -33,17 +33,23 @@ export async function attachVideo(
     return reportedSizeRefusal;
   }
 
-  const cachePath = await file.copyToCache();
-  const sizeRefusal = findSizeRefusal(await fileSystem.getSizeBytes(cachePath));
-  if (sizeRefusal) {
-    await fileSystem.removeFile(cachePath);
-    return sizeRefusal;
-  }
-
   const id = createId();
   const job = { id, sessionId, contentType, durationSec: 0 };
-  await fileSystem.ensureClipDirectory();
-  await fileSystem.moveFile(cachePath, getClipFilePath(fileSystem, job));
+  const cachePath = await file.copyToCache();
+  try {
+    // Some providers report no size, so the copy is checked as well.
+    const sizeRefusal = findSizeRefusal(
+      await fileSystem.getSizeBytes(cachePath),
+    );
+    if (sizeRefusal) {
+      return sizeRefusal;
+    }
+    await fileSystem.ensureClipDirectory();
+    await fileSystem.moveFile(cachePath, getClipFilePath(fileSystem, job));
+  } finally {
+    await fileSystem.removeFile(cachePath);
+  }
+
   replaceSessionClip(store, { id, sessionId, source: 'file' }, clock.getNow());
   store.sessions.updateRecord(sessionId, { clipId: id });
   getUploadJobs(store).putRows([job]);

@@ -1,24 +1,31 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
-  useCameraDevice,
   useCameraDevices,
   usePhotoOutput,
   useVideoOutput,
+  type CameraDevice,
 } from 'react-native-vision-camera';
-import { VIDEO_BIT_RATE, type CameraPreviewProps } from '../../services/media';
+import { useIsInBackground } from '../../hooks/monitor/useIsInBackground';
+import {
+  VIDEO_BIT_RATE,
+  type CameraPosition,
+  type CameraPreviewProps,
+} from '../../services/media';
 import { createCameraController } from './cameraController';
 
-/** The `inactive` state does not count: iOS enters it for Control Center and system alerts. */
-function useIsInBackground(): boolean {
-  const [status, setStatus] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setStatus);
-    return () => subscription.remove();
-  }, []);
-  return status === 'background';
+/**
+ * Falls back to any camera when `position` has none. The library resolves a
+ * position to its default camera, and calls `onError` on a device without cameras.
+ */
+function useAvailableDevice(
+  position: CameraPosition,
+): CameraDevice | CameraPosition {
+  const devices = useCameraDevices();
+  const hasPosition = devices.some(device => device.position === position);
+  return hasPosition ? position : (devices[0] ?? position);
 }
 
 export function CameraPreview({
@@ -26,9 +33,8 @@ export function CameraPreview({
   hasAudio,
   onControllerChange,
   onError,
-}: CameraPreviewProps): ReactElement | null {
-  const [firstDevice] = useCameraDevices();
-  const device = useCameraDevice(position) ?? firstDevice;
+}: CameraPreviewProps): ReactElement {
+  const device = useAvailableDevice(position);
   const isInBackground = useIsInBackground();
   const [isStarted, setIsStarted] = useState(false);
   const [isInterrupted, setIsInterrupted] = useState(false);
@@ -58,9 +64,6 @@ export function CameraPreview({
     setIsInterrupted(false);
   }
 
-  if (!device) {
-    return null;
-  }
   return (
     <Camera
       style={StyleSheet.absoluteFill}

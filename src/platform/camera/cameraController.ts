@@ -8,6 +8,7 @@ import {
   STILL_LONG_EDGE_PX,
   type CameraController,
   type Recording,
+  type RecordingResult,
 } from '../../services/media';
 
 /** Leaves room for the index that the recorder appends after it reaches the limit. */
@@ -25,11 +26,14 @@ async function startRecording(
     maxDuration: maxDurationSec,
     maxFileSize: MAX_RECORDED_BYTES,
   });
-  let markFinished = (): void => {};
-  const finished = new Promise<void>(resolve => {
-    markFinished = () => resolve();
+  let resolveFinished: (result: RecordingResult) => void;
+  const finished = new Promise<RecordingResult>(resolve => {
+    resolveFinished = resolve;
   });
-  await recorder.startRecording(markFinished, markFinished);
+  await recorder.startRecording(
+    () => resolveFinished('completed'),
+    () => resolveFinished('failed'),
+  );
   return {
     finished,
     stopRecording() {
@@ -62,9 +66,16 @@ async function captureStill(photoOutput: CameraPhotoOutput): Promise<string> {
   );
   const { width, height } = fullImage;
   const scale = STILL_LONG_EDGE_PX / Math.max(width, height);
-  const scaledImage = await withDisposal(fullImage, image =>
-    image.resizeAsync(Math.round(width * scale), Math.round(height * scale)),
-  );
+  // On Android, a resize to the same size shares the bitmap that disposal recycles.
+  const scaledImage =
+    scale < 1
+      ? await withDisposal(fullImage, image =>
+          image.resizeAsync(
+            Math.round(width * scale),
+            Math.round(height * scale),
+          ),
+        )
+      : fullImage;
   return withDisposal(scaledImage, image =>
     image.saveToTemporaryFileAsync('jpg', STILL_JPEG_QUALITY * 100),
   );

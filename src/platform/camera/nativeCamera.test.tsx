@@ -1,24 +1,25 @@
 import { act, render } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import {
   Camera,
+  useCameraDevices,
   usePhotoOutput,
   useVideoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
 import { nativeCamera } from '.';
+import { changeAppState } from '../../testing/appState';
 
 // The library creates its native objects on import.
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   CommonResolutions: { VGA_4_3: { width: 480, height: 640 } },
   VisionCamera: { requestMicrophonePermission: jest.fn() },
-  useCameraDevice: position => (position === 'back' ? 'back-lens' : undefined),
-  useCameraDevices: () => ['back-lens'],
+  useCameraDevices: jest.fn(),
   usePhotoOutput: jest.fn(),
   useVideoOutput: jest.fn(),
 }));
 
+const BACK_DEVICE = { position: 'back' };
 const RECORDING_OPTIONS = { filePath: '/clips/a.mp4', maxDurationSec: 90 };
 
 function createNativeObjects() {
@@ -33,6 +34,7 @@ function createNativeObjects() {
   const image = {
     width: 3024,
     height: 4032,
+    saveToTemporaryFileAsync: jest.fn(async () => '/tmp/unscaled.jpg'),
     resizeAsync: jest.fn(async () => scaledImage),
     dispose: jest.fn(),
   };
@@ -49,9 +51,10 @@ function getCameraProps() {
   return Camera.mock.lastCall[0];
 }
 
-function renderStartedPreview(props) {
+function renderStartedPreview(props, devices = [BACK_DEVICE]) {
   const native = createNativeObjects();
   const onControllerChange = jest.fn();
+  useCameraDevices.mockReturnValue(devices);
   usePhotoOutput.mockReturnValue(native.photoOutput);
   useVideoOutput.mockReturnValue(native.videoOutput);
   render(
@@ -81,7 +84,14 @@ it.each([true, false])('configures 480p MP4 with enableAudio %s', hasAudio => {
 
 it('falls back to any camera when the position has none', () => {
   renderStartedPreview({ position: 'front' });
-  expect(getCameraProps().device).toBe('back-lens');
+  expect(getCameraProps().device).toBe(BACK_DEVICE);
+});
+
+it('reports the library’s error on a device without cameras', () => {
+  const onError = jest.fn();
+  renderStartedPreview({ onError }, []);
+  getCameraProps().onError(new Error('No CameraDevice exists'));
+  expect(onError).toHaveBeenCalledTimes(1);
 });
 
 it('withdraws the controller during an interruption', () => {
@@ -92,10 +102,9 @@ it('withdraws the controller during an interruption', () => {
   expect(getController()).toBeDefined();
 });
 
-it('stops the camera in the background', () => {
+it('stops the camera in the background', async () => {
   renderStartedPreview();
-  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
-  act(() => handleAppStateChange('background'));
+  await changeAppState('background');
   expect(getCameraProps().isActive).toBe(false);
 });
 
@@ -108,22 +117,24 @@ it('records H.264 to the path, with the deadline as a native limit', async () =>
   );
 });
 
+it('is not finished by the stop request alone', async () => {
+  const { getController } = renderStartedPreview();
+  const recording = await getController().startRecording(RECORDING_OPTIONS);
+  const onFinished = jest.fn();
+  recording.finished.then(onFinished);
+  await act(async () => recording.stopRecording());
+  expect(onFinished).not.toHaveBeenCalled();
+});
+
 it.each([
-  ['finished', 0],
-  ['error', 1],
-])(
-  'finishes at the %s callback, not at the stop request',
-  async (_name, index) => {
-    const { getController, recorder } = renderStartedPreview();
-    const recording = await getController().startRecording(RECORDING_OPTIONS);
-    const onFinished = jest.fn();
-    recording.finished.then(onFinished);
-    await act(async () => recording.stopRecording());
-    expect(onFinished).not.toHaveBeenCalled();
-    await act(async () => recorder.startRecording.mock.lastCall[index]());
-    expect(onFinished).toHaveBeenCalled();
-  },
-);
+  ['completed', 0],
+  ['failed', 1],
+])('finishes as %s at native callback %i', async (expectedResult, index) => {
+  const { getController, recorder } = renderStartedPreview();
+  const recording = await getController().startRecording(RECORDING_OPTIONS);
+  recorder.startRecording.mock.lastCall[index]();
+  expect(await recording.finished).toBe(expectedResult);
+});
 
 it('captures a still without flash or shutter sound', async () => {
   const { getController, photoOutput } = renderStartedPreview();
@@ -138,6 +149,12 @@ it('scales a still to 480 px', async () => {
   const { getController, image } = renderStartedPreview();
   expect(await getController().captureStill()).toBe('/tmp/still.jpg');
   expect(image.resizeAsync).toHaveBeenCalledWith(360, 480);
+});
+
+it('saves a photo of at most 480 px without scaling it', async () => {
+  const { getController, image } = renderStartedPreview();
+  Object.assign(image, { width: 360, height: 480 });
+  expect(await getController().captureStill()).toBe('/tmp/unscaled.jpg');
 });
 
 it('disposes of every buffer when saving a still fails', async () => {

@@ -1,23 +1,22 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useState, type ReactElement } from 'react';
-import { ConnectionBanner } from '../../components/Account/ConnectionBanner';
-import { useSheet } from '../../components/ui';
+import { LeaveGuard, useSheet } from '../../components/ui';
 import { useCapturePermission } from '../../hooks/monitor/useCapturePermission';
 import { useMonitorDevice } from '../../hooks/monitor/useMonitorDevice';
 import { useAccount } from '../../hooks/useAccount';
-import { useAuthSession } from '../../hooks/useAuthSession';
 import {
   loadMonitorSettings,
-  saveMonitorSettings,
+  updateMonitorSettings,
   type MonitorSettings,
 } from '../../monitor/device/monitorSettings';
 import { useServices } from '../../services/Services';
-import { LeaveRecordingGuard } from './LeaveRecordingGuard';
 import { MicrophoneNote } from './MicrophoneNote';
 import { MonitorLayout } from './MonitorLayout';
 import { MonitorNote } from './MonitorNote';
 import { describeMonitorStatus } from './monitorStatusText';
 import { RenameSheet } from './RenameSheet';
+import { SignInNote } from './SignInNote';
 import { Viewfinder } from './Viewfinder';
 
 const OPPOSITE_POSITIONS = { back: 'front', front: 'back' } as const;
@@ -25,7 +24,6 @@ const OPPOSITE_POSITIONS = { back: 'front', front: 'back' } as const;
 export function LiveMonitor(): ReactElement {
   const { camera } = useServices();
   const { store } = useAccount();
-  const { isSignInRequired } = useAuthSession();
   const [settings, setSettings] = useState(() => loadMonitorSettings(store));
   const hasAudio = useCapturePermission('microphone') === 'granted';
   const device = useMonitorDevice();
@@ -33,7 +31,7 @@ export function LiveMonitor(): ReactElement {
   const { cameraPosition } = settings;
 
   function updateSettings(changes: Partial<MonitorSettings>): void {
-    setSettings(saveMonitorSettings(store, { ...settings, ...changes }));
+    setSettings(updateMonitorSettings(store, changes));
   }
 
   const viewfinder = (
@@ -41,6 +39,7 @@ export function LiveMonitor(): ReactElement {
       deviceName={settings.deviceName}
       isLinked={device.connection === 'linked'}
       recordingStartedAt={device.recording?.startedAt}
+      hasCameraError={device.hasCameraError}
       onRename={renameSheet.open}
       onSwitchCamera={() =>
         updateSettings({ cameraPosition: OPPOSITE_POSITIONS[cameraPosition] })
@@ -60,7 +59,13 @@ export function LiveMonitor(): ReactElement {
   return (
     <>
       <MonitorLayout picture={viewfinder} {...describeMonitorStatus(device)}>
-        {isSignInRequired && <ConnectionBanner />}
+        {device.connection === 'signedOut' && <SignInNote />}
+        {device.hasRecordingFailed && (
+          <MonitorNote
+            icon={CircleAlert}
+            message="The last session wasn’t fully recorded. Check this phone for free space."
+          />
+        )}
         <MicrophoneNote />
         <MonitorNote
           icon={PlugZap}
@@ -72,7 +77,13 @@ export function LiveMonitor(): ReactElement {
         deviceName={settings.deviceName}
         onRename={deviceName => updateSettings({ deviceName })}
       />
-      <LeaveRecordingGuard isRecording={device.recording !== undefined} />
+      <LeaveGuard
+        isEnabled={device.recording !== undefined}
+        title="Stop recording?"
+        description="The session goes on without a live picture. What was filmed so far is kept."
+        confirmLabel="Stop and leave"
+        cancelLabel="Keep recording"
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ interface Props {
   onAction(): void;
 }
 
-/** Shown in place of the camera while something is missing. */
+/** Replaces the camera preview without a subscription or the camera permission. */
 export function MonitorIntro({
   icon,
   title,

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { UploadNotes } from './UploadNotes';
 
 interface Props {
-  /** Takes the height that the rest leaves. */
+  /** Fills the remaining height. */
   picture: ReactNode;
   title: string;
   description: string;

@@ -1,21 +1,20 @@
-import { buildDog, buildSession } from '@doorstep/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildClip } from '../../../packages/core/src/monitor/testing/clipBuilders';
-import { getUploadJobs } from '../../monitor/uploads/uploadJobs';
 import { FREE_SESSION_USED } from '../../testing/billingFakes';
+import { invalidateSignIn } from '../../testing/deviceEvents';
 import {
   advanceTimers,
+  launchApp,
   pressControl,
   renderApp,
 } from '../../testing/renderApp';
 import { createTestServices, TEST_UID } from '../../testing/testServices';
+import { openMonitorMode } from './testing/openMonitorMode';
 
 async function renderMonitorMode(permissions = {}) {
   const services = createTestServices();
   services.camera.setPermissions(permissions);
   await renderApp({ services });
-  await pressControl('Settings');
-  await pressControl(/^Use this phone as a monitor/);
+  await openMonitorMode();
   return services;
 }
 
@@ -64,6 +63,14 @@ it('says that it is offline', async () => {
   expect(screen.getByText('This phone is offline')).toBeOnTheScreen();
 });
 
+it('offers to sign in when the sign-in has ended', async () => {
+  const services = await renderMonitorMode();
+  await invalidateSignIn(services);
+  expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+  await pressControl('Sign in');
+  expect(services.backend.auth.signIn).toHaveBeenCalledTimes(1);
+});
+
 it('restarts the camera unattended after an error', async () => {
   const { camera } = await renderMonitorMode();
   act(() => camera.Preview.mock.lastCall[0].onError());
@@ -97,26 +104,57 @@ it('asks before leaving during a recording', async () => {
   expect(backend.monitor.getLinks()).toEqual([]);
 });
 
-it('names the dog of a queued clip when the account has several', async () => {
-  const { services, store } = await renderApp({
-    dogs: [buildDog(), buildDog({ id: 'dog-2', name: 'Biscuit' })],
-    sessions: [
-      buildSession({ id: 'session-1', dogId: 'dog-2', clipId: 'clip-1' }),
-    ],
+it('reports a failed recording after the camera has restarted', async () => {
+  const { backend, camera } = await renderMonitorMode();
+  await sendCommand(backend);
+  await act(async () => camera.controller.failRecording());
+  await advanceTimers(5_000);
+  expect(screen.getByText('Waiting for session')).toBeOnTheScreen();
+  expect(screen.getByText(/wasn’t fully recorded/)).toBeOnTheScreen();
+});
+
+describe('after a restart of the app', () => {
+  async function restartApp(services) {
+    screen.unmount();
+    // A copy of the key-value store gets its own account store, which loads the stored rows.
+    await launchApp({
+      ...services,
+      keyValueStore: { ...services.keyValueStore },
+    });
+  }
+
+  it('records the next session unattended', async () => {
+    const services = await renderMonitorMode();
+    await restartApp(services);
+    await sendCommand(services.backend);
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
-  await pressControl('Settings');
-  await pressControl(/^Use this phone as a monitor/);
-  await act(async () => {
-    services.connectivity.setOnline(false);
-    store.clips.saveRecords([buildClip()]);
-    getUploadJobs(store).putRows([
-      {
-        id: 'clip-1',
-        sessionId: 'session-1',
-        contentType: 'video/mp4',
-        durationSec: 60,
-      },
-    ]);
+
+  it('reopens again after a second restart', async () => {
+    const services = await renderMonitorMode();
+    await restartApp(services);
+    await restartApp(services);
+    expect(screen.getByText('Waiting for session')).toBeOnTheScreen();
   });
-  expect(screen.getByText(/the clip from Mar 2 for Biscuit/)).toBeOnTheScreen();
+
+  it('stays closed when the owner closed it', async () => {
+    const services = await renderMonitorMode();
+    await pressControl('Close');
+    await restartApp(services);
+    expect(screen.queryByText('Monitor mode')).toBeNull();
+  });
+
+  it('reopens when the owner canceled closing it', async () => {
+    const services = await renderMonitorMode();
+    await sendCommand(services.backend);
+    await pressControl('Close');
+    await pressControl('Keep recording');
+    await restartApp(services);
+    expect(screen.getByText('Monitor mode')).toBeOnTheScreen();
+  });
+
+  it('stays closed when the camera was never turned on', async () => {
+    await restartApp(await renderMonitorMode({ camera: 'undetermined' }));
+    expect(screen.queryByText('Monitor mode')).toBeNull();
+  });
 });

@@ -1,4 +1,5 @@
 import { formatTimer, toRecordedSec } from '@doorstep/core';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
@@ -15,6 +16,7 @@ interface Props {
   isLinked: boolean;
   /** Undefined unless the camera is recording. */
   recordingStartedAt: number | undefined;
+  hasCameraError: boolean;
   onRename(): void;
   onSwitchCamera(): void;
   /** The camera's preview. */
@@ -37,6 +39,7 @@ export function Viewfinder({
   deviceName,
   isLinked,
   recordingStartedAt,
+  hasCameraError,
   onRename,
   onSwitchCamera,
   children,
@@ -62,6 +65,11 @@ export function Viewfinder({
           <Icon icon={Pencil} size={12} color="onHeroSecondary" />
         </Row>
       </Touchable>
+      {hasCameraError && (
+        <Row justify="center">
+          <Icon icon={CameraOff} size={48} color="accent" />
+        </Row>
+      )}
       {recordingStartedAt === undefined ? (
         <IconButton
           icon={SwitchCamera}

@@ -14,7 +14,7 @@ export function describeMonitorStatus({
     return {
       title: 'The camera stopped',
       description:
-        'Close any other app that uses it, and check for free space. We’ll try again in a moment.',
+        'Close any other app that uses it. We’ll try again in a moment.',
     };
   }
   if (recording) {
@@ -24,6 +24,12 @@ export function describeMonitorStatus({
         connection === 'offline'
           ? 'This phone is offline, but still filming. The clip uploads when it reconnects.'
           : 'Recording stops by itself when the session ends.',
+    };
+  }
+  if (connection === 'signedOut') {
+    return {
+      title: 'Please sign in again',
+      description: 'Until then, this phone can’t record your sessions.',
     };
   }
   if (connection === 'offline') {

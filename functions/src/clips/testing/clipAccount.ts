@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { copyFile } from 'node:fs/promises';
 import { getEntitlementPath, getRecordPath } from '@doorstep/core';
-import { buildSession } from '@doorstep/core/testing';
+import { buildClip, buildSession } from '@doorstep/core/testing';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getEmulatorAdmin } from '../../../../dev/server/emulatorAdmin';
-import { buildClip } from '../../../../packages/core/src/monitor/testing/clipBuilders';
 
 // The deployed triggers watch only the default database, so they cannot race with a test.
 const firestore = getFirestore(getEmulatorAdmin().auth.app, 'clip-tests');

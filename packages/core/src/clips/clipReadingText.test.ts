@@ -13,7 +13,7 @@ it('lists the signs and the time of the first', () => {
     firstSignSec: 45,
   };
   expect(describeClipReading(reading, 'Maple')).toBe(
-    'Maple seemed to be barking and pacing, starting after 45\u00A0s.',
+    'Maple seemed to be barking and pacing, starting 45\u00A0s after you left.',
   );
 });
 

@@ -39,6 +39,8 @@ export function describeClipReading(
     signs.map(sign => SIGN_LABELS[sign].toLowerCase()),
   );
   const onset =
-    firstSignSec === 0 ? 'right away' : `after ${formatDuration(firstSignSec)}`;
+    firstSignSec === 0
+      ? 'right away'
+      : `${formatDuration(firstSignSec)} after you left`;
   return `${dogName} seemed to be ${signList}, starting ${onset}.`;
 }

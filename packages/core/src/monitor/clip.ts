@@ -5,10 +5,10 @@ import type { Session } from '../model/records';
 import { durationSchema, idSchema, timestampSchema } from '../model/schemas';
 
 const UPLOAD_STATES = ['pending', 'uploading', 'done', 'failed'] as const;
-export type UploadState = (typeof UPLOAD_STATES)[number];
+type UploadState = (typeof UPLOAD_STATES)[number];
 
 const CLIP_SOURCES = ['monitor', 'file'] as const;
-export type ClipSource = (typeof CLIP_SOURCES)[number];
+type ClipSource = (typeof CLIP_SOURCES)[number];
 
 /** Seven warm-ups and the target. Equal to the limit in firestore.rules. */
 export const MAX_DEPARTURE_COUNT = 8;

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { MAX_TARGET_SEC, MIN_TARGET_SEC } from '../model/limits';
 import { advanceRun, createRun } from '../session/sessionRun';
-import { buildSession } from '../testing';
+import { buildClip, buildSession } from '../testing';
 import { clipSchema } from './clip';
 import { getAbsenceIntervals, measureDepartures } from './departures';
-import { buildClip } from './testing/clipBuilders';
 
 function advanceRunAt(session, offsetsSec) {
   return offsetsSec.reduce(

@@ -6,6 +6,8 @@ import { toRecordedSec } from './departures';
 export const HEARTBEAT_INTERVAL_SEC = 3;
 /** Four missed heartbeats, so that a lost link shows within 15 s. */
 export const LINK_TIMEOUT_SEC = 12;
+/** A listener can hang when the owner leaves Wi-Fi range, so this long without an event causes a poll. */
+export const LISTENER_TIMEOUT_SEC = 4;
 /** Allows for long rests and overtime. */
 const RECORDING_GRACE_SEC = 15 * 60;
 
@@ -13,7 +15,7 @@ const RECORDING_GRACE_SEC = 15 * 60;
 export const MAX_DEVICE_NAME_LENGTH = 30;
 export const MAX_STILL_BASE64_LENGTH = 100_000;
 
-/** It holds durations only, because the two phones' clocks can differ. */
+/** Holds durations only, because the two phones' clocks can differ. */
 export interface RecordingRequest {
   clipId: string;
   sessionId: string;
@@ -45,6 +47,10 @@ export function getMonitorLinksPath(uid: string): string {
 
 export function getMonitorStillPath(uid: string, clipId: string): string {
   return `${getCollectionPath(uid, 'monitorStills')}/${clipId}`;
+}
+
+export function isMonitorIdle(link: MonitorLink): boolean {
+  return link.recordingClipId === undefined;
 }
 
 export function isRecordable(session: Session): boolean {

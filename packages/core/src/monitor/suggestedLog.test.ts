@@ -1,6 +1,5 @@
-import { buildSession } from '../testing';
+import { buildClipReading, buildSession } from '../testing';
 import { applySuggestedLog, getSuggestedLog } from './suggestedLog';
-import { buildClipReading } from './testing/clipBuilders';
 
 it('suggests nothing for a reading without an outcome', () => {
   const reading = buildClipReading({ outcome: null });

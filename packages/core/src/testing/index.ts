@@ -1,3 +1,4 @@
 export * from './builders';
+export * from './clipBuilders';
 export * from './random';
 export * from './simulateHistory';

@@ -1,10 +1,7 @@
-import { buildSession } from '@doorstep/core/testing';
+import { buildClip, buildSession } from '@doorstep/core/testing';
 import { act } from '@testing-library/react-native';
-import { buildClip } from '../../../../packages/core/src/monitor/testing/clipBuilders';
 import { pressControl, renderApp } from '../../../testing/renderApp';
 import { TEST_DATE } from '../../../testing/testServices';
-
-export { buildClipReading } from '../../../../packages/core/src/monitor/testing/clipBuilders';
 
 /** Without `clipFields`, today's session has no clip. */
 async function renderWithClip(clipFields, sessionFields) {

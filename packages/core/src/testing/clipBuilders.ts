@@ -1,5 +1,5 @@
-import type { ClipReading } from '../../clips/types';
-import { createPendingClip, type Clip } from '../clip';
+import type { ClipReading } from '../clips/types';
+import { createPendingClip, type Clip } from '../monitor/clip';
 
 /** Defaults to an attached video that is not uploaded yet. */
 export function buildClip(overrides: Partial<Clip> = {}, uid = 'user-1'): Clip {
