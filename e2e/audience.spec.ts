@@ -9,19 +9,22 @@ async function readSharedText(device: Device, buttonLabel: string) {
   return readFile(await (await download).path(), 'utf8');
 }
 
-test('says that a goal is out of reach and asks the coach about cover', async ({
-  device,
-}) => {
+test('reassesses an edited goal', async ({ device }) => {
   await device.signIn('office');
   await device.tapControl('Progress');
-  await expect(device.getText(/^Otis is unlikely to be ready/)).toBeVisible();
-
   await device.tapControl('Edit goal');
   await device.fillField('Hours', '8');
   await device.tapControl('Save goal');
   await device.getControl('Edit goal').waitFor();
   await expect(device.getText(/^Four hours is the longest/)).toBeVisible();
+});
 
+test('asks the coach about cover for a goal that is out of reach', async ({
+  device,
+}) => {
+  await device.signIn('office');
+  await device.tapControl('Progress');
+  await device.getText(/^Otis is unlikely to be ready/).waitFor();
   await device.tapControl('Plan cover');
   await expect(
     device.getText('How do I plan cover for the hours I’m away?'),

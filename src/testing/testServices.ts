@@ -33,14 +33,12 @@ function createFakeSyncApi() {
 }
 
 export function createTestServices() {
-  const areas = [
-    createBillingFakes(),
-    createCoachFakes(),
-    createMediaFakes(),
-    createNotificationFakes(),
-  ];
+  const billingFakes = createBillingFakes();
+  const mediaFakes = createMediaFakes();
   return {
-    ...Object.assign({}, ...areas.map(area => area.services)),
+    ...billingFakes.services,
+    ...mediaFakes.services,
+    ...createNotificationFakes().services,
     appleSignIn: {
       requestCredential: jest.fn(async () => ({
         idToken: 'token',
@@ -49,7 +47,9 @@ export function createTestServices() {
     },
     appleTokenRevoker: { revokeToken: jest.fn(async () => {}) },
     backend: {
-      ...Object.assign({}, ...areas.map(area => area.backend)),
+      ...billingFakes.backend,
+      ...mediaFakes.backend,
+      ...createCoachFakes().backend,
       auth: {
         signIn: jest.fn(async () => TEST_UID),
         signOut: jest.fn(async () => {}),
