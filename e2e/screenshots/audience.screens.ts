@@ -1,78 +1,11 @@
-import { addDays, toLocalDate } from '@doorstep/core';
-import type { Device } from '../support/device';
+import { LONG_BREAK_DAY_COUNT } from '@doorstep/core';
 import { test } from '../support/fixtures';
 import { fillDogSetup } from '../support/flows';
+import { seedDog } from '../support/seedDog';
 
-const LAST_DATE = addDays(toLocalDate(Date.now()), -2);
-
-function buildLog(rowCount: number, recentNote = '') {
-  const rows = Array.from({ length: rowCount }, (_, index) =>
-    [
-      index + 1,
-      addDays(LAST_DATE, index + 1 - rowCount),
-      `${40 + (index % 50) * 6} sec`,
-      ['Good', 'Good', 'Meh', 'Good', 'Bad', 'Good'][index % 6],
-      index === rowCount - 2 ? recentNote : '',
-    ].join(),
-  );
-  return ['Day,Date,Time alone,Result,Comments', ...rows].join('\n');
-}
-
-async function chooseFile(device: Device, name: string, text: string) {
-  const [chooser] = await Promise.all([
-    device.page.waitForEvent('filechooser'),
-    device.tapControl(/^Choose a(nother)? file$/),
-  ]);
-  await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(text) });
-}
-
-test('captures an import', async ({ device, captureScreen }) => {
-  await device.signIn('spreadsheet');
-  await device.tapControl('Settings');
-  await device.scrollToText('Set a goal');
-  await captureScreen('import-settings');
-  await device.tapControl('Import a spreadsheet');
-  await captureScreen('import-start');
-  await chooseFile(device, 'Training.xlsx', 'PK');
-  await captureScreen('import-workbook');
-
-  await chooseFile(device, 'log.csv', 'Date,Out,Result\n3/4/2026,long,calm');
-  await captureScreen('import-missing-column');
-  await device.tapControl('Out: Skipped');
-  await captureScreen('import-column-sheet');
-  await device.tapControl('Time alone');
-  await device.tapControl('Continue');
-  await device.tapControl(/^Day/);
-  await captureScreen('import-question');
-  await device.tapControl('Continue');
-  await captureScreen('import-only-errors');
-  await device.tapControl('Start over');
-
-  const log = `${buildLog(24, 'Scratched the door until a paw bled')}\n25,soon,3 min,Good,`;
-  await chooseFile(device, 'Alone time log.csv', log);
-  await captureScreen('import-columns');
-  await device.tapControl('Continue');
-  await captureScreen('import-preview');
-  await device.scrollToText('1–10 of 24');
-  await captureScreen('import-preview-rows');
-  await device.tapControl('Import 24 sessions');
-  await captureScreen('import-done-red-flag');
-
-  await device.tapControl('Back');
-  await device.tapControl('Import a spreadsheet');
-  await chooseFile(device, 'Alone time log.csv', buildLog(24));
-  await device.tapControl('Continue');
-  await captureScreen('import-duplicates');
-  await device.tapControl('Start over');
-
-  await device.runDevControl('network', 'offline');
-  await chooseFile(device, 'Ten years.csv', buildLog(3650));
-  await device.tapControl('Continue');
-  await device.tapControl(/^Import \d+ sessions/);
-  await captureScreen('import-saving');
-  await device.getControl('Go to Today').waitFor();
-  await captureScreen('import-done');
-});
+const IMPROVING_HISTORY = Array.from({ length: 14 }, (_, index) => ({
+  plannedSec: Math.round(100 * 1.08 ** index),
+}));
 
 test('captures the goal', async ({ device, captureScreen }) => {
   await device.signIn('office');
@@ -95,6 +28,25 @@ test('captures the goal', async ({ device, captureScreen }) => {
   await captureScreen('goal-invalid');
 });
 
+for (const [status, goalSec, history] of [
+  ['reached', 120, IMPROVING_HISTORY],
+  ['on-track', 1800, IMPROVING_HISTORY],
+  ['uncertain', 1800, Array(14).fill('calm')],
+  ['too-early', 1800, ['mild']],
+]) {
+  test(`captures a goal with status ${status}`, async ({
+    device,
+    captureScreen,
+    dogName,
+  }) => {
+    await device.signIn('newSubscriber');
+    await seedDog(device, { name: dogName, goalSec }, history);
+    await device.tapControl('Progress');
+    await device.scrollToText('Your goal');
+    await captureScreen(`goal-${status}`);
+  });
+}
+
 test('captures the neighbor note', async ({ device, captureScreen }) => {
   await device.signIn('apartment');
   await device.tapControl('Progress');
@@ -106,6 +58,17 @@ test('captures the neighbor note', async ({ device, captureScreen }) => {
   await device.tapControl('Landlord');
   await device.scrollToText('Tips for talking to neighbors');
   await captureScreen('note-landlord');
+  await device.tapControl('Tips for talking to neighbors');
+  await captureScreen('note-guide');
+  await device.tapControl('Got it');
+  await device.getControl('Got it').waitFor({ state: 'hidden' });
+  await device.fillField('Your note', '');
+  await device.scrollToText('Undo my changes');
+  await captureScreen('note-empty');
+  await device.tapControl('Undo my changes');
+  await captureScreen('note-undo');
+  await device.tapControl('Keep editing');
+  await device.getControl('Keep editing').waitFor({ state: 'hidden' });
   await device.fillField('Your note', 'Hello from 4B!');
   await device.tapControl('Back');
   await captureScreen('note-discard');
@@ -121,6 +84,18 @@ test('captures the vet summary', async ({ device, captureScreen }) => {
   await captureScreen('vet-summary-sessions');
 });
 
+test('captures a return after a long break', async ({
+  device,
+  captureScreen,
+}) => {
+  await device.signIn('rescue');
+  for (let dayIndex = 0; dayIndex < LONG_BREAK_DAY_COUNT; dayIndex += 1) {
+    await device.runDevControl('nextDay');
+  }
+  await device.scrollToText('Welcome back');
+  await captureScreen('today-welcome-back');
+});
+
 test('captures a new owner', async ({ device, captureScreen, dogName }) => {
   await device.signIn('new');
   await fillDogSetup(device, { name: dogName });
@@ -134,7 +109,7 @@ test('captures a new owner', async ({ device, captureScreen, dogName }) => {
   await captureScreen('guide-first-session');
 });
 
-for (const loginId of ['puppy', 'rescue']) {
+for (const loginId of ['puppy', 'rescue', 'senior']) {
   test(`captures the ${loginId} guide`, async ({ device, captureScreen }) => {
     await device.signIn(loginId);
     await device.scrollToText('Read the guide');

@@ -20,6 +20,10 @@ test('captures the Paywall', async ({ device, captureScreen, dogName }) => {
   await device.tapControl('See subscriptions');
   await device.scrollToText('Try again');
   await captureScreen('paywall-unavailable');
+  await device.runDevControl('billing', 'fail');
+  await device.tapControl('Try again');
+  await device.scrollToText('Try again');
+  await captureScreen('paywall-unreachable');
   await device.runDevControl('billing', 'slow');
   await device.tapControl('Try again');
   await captureScreen('paywall-loading');
@@ -54,6 +58,7 @@ test('captures the Paywall without a dog and with an open free session', async (
   await device.signIn('new');
   await device.tapControl('Your account');
   await device.tapControl(/^Not subscribed/);
+  await captureScreen('billing-unsubscribed');
   await device.runDevControl('network', 'offline');
   await device.tapControl('See subscriptions');
   await captureScreen('paywall-no-dog-offline');
@@ -67,10 +72,32 @@ test('captures the Paywall without a dog and with an open free session', async (
   await captureScreen('today-open-free-session');
 });
 
-test('captures the subscription and account deletion', async ({
+test('captures a lapsed subscriber’s unverified purchases', async ({
   device,
   captureScreen,
+  page,
 }) => {
+  await device.signIn('lapsed');
+  await device.scrollToText('See subscriptions');
+  await captureScreen('billing-gate-expired');
+  await page.route('**/syncEntitlement', route =>
+    route.continue({ postData: { data: { receipt: 'invalid' } } }),
+  );
+  await device.tapControl('See subscriptions');
+  await device.tapControl(/^Subscribe for/);
+  await device.getText(/^We couldn’t confirm/).waitFor();
+  await captureScreen('paywall-invalid-receipt');
+  await page.route('**/syncEntitlement', route => route.abort());
+  await device.tapControl(/^Subscribe for/);
+  await device.tapControl('Continue');
+  await device.scrollToText(/^We’re confirming/);
+  await captureScreen('billing-gate-verifying');
+  await device.tapControl('Settings');
+  await device.tapControl(/^Confirming your purchase/);
+  await captureScreen('billing-verifying');
+});
+
+test('captures the subscription', async ({ device, captureScreen }) => {
   await device.signIn('twoDogs');
   await device.tapControl('Settings');
   await device.tapControl('Restore purchases');
@@ -81,7 +108,17 @@ test('captures the subscription and account deletion', async ({
   await device.runDevControl('expireSubscription');
   await device.getControl('See subscriptions').waitFor();
   await captureScreen('billing-expired');
-  await device.tapControl('Back');
+});
+
+test('captures account deletion', async ({ device, captureScreen }) => {
+  async function confirmDeletion() {
+    await device.tapControl('Delete my account');
+    await device.tapControl('Delete everything');
+    await device.chooseLogin('twoDogs');
+  }
+
+  await device.signIn('twoDogs');
+  await device.tapControl('Settings');
   await device.tapControl('Delete account');
   await captureScreen('delete-account');
   await device.runDevControl('network', 'offline');
@@ -91,9 +128,20 @@ test('captures the subscription and account deletion', async ({
   await device.scrollToText(/^Manage in/);
   await captureScreen('delete-account-offline');
   await device.runDevControl('network', 'online');
-  await device.tapControl('Delete my account');
-  await device.tapControl('Delete everything');
-  await device.chooseLogin('twoDogs');
+
+  await device.runDevControl('appleRevocation', 'fail');
+  await confirmDeletion();
+  await device.getText(/^We couldn’t disconnect/).waitFor();
+  await captureScreen('delete-account-failed');
+  await device.runDevControl('appleRevocation', 'succeed');
+
+  const deletionRequest = new Promise(resolve =>
+    device.page.route('**/deleteAccount', resolve),
+  );
+  await confirmDeletion();
+  const route = await deletionRequest;
+  await captureScreen('delete-account-deleting');
+  await route.continue();
   await device.getControl('Sign in with Apple').waitFor();
   await captureScreen('delete-account-done');
 });
