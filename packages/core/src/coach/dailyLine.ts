@@ -10,12 +10,14 @@ import { formatCount } from '../model/text';
 import { LONG_BREAK_DAY_COUNT } from '../pace';
 import { formatDuration } from '../time/duration';
 import { countDaysBetween, getDayNumber } from '../time/localDate';
+import { describePlateau } from './plateauText';
 import type { DogProgress, SuggestedTopic } from './suggestedQuestions';
+import { needsVetReferral } from './vetAdvice';
 
 const MIN_ROTATION_SIZE = 3;
 const ADVISED_WEEKLY_SESSION_COUNT = 5;
 
-export interface DailyLine {
+interface DailyLine {
   title: string;
   text: string;
   /** The topic of the question that continues from this line. */
@@ -65,20 +67,12 @@ const buildRecoveryLine: LineBuilder = ({ dog, insights }) => {
   );
 };
 
-const buildPlateauLine: LineBuilder = ({ dog, insights: { plateau } }) => {
-  if (!plateau) {
-    return undefined;
-  }
-  const step =
-    plateau.type === 'absence'
-      ? `around ${formatDuration(plateau.durationSec)}`
-      : `at level ${plateau.level}`;
-  return {
+const buildPlateauLine: LineBuilder = ({ dog, insights: { plateau } }) =>
+  plateau && {
     title: 'Holding steady',
-    text: `${dog.name} has stayed ${step} for ${plateau.sessionCount} sessions. That’s common, and a rest day or another time of day often helps.`,
+    text: `${describePlateau(plateau, dog.name)} That’s common, and a rest day or another time of day often helps.`,
     topic: 'plateau',
   };
-};
 
 const buildSignLine: LineBuilder = ({ dog, insights }) => {
   const recurringSign = insights.recurringSigns.find(sign => sign.isRecent);
@@ -153,7 +147,7 @@ export function chooseDailyLine(
   progress: DogProgress,
   date: LocalDate,
 ): DailyLine {
-  const { dog, plan, insights } = progress;
+  const { dog, insights } = progress;
   const lastDate = insights.latestSession?.date ?? date;
   if (countDaysBetween(lastDate, date) >= LONG_BREAK_DAY_COUNT) {
     return {
@@ -163,10 +157,9 @@ export function chooseDailyLine(
     };
   }
   // Reassurance about progress would contradict the vet advice on the same screen.
-  const builders =
-    plan.isPaused || insights.sustainedDecline
-      ? NEUTRAL_LINE_BUILDERS
-      : ALL_LINE_BUILDERS;
+  const builders = needsVetReferral(progress)
+    ? NEUTRAL_LINE_BUILDERS
+    : ALL_LINE_BUILDERS;
   const historyLines = builders.flatMap(buildLine => buildLine(progress) ?? []);
   const techniqueLines = buildTechniqueLines(progress);
   const rotationSize = Math.max(historyLines.length, MIN_ROTATION_SIZE);

@@ -4,6 +4,8 @@ export * from './guides';
 export * from './messages';
 export * from './messageSchemas';
 export * from './openingTopics';
+export * from './plateauText';
 export * from './splitDurations';
+export * from './subjectDog';
 export * from './suggestedQuestions';
 export * from './vetAdvice';

@@ -23,6 +23,8 @@ export interface CoachRequest {
   message: string;
   /** The session that the owner is asking about. */
   sessionId?: string;
+  /** The date of the first attempt, which "today" in `message` refers to. Defaults to `currentDate`. */
+  askedOn?: LocalDate;
   currentDate: LocalDate;
   /** An IANA name. */
   timeZone: string;

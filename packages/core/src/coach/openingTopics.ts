@@ -1,6 +1,7 @@
 import type { LocalDate } from '../model/records';
 import { countDaysBetween } from '../time/localDate';
 import type { DogProgress, SuggestedTopic } from './suggestedQuestions';
+import { needsVetReferral } from './vetAdvice';
 
 const HISTORY_TOPIC_COUNT = 3;
 const NEW_RESCUE_DAY_COUNT = 90;
@@ -8,16 +9,15 @@ const MIN_PATTERN_NON_CALM_COUNT = 4;
 
 /** Returns the topics of the four questions that the Coach tab offers, most relevant first. */
 export function chooseOpeningTopics(
-  { dog, plan, insights }: DogProgress,
+  progress: DogProgress,
   currentDate: LocalDate,
 ): SuggestedTopic[] {
+  const { dog, plan, insights } = progress;
   const { totals, latestSession, weeklySummary, growth, milestones } = insights;
   const hasSessions = totals.sessionCount > 0;
   const nonCalmCount = totals.sessionCount - totals.calmCount;
   const needsVet =
-    plan.isPaused ||
-    insights.sustainedDecline !== undefined ||
-    (!hasSessions && dog.redFlags.length > 0);
+    needsVetReferral(progress) || (!hasSessions && dog.redFlags.length > 0);
   const isRegressing =
     latestSession?.outcome === 'distressed' ||
     insights.trend?.direction === 'declining';

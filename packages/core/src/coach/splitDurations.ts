@@ -1,7 +1,7 @@
 const DURATION_PATTERN =
   /(\b\d+(?:\.\d+)?\s(?:h|min|s)\b(?:\s\d+\s(?:min|s)\b)?)/;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isDuration: boolean;
 }

@@ -4,6 +4,12 @@ import {
   type SafetyAssessment,
 } from '../safety';
 import type { VetAdvice } from './messages';
+import type { DogProgress } from './suggestedQuestions';
+
+/** True when the log itself, whatever the owner reports, calls for a vet. */
+export function needsVetReferral({ plan, insights }: DogProgress): boolean {
+  return plan.isPaused || insights.sustainedDecline !== undefined;
+}
 
 /** Returns undefined when `safety` gives no reason to see a vet. */
 export function getVetAdvice(

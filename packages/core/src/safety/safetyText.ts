@@ -11,8 +11,11 @@ const RED_FLAG_TEMPLATES: Record<RedFlag, (name: string) => string> = {
     `When things keep getting worse, pain or illness may be part of it. A vet can check ${name} over and talk with you about extra help.`,
 };
 
-export const OWNER_CRISIS_TEXT =
-  'I’m so sorry it feels this heavy. You matter, and you deserve help from a person right now. In the US or Canada, call or text 988. In the UK or Ireland, call Samaritans at 116\u00A0123. Elsewhere, findahelpline.com lists free helplines. If anyone is in danger, call your emergency number. If you’re afraid you might hurt your dog, step into another room and ask a friend, your vet or a shelter to take over for a while. Training can wait.';
+export const OWNER_CRISIS_TEXT = [
+  'I’m so sorry it feels this heavy. You matter, and you deserve help from a person right now.',
+  'In the US or Canada, call or text 988. In the UK or Ireland, call Samaritans at 116\u00A0123. Elsewhere, findahelpline.com lists free helplines. If anyone is in danger, call your emergency number.',
+  'If you’re afraid you might hurt your dog, step into another room and ask a friend, your vet or a shelter to take over for a while. Training can wait.',
+].join('\n\n');
 
 /** Explains to the owner why `redFlag` needs a vet. */
 export function describeRedFlag(redFlag: RedFlag, dogName: string): string {

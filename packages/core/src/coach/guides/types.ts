@@ -1,4 +1,4 @@
-export interface GuideSection {
+interface GuideSection {
   heading: string;
   text: string;
 }
