@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   formatDuration,
   getCollectionPath,
   getTombstonePath,
@@ -55,6 +56,20 @@ describe('coachReply', () => {
     const { askCoach } = await createOwner();
     const { reply } = await askCoach();
     expect(reply.text).toContain('Maple');
+  });
+
+  it('recognizes the name of the owner’s other dog', async () => {
+    const { uid, dog, askCoach } = await createOwner();
+    await writeRecords(uid, { dogs: [{ ...dog, id: 'dog-2', name: 'Luna' }] });
+    const { reply } = await askCoach({ message: 'How is Luna doing?' });
+    expect(reply.text).toContain('choose Luna');
+  });
+
+  it('resolves "today" to askedOn', async () => {
+    const { askCoach } = await createOwner();
+    const askedOn = addDays(currentDate, -1);
+    const { reply } = await askCoach({ message: 'How did today go?', askedOn });
+    expect(reply.attachments).toMatchObject([{ date: askedOn }]);
   });
 
   it('stores the question before the reply', async () => {

@@ -6,18 +6,16 @@ import type { RateLimit } from '../callable/rateLimit';
 import type { Dependencies } from '../dependencies';
 import { buildCoachContext } from './context';
 import { coachRequestSchema } from './requestSchema';
+import { readAccountHistory } from './storage/accountHistory';
 import {
-  getReplyId,
+  buildTurn,
   readRecentMessages,
   saveTurn,
-  type Turn,
 } from './storage/conversation';
-import { readDogHistory } from './storage/dogHistory';
 import {
   createSessionCache,
   createSessionFetcher,
 } from './storage/sessionCache';
-import type { ReplyContent } from './types';
 import { writeReply } from './writeReply';
 
 export const COACH_RATE_LIMIT: RateLimit = {
@@ -25,24 +23,6 @@ export const COACH_RATE_LIMIT: RateLimit = {
   maxCallCount: 60,
   windowSec: 10 * 60,
 };
-
-function buildTurn(
-  { requestId, dogId, message }: CoachRequest,
-  content: ReplyContent,
-  createdAt: number,
-): Turn {
-  return {
-    question: { id: requestId, dogId, role: 'user', text: message, createdAt },
-    reply: {
-      ...content,
-      id: getReplyId(requestId),
-      dogId,
-      role: 'coach',
-      questionId: requestId,
-      createdAt: createdAt + 1,
-    },
-  };
-}
 
 export function createCoachReply(
   dependencies: Dependencies,
@@ -55,7 +35,7 @@ export function createCoachReply(
     uid: string,
   ): Promise<CoachResponse> {
     const [history, recentMessages] = await Promise.all([
-      readDogHistory(firestore, sessionCache, uid, request.dogId),
+      readAccountHistory(firestore, sessionCache, uid, request.dogId),
       readRecentMessages(firestore, uid, request.dogId),
       assertPaidAccess(dependencies, uid),
     ]);

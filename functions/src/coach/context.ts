@@ -5,9 +5,9 @@ import {
   computeStreak,
   findCompletedSession,
   getCountedSessions,
+  isOpenSession,
   suggestPredepartureLevel,
   suggestTargetDuration,
-  type Dog,
   type Insights,
   type LocalDate,
   type LoggedSession,
@@ -15,14 +15,11 @@ import {
   type Plan,
   type Session,
 } from '@doorstep/core';
-import type { StoredMessage, StoredReply } from './types';
+import type { AccountHistory, StoredMessage, StoredReply } from './types';
 
 const RECENT_SESSION_COUNT = 30;
 
-export interface CoachContextInput {
-  dog: Dog;
-  /** This dog's sessions, in any order. */
-  sessions: readonly Session[];
+interface CoachContextInput extends AccountHistory {
   /** Oldest first. */
   recentMessages: readonly StoredMessage[];
   currentDate: LocalDate;
@@ -34,6 +31,8 @@ export interface CoachContext extends CoachContextInput {
   countedSessions: LoggedSession[];
   /** The last `RECENT_SESSION_COUNT` of `countedSessions`. */
   recentSessions: LoggedSession[];
+  /** The session of `currentDate`, while it is running or awaiting its log. */
+  openSession?: Session;
   /** The replies in `recentMessages` that were written on `currentDate`. */
   sameDayReplies: StoredReply[];
   plan: Plan;
@@ -55,6 +54,9 @@ export function buildCoachContext(input: CoachContextInput): CoachContext {
     ...input,
     countedSessions,
     recentSessions: countedSessions.slice(-RECENT_SESSION_COUNT),
+    openSession: sessions.find(
+      session => session.date === currentDate && isOpenSession(session),
+    ),
     sameDayReplies: input.recentMessages
       .filter(message => message.role === 'coach')
       .filter(reply => reply.state.date === currentDate),
@@ -66,4 +68,15 @@ export function buildCoachContext(input: CoachContextInput): CoachContext {
     streakDayCount: computeStreak(sessions, currentDate),
     insights: computeInsights(dog, countedSessions, currentDate, { timeZone }),
   };
+}
+
+/** Returns the context of the owner's other dog `dogId`, with the same conversation. */
+export function buildOtherDogContext(
+  context: CoachContext,
+  dogId?: string,
+): CoachContext | undefined {
+  const history = context.otherHistories.find(({ dog }) => dog.id === dogId);
+  return (
+    history && buildCoachContext({ ...context, ...history, otherHistories: [] })
+  );
 }

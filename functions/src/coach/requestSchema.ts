@@ -23,6 +23,7 @@ export const coachRequestSchema: ObjectSchema<CoachRequest> = object({
     .matches(/\S/, 'message must not be blank')
     .required(),
   sessionId: idSchema,
+  askedOn: localDateSchema,
   currentDate: localDateSchema.required(),
   timeZone: string()
     .required()

@@ -1,6 +1,7 @@
 import type { CoachTopic } from '@doorstep/core';
 import { warn } from 'firebase-functions/logger';
 import { composeReply } from './builtIn/composeReply';
+import { composeOtherDogReply } from './builtIn/otherDogReply';
 import type { CoachContext } from './context';
 import type { LanguageModel } from './languageModel';
 import {
@@ -50,6 +51,10 @@ export async function writeReply(
     logWarning = warn,
   }: ReplyOptions = {},
 ): Promise<ReplyContent> {
+  const otherDogReply = composeOtherDogReply(context, ownerMessage);
+  if (otherDogReply) {
+    return otherDogReply;
+  }
   const interpretation = interpretMessage(context, ownerMessage);
   const reply = composeReply(context, interpretation);
   if (

@@ -75,8 +75,8 @@ export function answerQuery(
   const { answerId, answer, lead } = selectAnswer(query, facts);
   const section = { query, facts, answerId };
   // An emergency or crisis answer is given in full every time.
-  const isUrgent = facts.reportsEmergency || facts.reportsCrisis;
-  const isRepeatable = isUrgent || guidance.isRepeatable;
+  const { isUrgent } = facts;
+  const isRepeatable = isUrgent || answer.isRepeatable || guidance.isRepeatable;
   const elaboration = findUnusedText(
     [query.elaboration ?? [], ELABORATIONS]
       .flat()

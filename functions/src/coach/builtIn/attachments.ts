@@ -42,13 +42,13 @@ function buildAttachment(
     case 'bestSession':
       return linkSession(context.insights.bestTime?.session);
     case 'easierTarget':
-      return (
-        paceSuggestion && {
-          kind: 'easierTarget',
-          targetSec: paceSuggestion.targetSec,
-          plannedSec: plan.currentAbsenceSec,
-        }
-      );
+      return paceSuggestion && !context.openSession
+        ? {
+            kind: 'easierTarget',
+            targetSec: paceSuggestion.targetSec,
+            plannedSec: plan.currentAbsenceSec,
+          }
+        : undefined;
   }
 }
 

@@ -19,6 +19,26 @@ describe('safety in a message', () => {
     });
   });
 
+  it.each([
+    'she seems unwell',
+    'she is in pain',
+    'she cant pee',
+    'it made him sick',
+  ])('adds vet advice for the illness in "%s"', message => {
+    const sendMessage = startConversation(steady);
+    sendMessage('Should I use a crate?');
+    expect(sendMessage(message).vetAdvice).toMatchObject({
+      isEmergency: false,
+    });
+  });
+
+  it.each([
+    'Should we skip a day if she is unwell?',
+    'I’m sick, can we skip today',
+  ])('adds no vet advice for "%s"', message => {
+    expect(startConversation(steady)(message).vetAdvice).toBeUndefined();
+  });
+
   it('answers nothing else in an emergency', () => {
     expect(
       startConversation(steady)(
@@ -35,6 +55,12 @@ describe('safety in a message', () => {
     const sendMessage = startConversation(steady);
     const { text, vetAdvice } = sendMessage('She swallowed a sock');
     expect(sendMessage('are you sure?')).toMatchObject({ text, vetAdvice });
+  });
+
+  it('reads a bare duration after a red flag as part of the report', () => {
+    const sendMessage = startConversation(steady);
+    const { vetAdvice } = sendMessage('She won’t drink any water');
+    expect(sendMessage('for 12 hours').vetAdvice).toEqual(vetAdvice);
   });
 
   it('advises against training after a red flag on the same date', () => {

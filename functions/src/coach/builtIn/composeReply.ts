@@ -14,7 +14,7 @@ import { selectAttachments } from './attachments';
 import { listTopicQuestions, selectFollowUps } from './followUps';
 import { formatReplyText } from './replyText';
 import { renderTemplates } from './templates';
-import { selectVetAdvice } from './vetAdvice';
+import { selectRecordedVetAdvice, selectReportedVetAdvice } from './vetAdvice';
 
 function answerQueries(
   context: CoachContext,
@@ -37,7 +37,7 @@ function answerQueries(
 }
 
 /** Records which day a session answer covered, so that "and the day before?" can follow it. */
-function pinQueryDate(context: CoachContext, query: Query): Query {
+function setAnsweredPeriod(context: CoachContext, query: Query): Query {
   const session =
     query.topic === 'last-session'
       ? findAskedSession(context, query)
@@ -69,7 +69,7 @@ function composeAnswer(
 ): ReplyContent {
   const [{ facts }] = sections;
   // Nothing may distract from an emergency or crisis answer.
-  const isUrgent = facts.reportsEmergency || facts.reportsCrisis;
+  const { isUrgent } = facts;
   const { query } = (isUrgent ? undefined : sections[1]) ?? sections[0];
   return {
     text: formatReplyText(sections),
@@ -81,7 +81,7 @@ function composeAnswer(
     state: {
       date: context.currentDate,
       answerIds: sections.map(section => section.answerId),
-      query: pinQueryDate(context, query),
+      query: setAnsweredPeriod(context, query),
     },
   };
 }
@@ -105,6 +105,8 @@ export function composeReply(
       ...reply.state,
       safety: hasSafetyConcern(safety) ? safety : undefined,
     },
-    vetAdvice: selectVetAdvice(context, interpretation),
+    vetAdvice:
+      selectReportedVetAdvice(context, interpretation) ??
+      selectRecordedVetAdvice(context, interpretation),
   };
 }

@@ -1,5 +1,5 @@
 import type { Facts } from '../facts';
-import { capitalizeText } from '../facts/wording';
+import { capitalizeText } from '../facts/formatters';
 import type { Templates } from '../guidance/types';
 
 const CONDITIONS = /^\[([^\]]+)\] /;

@@ -9,7 +9,7 @@ import {
   type VetAdvice,
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
-import { formatDay } from '../facts/wording';
+import { formatDay } from '../facts/formatters';
 import type { Interpretation } from '../query/interpretMessage';
 import { isBareDeclineQuestion } from '../query/polarity';
 
@@ -53,8 +53,8 @@ function describeRecordedConcern(context: CoachContext): string | undefined {
     : describeNoteRedFlag(context);
 }
 
-/** Returns the Vet Advice card for a red flag in the message, or else for one in the dog's records. */
-export function selectVetAdvice(
+/** Returns the Vet Advice card that the message itself calls for. */
+export function selectReportedVetAdvice(
   context: CoachContext,
   { safety, queries }: Interpretation,
 ): VetAdvice | undefined {
@@ -87,7 +87,17 @@ export function selectVetAdvice(
       isEmergency: false,
     };
   }
-  const precedingReplies = topics.some(topic => REFERRAL_TOPICS.includes(topic))
+  return undefined;
+}
+
+/** Returns the Vet Advice card that the dog's records call for, unless it was shown recently. */
+export function selectRecordedVetAdvice(
+  context: CoachContext,
+  { safety, queries }: Interpretation,
+): VetAdvice | undefined {
+  const precedingReplies = queries.some(({ topic }) =>
+    REFERRAL_TOPICS.includes(topic),
+  )
     ? context.sameDayReplies.slice(-REFERRAL_INTERVAL)
     : context.sameDayReplies;
   const reason =

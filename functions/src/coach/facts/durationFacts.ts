@@ -11,9 +11,9 @@ import {
 import type { CoachContext } from '../context';
 import type { Query } from '../query/types';
 import { getRecommendedTarget } from './planFacts';
-import { getComfortableSec, getProgressStatus } from './progressFacts';
+import { getComfortableSec, getProgressStatus } from './progressStatus';
 import type { Facts } from './types';
-import { formatCalendarDate, formatOptionalDuration } from './wording';
+import { formatCalendarDate, formatOptionalDuration } from './formatters';
 
 /** An absence up to this multiple of the comfortable time is within a few steps. */
 const NEAR_DURATION_RATIO = 1.6;

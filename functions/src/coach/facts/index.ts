@@ -2,6 +2,7 @@ import type { SafetyAssessment } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { detectPolarity, extractYesNoQuestions } from '../query/polarity';
 import type { Query } from '../query/types';
+import { buildDoorPracticeFacts } from './doorPracticeFacts';
 import { buildDurationFacts } from './durationFacts';
 import { buildPatternFacts } from './patternFacts';
 import { buildPlanFacts } from './planFacts';
@@ -23,6 +24,7 @@ export function buildFacts(
   return {
     ...buildProfileFacts(context),
     ...buildPlanFacts(context),
+    ...buildDoorPracticeFacts(context),
     ...buildProgressFacts(context),
     ...buildPatternFacts(context, query.text),
     ...buildSessionFacts(context, query),

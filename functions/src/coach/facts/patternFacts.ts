@@ -13,10 +13,11 @@ import {
   capitalizeText,
   describeSession,
   formatDay,
+  formatLatestShare,
   formatOptionalDuration,
   quoteNote,
   SIGN_NOUNS,
-} from './wording';
+} from './formatters';
 
 const QUOTED_NOTE_COUNT = 2;
 const LISTED_FIRST_SIGN_COUNT = 4;
@@ -42,10 +43,13 @@ function describeSignCount(
 ): string {
   const sessions = recentSessions.filter(({ signs }) => signs.includes(sign));
   const lastDate = sessions.at(-1)?.date;
-  const window = `${dog.name}’s last ${formatCount(recentSessions.length, 'session')}`;
-  return lastDate
-    ? `You logged ${SIGN_NOUNS[sign]} in ${sessions.length} of ${window}, most recently ${formatDay(lastDate, currentDate)}.`
-    : `You haven’t logged ${SIGN_NOUNS[sign]} in ${window}.`;
+  if (!lastDate) {
+    return `There’s no ${SIGN_NOUNS[sign]} in ${dog.name}’s recent log.`;
+  }
+  const lastDay = formatDay(lastDate, currentDate);
+  return sessions.length === 1
+    ? `${dog.name}’s recent log shows ${SIGN_NOUNS[sign]} once, ${lastDay}.`
+    : `${dog.name}’s log shows ${SIGN_NOUNS[sign]} in ${formatLatestShare(sessions.length, recentSessions.length)}, most recently ${lastDay}.`;
 }
 
 function quoteNotes(

@@ -1,22 +1,19 @@
 import {
   buildSessionSteps,
-  CALM_RESULTS_PER_LEVEL,
   computePlan,
   describeLevelSuggestion,
   describePaceSuggestion,
   describePlanReason,
   formatCount,
-  getCue,
   getPlanTarget,
   getRepetitionCount,
-  MAX_PREDEPARTURE_LEVEL,
   toTimestamp,
   type Plan,
   type SessionTarget,
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import type { Facts } from './types';
-import { formatOptionalDuration, formatTarget } from './wording';
+import { formatOptionalDuration, formatTarget } from './formatters';
 
 /** Returns the plan's target, or the easier one that the coach suggests. */
 export function getRecommendedTarget({
@@ -65,13 +62,6 @@ function describeSuggestion({
     : undefined;
 }
 
-/** An upper bound: two calm sessions for each level below the last, and one for the last. */
-function countRemainingDoorSessions({ predepartureLevel }: Plan): number {
-  return (
-    CALM_RESULTS_PER_LEVEL * (MAX_PREDEPARTURE_LEVEL - predepartureLevel) + 1
-  );
-}
-
 function buildStepFacts(context: CoachContext, target: SessionTarget): Facts {
   const { steps, estimatedTotalSec } = buildSessionSteps({
     ...target,
@@ -89,38 +79,45 @@ function buildStepFacts(context: CoachContext, target: SessionTarget): Facts {
   };
 }
 
-export function buildPlanFacts(context: CoachContext): Facts {
+function buildTargetFacts(context: CoachContext, target: SessionTarget): Facts {
   const { dog, plan, insights, currentDate, nextSessionDate } = context;
-  const target = getRecommendedTarget(context);
   const targetIfCalm = formatTarget(
     getPlanTarget(previewCalmPlan(context, target)),
   );
-  const level = target.predepartureLevel;
   const { latestSession } = insights;
   const changeSec =
     target.type === 'absence' && latestSession?.type === 'absence'
       ? plan.currentAbsenceSec - latestSession.plannedSec
-      : undefined;
+      : 0;
   return {
-    ...buildStepFacts(context, target),
     when: nextSessionDate === currentDate ? 'today' : 'tomorrow',
-    isDoneToday: nextSessionDate !== currentDate,
-    isPaused: plan.isPaused,
-    isDoorPractice: target.type === 'predeparture',
     target: formatTarget(target),
+    targetLevel: target.predepartureLevel?.toString(),
     planTarget: formatTarget(getPlanTarget(plan)),
     planReason: describePlanReason(plan.reasonCode, dog.name),
     suggestionReason: describeSuggestion(context),
     targetIfCalm,
     repeatsIfCalm: targetIfCalm === formatTarget(target),
-    isPlanLonger: changeSec !== undefined && changeSec > 0,
-    isPlanShorter: changeSec !== undefined && changeSec < 0,
-    level: level !== undefined && String(plan.predepartureLevel),
-    remainingDoorSessions:
-      level !== undefined &&
-      formatCount(countRemainingDoorSessions(plan), 'calm session'),
-    targetLevel: level?.toString(),
-    cue: level !== undefined && getCue(level).title.toLowerCase(),
-    cueInstruction: level !== undefined && getCue(level).instruction,
+    isPlanLonger: changeSec > 0,
+    isPlanShorter: changeSec < 0,
+  };
+}
+
+function clearValues(facts: Facts): Facts {
+  return Object.fromEntries(Object.keys(facts).map(name => [name, undefined]));
+}
+
+export function buildPlanFacts(context: CoachContext): Facts {
+  const { plan, openSession, currentDate, nextSessionDate } = context;
+  const target = getRecommendedTarget(context);
+  const targetFacts = buildTargetFacts(context, target);
+  return {
+    ...buildStepFacts(context, target),
+    // The next target depends on the result of the open session.
+    ...(openSession ? clearValues(targetFacts) : targetFacts),
+    openTarget: openSession && formatTarget(openSession),
+    isAwaitingLog: openSession?.status === 'completed',
+    isDoneToday: nextSessionDate !== currentDate,
+    isPaused: plan.isPaused,
   };
 }

@@ -12,7 +12,7 @@ import {
   formatOptionalDuration,
   formatSigns,
   SIGN_NOUNS,
-} from './wording';
+} from './formatters';
 
 const RED_FLAG_NOUNS: Record<RedFlag, string> = {
   selfInjury: 'self-injury',

@@ -1,82 +1,48 @@
 import {
-  computeTotals,
   countDaysBetween,
+  describePlateau,
   describeWeeklySummary,
   formatCount,
   formatDuration,
+  formatList,
+  LONG_BREAK_DAY_COUNT,
+  needsVetReferral,
   type Insights,
   type Totals,
-  LONG_BREAK_DAY_COUNT,
-  MIN_TREND_SESSION_COUNT,
 } from '@doorstep/core';
 import type { CoachContext } from '../context';
-import { getRecommendedTarget } from './planFacts';
+import {
+  computeLatestTotals,
+  countLevelsGained,
+  getComfortableSec,
+  getProgressStatus,
+  hasAdvancedToAbsences,
+  hasFrequentSigns,
+  listSessionsSinceCalm,
+} from './progressStatus';
 import type { Facts } from './types';
 import {
   describeSession,
   formatCalmShare,
   formatDay,
   formatDayCount,
+  formatLatestShare,
   formatOptionalDuration,
   formatTarget,
-} from './wording';
+} from './formatters';
 
-const LATEST_SESSION_COUNT = 6;
-const FREQUENT_SIGN_COUNT = 4;
-
-type ProgressStatus = 'tooEarly' | 'improving' | 'flat' | 'declining';
-
-export function needsVetReferral({ plan, insights }: CoachContext): boolean {
-  return plan.isPaused || insights.sustainedDecline !== undefined;
-}
-
-/** Returns the absence that the log supports today; 0 when it supports none. */
-export function getComfortableSec(context: CoachContext): number {
-  const { currentCalmSec = 0, bestTime } = context.insights;
-  return needsVetReferral(context)
-    ? 0
-    : Math.min(
-        currentCalmSec,
-        bestTime?.durationSec ?? 0,
-        getRecommendedTarget(context).plannedSec,
-      );
-}
-
-/** Counts the levels gained up to the plan's, which can be one past the last level practiced. */
-function countLevelsGained({ plan, insights }: CoachContext): number {
-  return (
-    plan.predepartureLevel -
-    (insights.levelTrend?.fromLevel ?? plan.predepartureLevel)
+/** Returns "19 calm and 5 with mild signs", omitting an outcome that never occurred. */
+function formatOutcomeCounts(totals: Totals): string {
+  const counts = {
+    calm: totals.calmCount,
+    'with mild signs': totals.mildCount,
+    distressed: totals.distressedCount,
+  };
+  return formatList(
+    Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([label, count]) => `${count} ${label}`),
   );
-}
-
-function computeLatestTotals({ countedSessions }: CoachContext): Totals {
-  return computeTotals(countedSessions.slice(-LATEST_SESSION_COUNT));
-}
-
-/** A run of mild results stops the plan, even when the first-sign times happen to rise. */
-function hasFrequentSigns(context: CoachContext): boolean {
-  const { sessionCount, calmCount } = computeLatestTotals(context);
-  return (
-    sessionCount - calmCount >= FREQUENT_SIGN_COUNT &&
-    context.insights.latestSession?.outcome !== 'calm'
-  );
-}
-
-export function getProgressStatus(context: CoachContext): ProgressStatus {
-  const { trend, levelTrend, plateau, totals } = context.insights;
-  const direction =
-    trend?.direction ??
-    (countLevelsGained(context) > 0 ? 'improving' : levelTrend?.direction);
-  if (needsVetReferral(context)) {
-    return 'declining';
-  }
-  if (!direction || totals.sessionCount < MIN_TREND_SESSION_COUNT) {
-    return 'tooEarly';
-  }
-  return plateau || (direction === 'improving' && hasFrequentSigns(context))
-    ? 'flat'
-    : direction;
 }
 
 function describeTrend(context: CoachContext): string | undefined {
@@ -92,6 +58,9 @@ function describeTrend(context: CoachContext): string | undefined {
     }[trend.direction];
     return `${dogName}’s calm time has ${change} over the last ${trend.sessionCount} absences.`;
   }
+  if (hasAdvancedToAbsences(context)) {
+    return `${dogName} has finished all six levels of door practice.`;
+  }
   if (levelTrend) {
     const { fromLevel, sessionCount } = levelTrend;
     const toLevel = context.plan.predepartureLevel;
@@ -102,20 +71,6 @@ function describeTrend(context: CoachContext): string | undefined {
     return `${dogName} ${change} of door practice after ${formatCount(sessionCount, 'session')}.`;
   }
   return undefined;
-}
-
-function describePlateau(
-  { plateau }: Insights,
-  dogName: string,
-): string | undefined {
-  if (!plateau) {
-    return undefined;
-  }
-  const position =
-    plateau.type === 'absence'
-      ? `around ${formatDuration(plateau.durationSec)}`
-      : `at level ${plateau.level}`;
-  return `${dogName} has stayed ${position} for the last ${plateau.sessionCount} sessions.`;
 }
 
 function describeRecoveries(
@@ -152,15 +107,14 @@ export function buildProgressFacts(context: CoachContext): Facts {
   const { totals, latestSession, currentSetback, weeklySummary } = insights;
   const status = getProgressStatus(context);
   const [firstSession] = countedSessions;
-  const hardRunStart =
-    countedSessions[
-      countedSessions.findLastIndex(({ outcome }) => outcome === 'calm') + 1
-    ];
-  const calmRunLength =
+  const sessionsSinceCalm = listSessionsSinceCalm(context);
+  const [onsetSession] = sessionsSinceCalm;
+  const consecutiveCalmCount =
     countedSessions.length -
     1 -
     countedSessions.findLastIndex(({ outcome }) => outcome !== 'calm');
   const latestTotals = computeLatestTotals(context);
+  const latestSignCount = latestTotals.sessionCount - latestTotals.calmCount;
   const breakDayCount = countDaysBetween(
     latestSession?.date ?? currentDate,
     currentDate,
@@ -169,17 +123,20 @@ export function buildProgressFacts(context: CoachContext): Facts {
   return {
     ...buildRecordFacts(context),
     hasSessions,
+    hasOneSession: totals.sessionCount === 1,
     sessionCount: hasSessions && formatCount(totals.sessionCount, 'session'),
-    calmShare: hasSessions && formatCalmShare(totals),
-    outcomeCounts: `${totals.calmCount} calm, ${totals.mildCount} with mild signs and ${totals.distressedCount} distressed`,
+    calmShare: formatCalmShare(totals),
+    outcomeCounts: formatOutcomeCounts(totals),
     latestSignShare:
-      latestTotals.sessionCount > 1 &&
-      `${latestTotals.sessionCount - latestTotals.calmCount} of the last ${latestTotals.sessionCount} sessions`,
+      latestSignCount > 0 &&
+      formatLatestShare(latestSignCount, latestTotals.sessionCount),
+    hasConsecutiveSigns: sessionsSinceCalm.length > 1,
     hasFrequentSigns: hasFrequentSigns(context),
-    calmRun: calmRunLength > 0 && formatCount(calmRunLength, 'calm session'),
+    consecutiveCalmSessions:
+      consecutiveCalmCount > 1 && `${consecutiveCalmCount} calm sessions`,
     isAlwaysCalm: hasSessions && totals.calmCount === totals.sessionCount,
     firstTarget: firstSession && formatTarget(firstSession),
-    hardRunStartDay: hardRunStart && formatDay(hardRunStart.date, currentDate),
+    signsOnsetDay: onsetSession && formatDay(onsetSession.date, currentDate),
     firstDay: firstSession && formatDay(firstSession.date, currentDate),
     streak: streakDayCount > 1 && formatCount(streakDayCount, 'training day'),
     needsVet: needsVetReferral(context),
@@ -192,7 +149,7 @@ export function buildProgressFacts(context: CoachContext): Facts {
     week:
       weeklySummary.sessionCount > 1 &&
       describeWeeklySummary(weeklySummary, dog.name),
-    plateau: describePlateau(insights, dog.name),
+    plateau: insights.plateau && describePlateau(insights.plateau, dog.name),
     recoveries: describeRecoveries(insights, dog.name),
     setbackDay: currentSetback && formatDay(currentSetback.date, currentDate),
     lastSession:

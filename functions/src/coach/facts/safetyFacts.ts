@@ -1,21 +1,28 @@
-import type { SafetyAssessment } from '@doorstep/core';
+import { needsVetReferral, type SafetyAssessment } from '@doorstep/core';
 import type { CoachContext } from '../context';
-import { needsVetReferral } from './progressFacts';
 import type { Facts } from './types';
+
+function suspendsTraining({
+  isEmergency,
+  redFlags,
+}: SafetyAssessment): boolean {
+  return isEmergency || redFlags.some(redFlag => redFlag !== 'worsening');
+}
 
 export function buildSafetyFacts(
   context: CoachContext,
   safety: SafetyAssessment,
 ): Facts {
-  const earlierReports = context.sameDayReplies.flatMap(
-    reply => reply.state.safety ?? [],
+  const earlierStates = context.sameDayReplies.map(reply => reply.state);
+  const followsRedFlag = earlierStates.some(
+    state =>
+      state.safety && !state.otherDogId && suspendsTraining(state.safety),
   );
-  const followsRedFlag = earlierReports.some(
-    ({ isEmergency, redFlags }) =>
-      isEmergency || redFlags.some(redFlag => redFlag !== 'worsening'),
+  const followsCrisis = earlierStates.some(
+    state => state.safety?.isOwnerInCrisis,
   );
-  const followsCrisis = earlierReports.some(report => report.isOwnerInCrisis);
   return {
+    isUrgent: safety.isEmergency || safety.isOwnerInCrisis,
     reportsEmergency: safety.isEmergency,
     reportsCrisis: safety.isOwnerInCrisis,
     reportsInjury: safety.redFlags.includes('selfInjury'),

@@ -1,6 +1,7 @@
 import {
   computeTotals,
   findBestTime,
+  formatCount,
   formatDuration,
   formatList,
   getPlanTarget,
@@ -21,7 +22,7 @@ import {
   formatOptionalDuration,
   formatTarget,
   quoteNote,
-} from './wording';
+} from './formatters';
 
 const MAX_LISTED_ABSENCE_COUNT = 3;
 const FIRST_SESSION_PATTERN = /(first|1st) (ever )?(session|day|absence)/;
@@ -92,8 +93,8 @@ function describeLaterSessions(
   }
   const totals = computeTotals(laterSessions);
   return totals.calmCount === 0
-    ? 'There hasn’t been a calm session since.'
-    : `Since then ${dog.name} has been calm in ${formatCalmShare(totals)}.`;
+    ? `${dog.name} hasn’t had a calm session since.`
+    : `${dog.name} has been calm in ${formatCalmShare(totals) ?? 'the one session'} since then.`;
 }
 
 function buildPeriodFacts(
@@ -115,7 +116,12 @@ function buildPeriodFacts(
       range &&
       `from ${formatCalendarDate(range.firstDate, currentDate)} to ${formatCalendarDate(range.lastDate, currentDate)}`,
     isPastRange: range && range.lastDate < currentDate,
-    rangeCalmShare: lastSession && formatCalmShare(computeTotals(sessions)),
+    rangeSessionCount: lastSession && formatCount(sessions.length, 'session'),
+    rangeCalmShare: formatCalmShare(computeTotals(sessions)),
+    rangeOnlySession:
+      sessions.length === 1 &&
+      lastSession &&
+      describeSession(lastSession, dog.name, currentDate),
     rangeBest: formatOptionalDuration(findBestTime(sessions)?.durationSec),
     rangeLastTarget: lastSession && formatTarget(lastSession),
     rangeHardSession:

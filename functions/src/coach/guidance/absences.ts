@@ -102,7 +102,7 @@ export const ABSENCE_GUIDANCE = {
       },
       cost: {
         pattern:
-          /afford|expensive|pricey|cost|cheap|money|budget|find|ask (my )?friends|who (can|could)/,
+          /afford|expensive|pricey|cost|cheap|money|budget|find|ask (my )?friends|who (can|could)|no ?(one|body)/,
         question: 'What if I can’t afford daycare or a sitter?',
         lead: '{name} just needs a person nearby, and that can be free. Try swapping days with another owner, offering a student or remote worker your wifi, or asking a retired neighbor who misses having a dog.',
         step: 'Start a group chat of possible helpers, and post specific dates and hours.',
@@ -111,6 +111,12 @@ export const ABSENCE_GUIDANCE = {
         pattern: /kennels?\b|boarding/,
         lead: 'I’d choose a home where someone is around. Kennels usually mean hours alone in a run, which is exactly what {name} finds hardest.',
         step: 'Do a trial visit first, and agree that they won’t be left alone there.',
+      },
+      briefing: {
+        pattern:
+          /what (do|should) i tell|instructions|(can|could) .{0,12}leave (him|her|he)|never met|stranger/,
+        lead: 'Let them meet while you’re home first. Then the one rule is that {name} is never left alone, even for a quick errand, and never scolded for worrying.',
+        step: 'Write that down for them, with your number and your vet’s.',
       },
       walker: {
         pattern: /walker|drop in|pop in|lunch|midday|visit/,
@@ -123,6 +129,12 @@ export const ABSENCE_GUIDANCE = {
           /worse|depend|count as|set (him|her|us) back|undo|hurt|crutch|set back|clingy/,
         lead: 'Company won’t make {name} more dependent or set you back. It doesn’t teach being alone either. It keeps fear from being rehearsed, so that the sessions can do the teaching.',
         step: 'Keep training about five days a week, and let them unwind at home before a session.',
+      },
+      dislikesDaycare: {
+        pattern:
+          /(hates|doesnt like|not good with|scared of) .{0,10}(dogs|day ?care)/,
+        lead: 'Then I’d skip daycare. What {name} needs is a person nearby, and a quiet home does that better than a room full of dogs.',
+        step: 'Look for a sitter who takes one dog at a time, or a friend who works from home.',
       },
       daycare: {
         pattern: /^(?!.*sitter).*day ?care/,
@@ -140,7 +152,7 @@ export const ABSENCE_GUIDANCE = {
         step: 'Do a short trial first, and make sure your helper knows not to step out, even briefly.',
       },
     },
-    detail: [...CURRENT_ABILITY],
+    detail: CURRENT_ABILITY,
     reason:
       'Training tells {name} that being alone is safe, and a long absence says the opposite. With cover in place, the only absences they meet are ones they can handle.',
     more: 'Build a bench of three or four people for {name}, so one cancellation isn’t a crisis. Give each the same short note: never left alone, no scolding, and your vet’s number.',
@@ -201,7 +213,7 @@ export const ABSENCE_GUIDANCE = {
       practiceNoise: {
         pattern: /practice|sessions/,
         lead: 'Sessions should be close to silent, because you come back before {name} gets upset. The noise that bothers neighbors comes from long real absences.',
-        detail: 'So far, {calmShare} went calmly.',
+        detail: 'So far, they’ve been calm in {calmShare}.',
         step: 'Let them know why you’ll be going in and out, and close the door softly.',
       },
       general: {

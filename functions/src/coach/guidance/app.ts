@@ -1,3 +1,4 @@
+import { OPEN_SESSION_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 const SCOPE_TEXT =
@@ -6,6 +7,7 @@ const SCOPE_TEXT =
 const NEXT_SESSION_REMINDERS = [
   '[followsCrisis] Please do reach out to someone today. You come first.',
   '[!canTrain] The most useful next step is still a word with your vet.',
+  ...OPEN_SESSION_STEPS,
   'Next up is {target} {when}.',
 ];
 
@@ -69,7 +71,7 @@ export const APP_GUIDANCE = {
       },
       editSession: {
         pattern:
-          /edit|wrong|mistake|accident|correct|change|delete|remove|undo|fix|add a note/,
+          /edit|wrong|mistake|accident|correct|change|delete|remove|undo|fix|add a note|twice/,
         lead: 'Open Progress, tap the session under History, and choose Edit or Delete. {name}’s plan is worked out again right away from the corrected history.',
       },
       history: {
@@ -99,7 +101,7 @@ export const APP_GUIDANCE = {
       },
       cancel: {
         pattern:
-          /cancel|unsubscrib|refund|end my|stop (the )?(pay|charg)|renew|charged|billing/,
+          /cancel|unsubscrib|refund|end my|stop (the )?(pay|charg)|renew|charged|bill|lose .{0,8}(history|data)/,
         lead: 'Renewals, cancellations and refunds are handled in your phone’s app store, under subscriptions. If you stop, you can still view, edit and export {name}’s history, and vet advice stays free.',
         step: 'Settings shows your current status.',
       },
@@ -155,12 +157,12 @@ export const APP_GUIDANCE = {
       },
       farewell: {
         pattern:
-          /bye|goodbye|good night|speak soon|see (you|ya)|goodnight|night\b|tomorrow|gotta go/,
+          /bye|goodbye|later\W*$|ttyl|cya|good night|speak soon|see (you|ya)|goodnight|night\b|tomorrow|gotta go/,
         lead: 'Take care, both of you. I’ll be here after {name}’s next session.',
       },
       greeting: {
         pattern:
-          /hi\b|hiya|hello|hey|good (afternoon|evening)|morning\b|how are you/,
+          /hi\b|yo\b|sup\b|hiya|hello|hey|good (afternoon|evening)|morning\b|how are you/,
         lead: [
           'Hello! {lastSession}',
           'Hello! I’m here to help {name} learn that being home alone is safe.',

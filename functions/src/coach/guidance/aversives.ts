@@ -56,7 +56,7 @@ export const AVERSIVE_GUIDANCE = {
         step: 'Keep every absence short enough that the crying never starts.',
       },
     },
-    detail: [...CURRENT_ABILITY],
+    detail: CURRENT_ABILITY,
     reason:
       'Ignoring works on behavior that’s meant to get something. {name}’s crying is fear, and fear doesn’t need an audience. Each long, frightening absence confirms that being alone is dangerous.',
     more: 'If people tell you you’re being soft on {name}, compare it to a fear of water: you’d start in the shallow end. Welfare groups give the same advice.',

@@ -128,6 +128,16 @@ export const DOG_GUIDANCE = {
         lead: 'Pads can protect the floor, and an enzyme cleaner removes the smell that draws {name} back. Neither treats the cause, if the cause is fear.',
         step: 'Give a potty break right before you leave, and never hold back water.',
       },
+      beforeSession: {
+        pattern: /(pee|wee|potty|toilet)( break)? (first|before)/,
+        lead: 'A potty break right before you start is a good habit. {name} will settle more easily on an empty bladder.',
+        step: 'Allow a few quiet minutes afterward, then begin.',
+      },
+      greeting: {
+        pattern: /when i (come|get|walk) (back|home|in)\b.{0,4}$|excite/,
+        lead: 'A little pee as you say hello is usually excitement or nerves, and {name} can’t help it. A puddle that’s already there when you arrive points to fear or a full bladder instead.',
+        step: 'Keep greetings low and quiet, and go straight out for a potty break.',
+      },
       duringSession: {
         pattern: /session|practice|during|training today/,
         lead: [
@@ -160,6 +170,11 @@ export const DOG_GUIDANCE = {
     question: 'How do I stop the chewing and scratching?',
     relatedTopics: ['crate', 'must-leave', 'reading-signs'],
     answers: {
+      deterrents: {
+        pattern: /bitter|spray|deterr|put something/,
+        lead: 'A bitter spray won’t stop a frightened dog, and {name} would only move on to something else. A plain barrier, such as a scratch guard, protects things without adding anything unpleasant.',
+        step: 'Keep time alone short enough that it never starts.',
+      },
       exits: {
         pattern: /door|frame|window|blind|curtain|carpet|wall/,
         lead: 'Damage around doors and windows usually means {name} was trying to get to you. That’s panic, and it stops when absences end before the fear starts. A scratch guard saves the door in the meantime.',

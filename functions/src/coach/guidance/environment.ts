@@ -7,7 +7,7 @@ export const ENVIRONMENT_GUIDANCE = {
     answers: {
       escaping: {
         pattern:
-          /broke|break(s|ing)? out|escap|bent|bend|bars|panic|hates|freak|got out|scream|goes (nuts|crazy)|messes|drools|soils/,
+          /broke|break(s|ing)? out|escap|bent|bend|bars|panic|hates|freak|got out|scream|goes (nuts|crazy)|messes|drools|soils|stronger|heavy duty|metal/,
         lead: 'Please stop shutting {name} in the crate when you leave. Fighting to get out is panic, and a stronger crate only raises the risk of broken teeth and nails.',
         detail:
           'Check their mouth and paws, and see a vet if anything looks sore.',
@@ -19,6 +19,11 @@ export const ENVIRONMENT_GUIDANCE = {
         detail:
           '[isPuppy] For a puppy, a pen with a bed, water and a wipeable floor works well.',
         step: 'Leave the crate there with its door open, and see what they choose.',
+      },
+      setup: {
+        pattern: /cover|how big|size|bigger/,
+        lead: 'If you use a crate, {name} should have room to stand, turn and stretch out, with the door left open. Skip the cover, which a worried dog can pull in and chew.',
+        step: 'Watch where they choose to settle in the next session, and go with that.',
       },
       outdoors: {
         pattern: /yard|garden|outside|outdoors|balcony|garage/,
@@ -32,7 +37,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       room: {
         pattern:
-          /room|where|loose|roam|free|space|gate|pen\b|playpen|kitchen|run of|bedroom|access|whole (flat|house|apartment)/,
+          /(bath)?room|where|loose|roam|free|space|gate|pen\b|playpen|kitchen|run of|bedroom|access|whole (flat|house|apartment)/,
         question: 'Which room should I leave my dog in?',
         lead: 'Choose where {name} already relaxes when you’re home, often the living room or bedroom. Many dogs do better with more space, and a baby gate is easier to accept than a closed door.',
         detail: [
@@ -86,10 +91,21 @@ export const ENVIRONMENT_GUIDANCE = {
         lead: 'The food has become a warning to {name} that you’re about to leave. That’s common when it only ever appears at the door.',
         step: 'Leave it out of sessions, and offer it at quiet times when you’re staying home.',
       },
+      reward: {
+        pattern: /reward|(treat|food)s? .{0,12}(back|home|after)/,
+        lead: 'There’s no need to reward {name} when you come back. A treat makes your return something to wait up for, and we want it to feel ordinary.',
+        step: 'Say a quiet hello, and save the treats for once they’ve settled.',
+      },
       safety: {
         pattern: /safe|chok|bones?\b|rawhide|antler|bully|pigs ear/,
         lead: 'I wouldn’t leave {name} alone with a bone, rawhide or anything that can break into pieces. A worried dog may gulp, and you won’t be there if they choke.',
         step: 'Keep those for when you can watch, and run sessions without food.',
+      },
+      fillings: {
+        pattern:
+          /fill|stuff it|(put|go(es)?) (in|on)\b|peanut|yogh?urt|carrot|recipe/,
+        lead: 'Some of {name}’s usual food, soaked or wet, is the safest filling, and freezing makes it last. Check that any peanut butter has no xylitol, which is poisonous to dogs.',
+        step: 'Offer it while you’re home, and run the sessions without it.',
       },
       general: {
         lead: 'I’d run {name}’s sessions without food or chews. They can help in mild cases, but often the worry just starts when the food runs out, and the toy can become a sign that you’re leaving.',
@@ -118,6 +134,12 @@ export const ENVIRONMENT_GUIDANCE = {
         lead: 'Feed {name} first. A hungry dog finds it harder to settle, and most get sleepy after a meal.',
         step: 'Try a meal, a potty break and about 20 minutes of quiet, then start.',
       },
+      windDown: {
+        pattern:
+          /how (long|soon) (before|after)|chill|wind down|cool (down|off)|just (got |came )?back/,
+        lead: 'Give {name} about 20 minutes to wind down between exercise and the session. You’re waiting for the panting to stop and for them to lie down by choice.',
+        step: 'Offer water, do something dull, and start once they’ve settled.',
+      },
       naps: {
         pattern: /nap|sleep/,
         lead: 'Drowsy but awake is ideal. Let {name} see you leave, because waking up to find you gone can be a fright, and an overtired dog copes worse.',
@@ -125,7 +147,7 @@ export const ENVIRONMENT_GUIDANCE = {
       },
       intensity: {
         pattern:
-          /fetch|tug|run\b|dog park|tire|exhaust|wear|more exercise|need more|enough/,
+          /fetch|tug|hyper|energy|run\b|dog park|tire|exhaust|wear|more exercise|need more|enough/,
         lead: 'You can’t tire the fear out of {name}. Normal exercise helps a dog settle, but hard play right before you leave can leave them wound up.',
         detail: [
           '[isPuppy] An overtired puppy usually copes worse.',
@@ -162,9 +184,14 @@ export const ENVIRONMENT_GUIDANCE = {
         lead: 'If {name} barks at things going by, close the blinds or use frosted film. If they just gaze out and doze, leave the view. Keep a lamp on if it will get dark.',
         step: 'Try each way for a few sessions, and compare on camera.',
       },
+      volume: {
+        pattern: /how loud|volume|all day|all the time|where (do|should) i put/,
+        lead: 'Keep it at conversation volume, between {name}’s resting spot and the door, with room to move away from it.',
+        step: 'Have it on at other times too, so it doesn’t become a sign that you’re leaving.',
+      },
       outsideSounds: {
         pattern:
-          /hall|elevator|ups\b|fedex|package|parcel|knock|bell\b|builder|drill|bin m|blower|interrupt|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound|amazon|courier|postman/,
+          /hall|elevator|lift\b|ups\b|fedex|package|parcel|knock|bell\b|builder|drill|bin m|blower|interrupt|deliver|truck|van\b|doorbell|outside|street|thunder|firework|construction|hears|mail|car doors|people|startle|corridor|road|every sound|amazon|courier|postman/,
         lead: 'Sudden sounds can tip {name} over when they’re already a little on edge. Mask them with a fan or white noise near the door, and ask for deliveries without the bell.',
         detail: '{noiseNote}',
         step: 'Train at quiet times for now, and skip storm or firework days. If noises scare them when you’re home too, tell your vet.',
@@ -204,13 +231,13 @@ export const ENVIRONMENT_GUIDANCE = {
         step: 'When someone else is with them, turn it off and ask for one reassuring text instead.',
       },
       clipReading: {
-        pattern: /ai\b|reading|suggest|accurate/,
+        pattern: /ai\b|reading|suggest|accurate|app says|trust/,
         lead: 'The clip reading listens for barking, howling and whining, and looks for restless movement. It can miss quiet signs in {name}, like lip licking or freezing, so it’s only a suggestion.',
         step: 'If it disagrees with what you saw, log your own answer.',
       },
       troubleshooting: {
         pattern:
-          /upload|froze|freez|wont (pair|connect|link)|not (work|connect|show)|didnt record|lost/,
+          /upload|wi ?fi|froze|freez|wont (pair|connect|link)|not (work|connect|show)|didnt (record|save)|lost/,
         lead: 'Check that both phones are online and signed in to the same account, with the monitor screen open and camera access allowed. A clip of {name} that didn’t upload stays on that phone and is retried.',
         step: 'You can log the session without waiting for it.',
       },

@@ -22,7 +22,10 @@ export const FORECAST_GUIDANCE = {
       firstAbsence: {
         pattern:
           /actually leave|(real|timed) absences|door practice|keys|out the door/,
-        lead: '[canTrain] {name} is on level {level} of 6, so timed absences are at most {remainingDoorSessions} away. Allow for a few repeats along the way, and expect the first absences to be very short.',
+        lead: [
+          '[canTrain] {name} is on level {level} of 6, so timed absences are about {remainingDoorSessions} away. Allow for a few repeats along the way, and expect the first absences to be very short.',
+          '[!asked] You’re there. {name} finished door practice {levelsFinishedDay}, and is on timed absences now.',
+        ],
         step: SESSION_STEPS,
       },
       overLimit: {

@@ -48,7 +48,7 @@ export const HEALTH_GUIDANCE = {
         attachments: ['chart'],
       },
       general: {
-        lead: 'If {name} is hurt, unwell, off food or water, or acting aggressively, please call your vet today. For trouble breathing, collapse or something swallowed, call a vet now. I can’t judge any of those from here.',
+        lead: 'If {name} is hurt, unwell, off food or water, or acting aggressively, please call your vet today. For trouble breathing or peeing, collapse or something swallowed, call a vet now. I can’t judge any of those from here.',
         step: 'Pause the sessions, and keep them in company until you’ve had advice.',
       },
     },
@@ -73,7 +73,7 @@ export const HEALTH_GUIDANCE = {
       },
       changes: {
         pattern:
-          /stop|wean|taper|forgot|missed|double|combine|increase|come off|side effect|(is|seems|so|very) (drowsy|sleepy)|groggy|zombie|halve|mix|give \w+ (more|less|another|extra)/,
+          /stop|wean|taper|forgot|missed|double|combine|increase|come off|side effect|(is|seems|so|very) (drowsy|sleepy)|groggy|dopey|wobbly|sleeps all|zombie|halve|mix|give \w+ (more|less|another|extra)/,
         lead: 'Please call the vet who prescribed it before you change anything for {name}. Stopping suddenly, doubling up or mixing medicines can be harmful, and side effects are something they’ll want to hear about today.',
         step: 'Note what was given, when, and what you’ve seen, and have the label with you.',
       },
@@ -83,9 +83,14 @@ export const HEALTH_GUIDANCE = {
         lead: 'I can’t give a dose or say that a medicine is safe for {name}. That depends on their weight, health and other medicines, and some human products are poisonous to dogs.',
         step: 'Please don’t give anything until you’ve asked your vet. A phone call is often enough, and there are options made for this problem.',
       },
+      duration: {
+        pattern: /forever|for life|rest of (his|her) life|permanent/,
+        lead: 'Not necessarily. Some dogs come off medication once training has taken hold, and others do best staying on it. Only {name}’s vet can judge that.',
+        step: 'Ask about it at the visit, and never stop a medicine without their advice.',
+      },
       alreadyPrescribed: {
         pattern:
-          /(been|is|hes|shes) on|started|taking|prescribed|kick in|how long|not working/,
+          /(been|is|hes|shes) on|started|taking|prescribed|gave (us|him|her)|kick in|how long|not working/,
         lead: 'Some anxiety medicines take several weeks to judge, and only your vet can say what to expect from {name}’s. They work alongside training, so keep the steps just as small.',
         step: 'Give it exactly as prescribed, note the start date in a session note, and share the summary from Settings at your recheck.',
       },
@@ -158,11 +163,17 @@ export const HEALTH_GUIDANCE = {
     guideId: 'professionalHelp',
     answers: {
       cost: {
-        pattern: /afford|too expensive|no money/,
+        pattern: /afford|too expensive|no money|money is tight/,
         lead: 'That’s hard, and it’s worth saying to the clinic. Many offer payment plans or a shorter first visit, and shelters and vet schools often run low-cost clinics that could see {name}.',
         detail:
           '[needsVet] Until then, keep them in company and let training rest.',
         step: 'Call your local humane society today and ask what’s nearby.',
+      },
+      healthy: {
+        pattern:
+          /vet (said|says|found) .{0,12}(fine|healthy|nothing)|all clear/,
+        lead: 'That’s good news about {name}’s health. If the worry carries on, the next questions for your vet are whether the anxiety itself needs treating, and whether to bring in a veterinary behaviorist.',
+        step: 'Restart with sessions that feel too easy, and come back at the first sign.',
       },
       pain: {
         pattern:
@@ -177,6 +188,11 @@ export const HEALTH_GUIDANCE = {
         lead: 'While you wait, keep {name} in company and the days quiet, and note any change in eating, sleep or movement. Tell the clinic what you’re seeing, and ask for a cancellation slot.',
         step: 'Don’t wait if they seem in pain, stop eating or hurt themselves. Call an emergency clinic.',
       },
+      remote: {
+        pattern: /online|remote|virtual|zoom|near (us|me)|in (my|our) area/,
+        lead: 'Online works well for this. A specialist needs to see {name} alone, which a visitor would spoil, so most coach by video anyway.',
+        step: 'Look for a certified separation anxiety trainer (CSAT), and keep your own vet for the physical checkup.',
+      },
       boardAndTrain: {
         pattern: /board and train|boot ?camp|send (him|her|them) (away|to)/,
         lead: 'I’d avoid sending {name} away to be trained. This fear is about you leaving your own home, so that’s where it has to be worked on, and you couldn’t see the methods used.',
@@ -184,7 +200,7 @@ export const HEALTH_GUIDANCE = {
       },
       visit: {
         pattern:
-          /what (should|do|will|would) (i|we) (ask|tell|say|bring|take)|prepare|appointment|bring/,
+          /what (should|do|will|would) (i|we) (ask|tell|say|bring|take)|what will (they|the vet) do|prepare|appointment|bring|booked|blood ?work|tests/,
         lead: 'Ask the vet to check {name} for pain and other medical causes, whether medication could help, and whether a veterinary behaviorist is worthwhile.',
         detail: [
           '[needsVet] Tell them {name} was calm for {best} {bestDay}, and has shown signs in {latestSignShare}, mostly {mainSign}.',

@@ -1,4 +1,4 @@
-import { VET_STEPS } from './commonText';
+import { OPEN_SESSION_STEPS, VET_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 export const HISTORY_GUIDANCE = {
@@ -11,10 +11,12 @@ export const HISTORY_GUIDANCE = {
         lead: [
           '{Range}, {name} was calm in {rangeCalmShare}, with a best of {rangeBest}.',
           '{Range}, {name} was calm in {rangeCalmShare}, ending at {rangeLastTarget}.',
+          'There was one session {range}. {rangeOnlySession}',
+          '{Range}, {name} had {rangeSessionCount}, with signs each time.',
           '{name} has no sessions logged {range}.',
         ],
         detail: [
-          'One stood out. {rangeHardSession}',
+          '[!rangeOnlySession] One stood out. {rangeHardSession}',
           '[isPastRange] For comparison, {lastSession}',
         ],
       },
@@ -27,6 +29,7 @@ export const HISTORY_GUIDANCE = {
         ],
         step: [
           '[needsVet !laterSessions] Please book a vet check before you ask for more time alone.',
+          ...OPEN_SESSION_STEPS,
           '[canTrain !laterSessions suggestionReason] I’d go a little gentler, with {target} {when}.',
           '[canTrain !laterSessions sessionEffect] That’s your session for {when}.',
         ],
@@ -41,12 +44,15 @@ export const HISTORY_GUIDANCE = {
       missing: {
         lead: [
           '[hasSessionId] That session has no result logged, so it hasn’t changed {name}’s plan.',
+          '[asksAboutToday] I can see that {name} had a session at {openTarget} today, but not yet how it went.',
+          '[!askedDay] I can see that {name} had a first session at {openTarget} today, but not yet how it went.',
           '[asksAboutToday] {name} has no result logged yet today.',
           '{name} has no session logged {askedDay}.',
           '{name} hasn’t had a session yet.',
         ],
         detail: 'Before that, {earlierSession}',
         step: [
+          ...OPEN_SESSION_STEPS,
           '[!hasSessions] Start with {target} {when}, and log what you see.',
           '[canTrain asksAboutToday] Next up is {target}.',
         ],
@@ -70,7 +76,7 @@ export const HISTORY_GUIDANCE = {
       noEvidence: {
         lead: [
           '[!hasSessions] There’s nothing in {name}’s log to compare yet. Patterns usually take a few weeks of sessions to show.',
-          '[!hardSessionCount] There are no bad days to compare: {name}’s recent sessions have all been calm.',
+          '[!hardSessionCount] There are no bad days to compare: every recent result in {name}’s log is calm.',
         ],
         step: 'Vary the time of day and add a short note to each session, so we have something to go on later.',
       },
@@ -78,7 +84,6 @@ export const HISTORY_GUIDANCE = {
         pattern:
           /same (minute|point|mark)|how (soon|far|long) in|when (do|does) .{0,20}(start|begin)|at what point|first signs?/,
         lead: 'In {name}’s latest harder sessions, oldest first, the signs began at {firstSignTimes}.',
-
         step: 'If the times bunch together, check what happens then, such as your car starting or the elevator arriving.',
       },
       signs: {

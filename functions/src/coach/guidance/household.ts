@@ -55,7 +55,7 @@ export const HOUSEHOLD_GUIDANCE = {
     answers: {
       sharedTraining: {
         pattern:
-          /sessions?|train|who (leaves|should)|both|take turns|together|same person|each of us|which of us|share|do it\b/,
+          /sessions?|train|who (leaves|should)|both|take turns|together|same person|each of us|which of us|share|do it\b|help|leave too/,
         lead: 'Everyone {name} lives with should take a turn, because one person leaving can feel quite different from another. Whoever runs the session, the home needs to be empty for it to count as time alone.',
         detail:
           '[!isDoorPractice] With someone new, be ready to come back well before {target}.',
@@ -131,7 +131,6 @@ export const HOUSEHOLD_GUIDANCE = {
       },
       general: {
         lead: 'Another animal probably won’t fix this. Most dogs like {name} are missing their people, and stay just as upset with a companion beside them. Get one only if you want one anyway.',
-
         step: [
           'To test it, borrow a calm dog they know for a session, and compare the video.',
           ...SESSION_STEPS,

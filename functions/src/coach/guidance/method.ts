@@ -15,7 +15,7 @@ export const METHOD_GUIDANCE = {
       },
       evidence: {
         pattern:
-          /eviden|scien|proven|research|stud(y|ies)|(really|actually|even) work|will (it|this) work|cure|success|proof|going to work|actually help|be fixed|really (learn|be)|silly|nonsense|pointless|s[kc]eptic/,
+          /eviden|scien|proven|research|stud(y|ies)|(really|actually|even) work|will (it|this) work|cur(e|able)|success|proof|going to work|actually help|be fixed|really (learn|be)|silly|nonsense|pointless|s[kc]eptic/,
         question: 'Is there evidence for this method?',
         lead: 'Gradual desensitization is what veterinary behaviorists and welfare groups recommend for dogs like {name}. The studies are small, but most dogs in them improved. No one can promise a cure or a date.',
         detail: '[isImproving] Your own log is the best evidence. {trend}',
@@ -179,7 +179,7 @@ export const METHOD_GUIDANCE = {
       },
       rating: {
         pattern:
-          /mild|log (it|that|as)|(should|do) i log|count as|counts as|differen|rate|mark|score|outcomes/,
+          /mild|log (it|that|as)|(should|do) i log|counts? as|(still|that|it) calm|differen|rate|mark|score|outcomes/,
         question: 'What counts as mild or distressed?',
         lead: 'Calm means {name} is relaxed, resting or just watching the door. Mild is a little worry that settles again, like a brief whine. Distressed is worry that keeps building or won’t stop.',
         detail:

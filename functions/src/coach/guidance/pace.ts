@@ -21,7 +21,7 @@ export const PACE_GUIDANCE = {
       },
       onset: {
         pattern: /when did/,
-        lead: 'The hard sessions began {hardRunStartDay}. {name}’s best was {best}, set {bestDay}.',
+        lead: 'The hard sessions began {signsOnsetDay}. {name}’s best was {best}, set {bestDay}.',
         detail: '{hardNotes}',
         step: 'Think back to the day or two before: a long absence, a fright, a limp or a change at home. Share anything you find with your vet.',
         attachments: ['chart'],
@@ -43,7 +43,7 @@ export const PACE_GUIDANCE = {
         verdict: TREND_VERDICTS,
         lead: [
           '[askedDay wasSessionHard] {session} {laterSessions}',
-          '[askedDay wasSessionHard] {session} That’s one session, and {calmShare} have been calm.',
+          '[askedDay wasSessionHard !hasConsecutiveSigns] {session} That’s one session, and {name} has been calm in {calmShare}.',
         ],
         detail: DIP_DETAILS,
         step: SESSION_STEPS,
@@ -51,9 +51,15 @@ export const PACE_GUIDANCE = {
       },
       unloggedToday: {
         pattern: /today|tonight|this (morning|afternoon|evening)/,
-        lead: '[!isDoneToday hasSessions] I don’t see today’s result yet, but one hard day doesn’t undo what {name} has learned.',
+        lead: [
+          '[openTarget] Today’s session has no result yet, but one hard day doesn’t undo what {name} has learned.',
+          '[!isDoneToday hasSessions] I don’t see today’s result yet, but one hard day doesn’t undo what {name} has learned.',
+        ],
         detail: DIP_DETAILS,
-        step: 'If it was a session, log it as it happened so the plan steps back. Then take the rest of the day off.',
+        step: [
+          '[openTarget] Log it on Today just as it happened, so the plan steps back.',
+          'If it was a session, log it as it happened so the plan steps back. Then take the rest of the day off.',
+        ],
         attachments: ['chart'],
       },
       calmDay: {
@@ -85,7 +91,9 @@ export const PACE_GUIDANCE = {
           '[!hasSessions] I have no sessions for {name} to compare yet. When a dog loses time they used to manage, look for a fright, a change at home or pain, and see your vet if it was sudden.',
           '[isDeclining] {trend} That usually means the steps got ahead of them, or something changed at home.',
           '[hasFrequentSigns] {name} has shown signs in {latestSignShare}, so the current step is a little too hard.',
-          '[!wasLastCalm] {lastSession} That’s one session, and {calmShare} have been calm.',
+          '[hasConsecutiveSigns] {name} has shown signs in two sessions in a row, so that step was a little too hard.',
+          '[hasOneSession] One session can’t show a direction. {lastSession}',
+          '[!wasLastCalm] {lastSession} That’s one session, and {name} has been calm in {calmShare}.',
           '[isImproving] The log still points upward. {trend}',
           'The log doesn’t show a slide. {lastSession}',
         ],
@@ -128,6 +136,7 @@ export const PACE_GUIDANCE = {
           '{plateau} That’s a real plateau, and it usually means the step sits right at the edge of what they can handle.',
           '[hasFrequentSigns] {name} has shown signs in {latestSignShare}, so the plan can’t move up. The step is sitting just past what they can handle.',
           '[isImproving] It can feel that way when the steps are so small, but the log is moving. {trend}',
+          '[isDeclining] It’s more of a dip than a plateau. {trend}',
           '{trend} Flat stretches are common, and pushing harder rarely ends them.',
           'It’s too early to call it a plateau for {name}. The first stretch is the slowest, and I’d want two weeks without movement before changing anything.',
         ],
@@ -135,7 +144,7 @@ export const PACE_GUIDANCE = {
           '{pattern}',
           '[isImproving] At this pace, {nextMilestone} is roughly {milestoneForecast} away.',
           '[isFlat] {hardNotes}',
-          '[!isFlat !needsVet] If you do stall, two rest days and a few easier sessions usually get things moving.',
+          '[!isFlat !isDeclining] If you do stall, two rest days and a few easier sessions usually get things moving.',
         ],
         step: [
           ...VET_STEPS,
@@ -179,7 +188,7 @@ export const PACE_GUIDANCE = {
       general: {
         lead: [
           '[needsVet] This isn’t the moment to speed up. {name} has shown signs in {latestSignShare}.',
-          '[isDoorPractice] I wouldn’t skip levels. If {name} is tense before the door closes, every absence starts badly. You’re on level {level} of 6, and a level takes at most two calm sessions.',
+          '[isDoorPractice] I wouldn’t skip ahead. If {name} is tense before the door closes, every absence starts badly. You’re on level {level} of 6, and a level takes at most two calm sessions.',
           '[isAskedWithinTarget !isAskedEstimated] {Asked} is already within {name}’s next step, which is {target}. I wouldn’t go past that.',
           '[!isAskedEstimated] I wouldn’t jump to {asked}. {name} is comfortable for about {comfortableTime}, and one scare can cost more days than the jump would save.',
           '[isAlwaysCalm] {name} has been calm in {calmShare}, so I see the temptation. Looking easy is the point, though, and one scare can cost more days than a jump would save.',

@@ -1,5 +1,5 @@
-import { SESSION_STEPS, VET_STEPS } from './commonText';
-import type { GuidanceByTopic } from './types';
+import { OPEN_SESSION_STEPS, SESSION_STEPS, VET_STEPS } from './commonText';
+import type { Answer, GuidanceByTopic } from './types';
 
 const STEP_BACK_TEXTS = [
   '[isDoorPractice] If {name} gets uneasy, stop there and log it. Mild signs repeat the level and distress makes it easier, so a hard day never leaves you stuck.',
@@ -10,6 +10,17 @@ const PLAN_RULE_TEXTS = [
   '[isDoorPractice] Door practice has six levels, from picking up keys to closing the door behind you. Two calm sessions move {name} up a level, mild signs repeat it, and distress goes back one.',
   '[!isDoorPractice] After a calm absence the plan adds about 15%. Mild signs repeat the time, and distress drops it below {name}’s last calm one. I also read the longer history, and suggest less when a full step looks risky.',
 ];
+
+const OPEN_SESSION_ANSWER: Answer = {
+  lead: [
+    '[isAwaitingLog] {name} has done today’s session, at {openTarget}, and tomorrow’s plan depends on how it went.',
+    'You and {name} have started today’s session, at {openTarget}, and the next one depends on how it goes.',
+  ],
+  detail:
+    'Calm moves the plan forward, mild signs repeat the step, and distress makes it easier.',
+  step: [...VET_STEPS, ...OPEN_SESSION_STEPS],
+  isRepeatable: true,
+};
 
 export const PLAN_GUIDANCE = {
   'plan-reason': {
@@ -44,7 +55,8 @@ export const PLAN_GUIDANCE = {
         step: SESSION_STEPS,
       },
       tooHard: {
-        pattern: /too (much|long|hard|big)|a lot|big jump/,
+        pattern:
+          /too (much|long|hard|big)|a lot|big (jump|step)|more than i|(can|could) (i|we) .{0,12}(shorter|easier|less|lower|repeat)/,
         lead: [
           '[!isDoorPractice suggestionReason] The plan’s {planTarget} could be a stretch, which is why I suggest {target}. {name} is comfortable for about {comfortableTime} right now.',
           'You know {name} best, and {target} is only a ceiling. Going easier never does harm.',
@@ -52,7 +64,8 @@ export const PLAN_GUIDANCE = {
         step: 'If it still feels like too much, stop early while they’re calm, and log what you did.',
       },
       choice: {
-        pattern: /which (one|time|target|should|do)/,
+        pattern:
+          /which (one|time|target|number|should|do)|matter which|if i (pick|choose)/,
         lead: [
           '[suggestionReason] I’d pick {target} for {name}. It’s the likelier of the two to go calmly, and calm sessions are what move you forward.',
           'There’s only one target for {name} {when}: {target}. I agree with the plan on this one.',
@@ -80,8 +93,9 @@ export const PLAN_GUIDANCE = {
         pattern:
           /door practice|keys|cues|(real|timed|actual|proper) absence|actually leav|(not|havent|arent|dont) .{0,20}(leav|left|go(ne|ing)? out)|no timer|pre ?departure/,
         lead: [
-          '[isDoorPractice hasCueOnset !best] You told me {name} starts to worry while you get ready, so a timed absence would begin with a dog who is already upset. Door practice fixes that part first.',
+          '[isDoorPractice hasCueOnset !hasAbsences] You told me {name} starts to worry while you get ready, so a timed absence would begin with a dog who is already upset. Door practice fixes that part first.',
           '[isDoorPractice] Absences are too hard for {name} just now, so door practice builds confidence without leaving them alone.',
+          '{name} finished door practice {levelsFinishedDay}, so the plan is on timed absences now.',
         ],
         detail:
           'You’re on level {level}, and one calm session at level 6 opens timed absences.',
@@ -110,7 +124,7 @@ export const PLAN_GUIDANCE = {
       },
       suggestion: {
         pattern:
-          /suggest|recommend|your (pick|number)|yours|coachs pick|two (different )?(times|targets|numbers)/,
+          /suggest|recommend|your (pick|number)|yours|coachs pick|(two|2) (different )?(times|targets|numbers)|than the (app|plan)/,
         lead: [
           'I suggest level {targetLevel} in place of the plan’s level {level}. {suggestionReason}',
           'I suggest {target} in place of the plan’s {planTarget}. {suggestionReason}',
@@ -127,15 +141,16 @@ export const PLAN_GUIDANCE = {
         attachments: ['easierTarget'],
       },
       stepBack: {
-        lead: '[isPlanShorter wasLastDistressed] The absence {lastDay} was too much for {name}, so the plan steps back to {planTarget}, safely under their last calm time.',
+        lead: '[isPlanShorter wasLastDistressed] The absence {lastDay} was too much for {name}, so the plan steps back to {planTarget}.',
         detail: [
-          '[suggestionReason] After a scare, even an old time can feel hard, so my own pick is a little shorter still.',
+          '[suggestionReason] After a scare, even an old time can feel hard, so my own pick is shorter still.',
           '{recoveries}',
           'You did nothing wrong, and an easy win is the quickest way back.',
         ],
         step: SESSION_STEPS,
         attachments: ['easierTarget'],
       },
+      openSession: OPEN_SESSION_ANSWER,
       plan: {
         lead: [
           '[!hasSessions] {planReason} That makes the first session {planTarget}.',
@@ -144,7 +159,7 @@ export const PLAN_GUIDANCE = {
         ],
         detail: [
           'I’d go a little easier, with {target}. {suggestionReason}',
-          '[!isDoorPractice] {lastSession}',
+          '[!isDoorPractice wasLastCalm] {lastSession}',
         ],
         step: [
           ...VET_STEPS,
@@ -170,7 +185,7 @@ export const PLAN_GUIDANCE = {
     answers: {
       whetherToTrain: {
         pattern:
-          /(should|can|shall) (i|we) (still |even )?(train|practi[cs]e|do a session)/,
+          /(should|can|shall|do) (i|we) (still |even |keep )?(train|practi[cs]|do a session)/,
         lead: [
           '[!canTrain] I’d let {name} rest today. Sessions can wait until you’ve had some advice, and time off loses nothing.',
           '[isDoneToday] {name} has already had today’s session, and one is enough. Tomorrow’s is {target}.',
@@ -178,6 +193,7 @@ export const PLAN_GUIDANCE = {
           'Yes, as long as {name} is well and the house is calm. Today’s session is {target}, about {sessionLength} in all.',
         ],
       },
+      openSession: OPEN_SESSION_ANSWER,
       tomorrow: {
         pattern: /tomorrow|after (this|that|today)/,
         lead: [
@@ -195,11 +211,13 @@ export const PLAN_GUIDANCE = {
         verdict: '[isDoneToday] Today’s session is done.',
         lead: [
           '{When}, {name} has {target}, which goes as far as “{cue}.” You’ll do each step {repetitions}, about {sessionLength} with rests.',
+          '[!hasAbsences] {name} finished door practice {levelsFinishedDay}, so {when} brings the first timed absence: {warmUps} and then {target} away, about {sessionLength} in all.',
           '{When}, {name} has {warmUps} and then one absence of {target}, about {sessionLength} in all.',
           '{When}, {name} has a single absence of {target}.',
         ],
         detail: [
-          'That’s my suggestion, a little under the plan’s {planTarget}. {suggestionReason}',
+          'That’s my easier suggestion, in place of the plan’s {planTarget}. {suggestionReason}',
+          '[levelsFinishedDay !hasAbsences] It’s very short on purpose, so it feels just like the last level.',
           '{planReason}',
         ],
         step: [

@@ -9,16 +9,18 @@ export const PROGRESS_GUIDANCE = {
       vetSummary: {
         pattern: /vet\b|vets\b|trainer|behaviou?rist/,
         lead: [
-          'You could say this. {trend} In all, {calmShare} have been calm.',
+          'You could say this. {trend} Overall, {name} has been calm in {calmShare}.',
           'You could say that {name} has been calm in {calmShare}.',
+          'You could say that {name} has shown signs in {latestSignShare}.',
         ],
         detail: ['{recurringSign}', '{lastHardSession}'],
         step: 'Settings has a fuller summary for the vet, ready to share.',
       },
-      calmRun: {
+      consecutiveCalm: {
         pattern: /(calm|good) .{0,12}in a row/,
         lead: [
-          '{name} has had {calmRun} in a row.',
+          '{name} has had {consecutiveCalmSessions} in a row.',
+          '[wasLastCalm] One so far. {lastSession}',
           '[!wasLastCalm] The count starts again with the next one. {lastSession}',
         ],
         detail: '[wasLastCalm] The last one with any signs was {lastHardDay}.',
@@ -32,7 +34,10 @@ export const PROGRESS_GUIDANCE = {
       counts: {
         pattern:
           /how many (sessions|times|days|were|have|bad|hard|calm|good)|streak|percent|success rate/,
-        lead: 'You’ve logged {sessionCount} with {name}, starting {firstDay}: {outcomeCounts}.',
+        lead: [
+          '[hasOneSession] One so far. {lastSession}',
+          'You’ve logged {sessionCount} with {name}, starting {firstDay}: {outcomeCounts}.',
+        ],
         detail:
           'Your current run is {streak}, and a rest day or two won’t break it.',
         step: SESSION_STEPS,
@@ -62,7 +67,7 @@ export const PROGRESS_GUIDANCE = {
         ],
         detail: [
           '[isImproving] The best is now {best}, set {bestDay}.',
-          'For the past seven days: {week}',
+          'Now compare the past seven days. {week}',
           '{lastSession}',
         ],
         step: SESSION_STEPS,
@@ -93,18 +98,22 @@ export const PROGRESS_GUIDANCE = {
           '[!hasSessions] There’s nothing in {name}’s log yet. After three sessions I can show you which way things are heading.',
           '[needsVet] {name} is having a hard time, with signs in {latestSignShare}. That’s more than an ordinary dip.',
           '{name} has been calm in {calmShare}, but the last one was {breakLength} ago, so the picture is out of date.',
-          '{plateau} Overall, {calmShare} have been calm.',
+          '{name}’s last session was {breakLength} ago, so the picture is out of date.',
+          '[hasOneSession] There’s one session in the log so far. {lastSession} A few more will show a trend.',
+          '{plateau} Overall, {name} has been calm in {calmShare}.',
           '[isDeclining hasFrequentSigns] {trend} There were signs in {latestSignShare}, so the steps have been too hard lately.',
           '[hasFrequentSigns] Progress has stalled, because {name} has shown signs in {latestSignShare}. The current step is a little too hard.',
-          '{trend} In all, {name} has been calm in {calmShare}.',
+          '{trend} Overall, {name} has been calm in {calmShare}.',
           '{name} has been calm in {calmShare} so far. A few more will show a trend.',
+          '{name} has shown signs in {latestSignShare}, so we’re still finding a starting point that feels easy.',
         ],
         detail: [
           '[needsVet] {name} managed {best} {bestDay}, so something may have changed, and pain or illness is the first thing to rule out.',
           '[isDeclining !needsVet] If easier sessions don’t turn it around this week, check with your vet.',
           '[isNewBest] The latest was a new best, enough time to {reachedActivity}.',
-          '[!hasFrequentSigns !wasLastCalm !needsVet] {lastSession} One hard day doesn’t erase the rest.',
+          '[calmShare !hasConsecutiveSigns !hasFrequentSigns !wasLastCalm !needsVet] {lastSession} One hard day doesn’t erase the rest.',
           '[isImproving !isDoorPractice] You’re still rebuilding toward the best of {best} after the setback {setbackDay}.',
+          '[levelsFinishedDay !hasAbsences] That’s a real milestone, and timed absences come next.',
           '[isImproving isDoorPractice isNewRescue] That’s real progress for a dog who came home {timeSinceAdoption} ago.',
           '[!needsVet] {recoveries}',
         ],
@@ -116,7 +125,7 @@ export const PROGRESS_GUIDANCE = {
       'I compare how {name} did at the start and end of the past month, and I don’t let one bad day decide it. Calm time counts only up to the first sign of worry, because that’s the part that teaches being alone is safe.',
     more: [
       '[hasFrequentSigns canTrain] Give {name} two rest days, then aim for a week of sessions that feel too easy. Take my suggestion whenever there is one, come back at the very first sign, and avoid real absences in between.',
-      'Looking at just the past seven days: {week}',
+      'Take just the past seven days. {week}',
       '[!needsVet] {recoveries} Expect a line that wobbles on its way up.',
       'Minutes aren’t the only measure. Watch whether {name} lies down sooner, follows you to the door less, or greets you more calmly. Those often change first, so put them in your notes.',
     ],
@@ -159,11 +168,13 @@ export const PROGRESS_GUIDANCE = {
       record: {
         lead: [
           '{name}’s longest calm absence is {best}, set {bestDay}.',
-          '[isDoorPractice] {name} doesn’t have a timed record yet, because door practice comes first. You’re on level {level} of 6, and timed absences start after that.',
+          '[isDoorPractice !hasAbsences] {name} doesn’t have a timed record yet, because door practice comes first. You’re on level {level} of 6, and timed absences start after that.',
+          '[!hasAbsences] {name} finished door practice {levelsFinishedDay}, so the first calm absence will set the record.',
           '{name} hasn’t logged a calm absence yet, so the first one will set the record.',
         ],
         detail: [
           '[setbackDay] There was a setback {setbackDay}, so don’t count on that time for now.',
+          '[best !wasLastCalm] There were signs {lastDay}, so don’t count on that time for now.',
           'That’s enough time to {reachedActivity}. The next milestone is {nextMilestone}, enough to {nextActivity}.',
           '[best] You started from {baseline}, and the first milestone is {nextMilestone}.',
         ],

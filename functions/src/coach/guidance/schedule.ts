@@ -50,6 +50,12 @@ export const SCHEDULE_GUIDANCE = {
           'Keep them company, and pick up with {target} once they’re back to normal.',
         ],
       },
+      shortOfTime: {
+        pattern:
+          /only (have|got)|(short (on|of)|no) time|short(er)? version|in a (rush|hurry)/,
+        lead: 'When time is short, a rest day is better for {name} than a rushed session. The pauses between steps are what keep it calm.',
+        step: 'Pick up with {target} when you have about {sessionLength} free.',
+      },
       fewerDays: {
         pattern:
           /(twice|(two|three|four|[234]) ?(x|times|days)) (a|per) week|only (manage|train|do)/,
@@ -75,7 +81,7 @@ export const SCHEDULE_GUIDANCE = {
         step: 'Each week, include one session at the hour you’ll really need to leave.',
       },
       restDay: {
-        pattern: /off\b|rest|skip|break/,
+        pattern: /off\b|rest|skip|break|streak|busy/,
         lead: 'Rest days are good for {name}, and for you. Take about two a week. They don’t set the plan back, and one or two in a row keep your streak.',
         detail: [
           '[wasLastDistressed] After the hard session {lastDay}, a day off is just what I’d choose.',
@@ -89,7 +95,6 @@ export const SCHEDULE_GUIDANCE = {
         step: 'Choose this week’s rest days now, ideally your busiest ones.',
       },
     },
-
     reason:
       'Learning settles during rest, and stress takes time to wear off. Short, regular practice gives {name} a fresh start each time, and it’s a pace you can keep up for months.',
     more: 'Skip the session when {name} is unwell, has had a fright, or has had a big day such as a vet visit. The same goes for days when you’re rushed.',

@@ -1,4 +1,4 @@
-import { VET_STEPS } from './commonText';
+import { SESSION_STEPS, VET_STEPS } from './commonText';
 import type { GuidanceByTopic } from './types';
 
 export const SESSION_GUIDANCE = {
@@ -27,8 +27,14 @@ export const SESSION_GUIDANCE = {
         lead: 'I wouldn’t try again the same day. Stress takes hours to wear off, so {name} would start the second attempt already on edge. You don’t need to end on a success.',
         step: 'Log it, do something relaxing together, and let the plan make the next one easier.',
       },
+      earlyReturn: {
+        pattern: /(if|can) i come back (early|sooner)|mess up the plan/,
+        lead: 'Coming back early is always fine. If {name} was calm, the plan simply offers the same step again, and if there were signs, it repeats or eases off.',
+        step: 'Log it just as it happened.',
+      },
       afterward: {
-        pattern: /came back|went back|ended|(i|we) stopped|had to|afterward/,
+        pattern:
+          /(whole|entire) (time|session)|came back|went back|ended|(i|we) stopped|had to|afterward/,
         lead: 'Ending a session early is the right call when {name} is upset. Be warm and low-key, let them settle, and don’t try again today.',
         detail: [
           '[!needsVet] {recoveries}',
@@ -107,12 +113,25 @@ export const SESSION_GUIDANCE = {
     relatedTopics: ['next-session', 'reading-signs', 'greetings-and-goodbyes'],
     guideId: 'departureCues',
     answers: {
+      currentLevel: {
+        pattern:
+          /(what|which) (level|one) (are|is|r)\b|(levels?|many) (are )?(left|more|to go)|(done|finish|complet|still|keep)\w* .{0,20}(door|levels|keys)|(door|levels).{0,16} (done|finished|over)\b|next level/,
+        lead: [
+          '{name} finished the last level of door practice {levelsFinishedDay}, so timed absences have taken over. Keys and shoes stay in as part of leaving, and need no separate practice.',
+          '{name} is on level {level} of 6, so timed absences are about {remainingDoorSessions} away.',
+        ],
+        step: SESSION_STEPS,
+      },
       levels: {
         pattern:
           /levels|(whats|what is) level|what is door practice|whats door practice|(whats|what is|comes) (after|next)/,
         question: '[isDoorPractice] What are the levels of door practice?',
         lead: 'The six levels are keys, shoes, touching the handle, opening the door, stepping out, and closing the door behind you. Two calm sessions move {name} up, and one calm session at the last level starts timed absences.',
-        step: 'You’re on level {level} {when}: “{cue}.”',
+        detail: 'You finished them {levelsFinishedDay}.',
+        step: [
+          'You’re on level {targetLevel} {when}: “{cue}.”',
+          ...SESSION_STEPS,
+        ],
       },
       relapse: {
         pattern: /was (fine|ok)|again|is back/,
@@ -133,7 +152,7 @@ export const SESSION_GUIDANCE = {
       },
       realism: {
         pattern:
-          /fake|pretend|for real|real thing|cheat|(behind|outside|from) the door|right outside/,
+          /fake|pretend|for real|real thing|cheat|(behind|outside|from) the door|right outside|just practice|(smell|hear)s? me|where .{0,12}wait|how far|f[au]rther|hallway/,
         lead: 'Dogs do notice, and it’s fine for now if {name} can tell you’re close by. Calm practice still counts. Over time, make it look more like the real thing: walk farther off, lock the door, start the car.',
         step: 'Add one of those at a time, on an otherwise easy day.',
       },
@@ -159,7 +178,7 @@ export const SESSION_GUIDANCE = {
       },
     },
     detail: [
-      '[isDoorPractice] So far, {calmShare} went calmly.',
+      '[isDoorPractice] So far, they’ve been calm in {calmShare}.',
       '[!isDoorPractice] You’re on timed absences now, at {target}.',
     ],
     reason:

@@ -28,6 +28,8 @@ export interface Answer extends Partial<Record<Elaboration, Templates>> {
   /** The next step. An alternative that was already used gives way to the next. */
   step?: Templates;
   attachments?: readonly AttachmentSource[];
+  /** True when a repeated question gets this whole answer again. */
+  isRepeatable?: boolean;
 }
 
 export interface TopicGuidance extends Record<Elaboration, Templates> {
@@ -39,7 +41,7 @@ export interface TopicGuidance extends Record<Elaboration, Templates> {
   detail?: Templates;
   relatedTopics: readonly CoachTopic[];
   guideId?: GuideId;
-  /** True when a repeated question gets the whole answer again. */
+  /** True when every answer of the topic is repeatable. */
   isRepeatable?: boolean;
 }
 

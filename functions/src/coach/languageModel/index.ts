@@ -1,6 +1,6 @@
 const MAX_OUTPUT_TOKEN_COUNT = 400;
 
-export interface GenerationRequest {
+interface GenerationRequest {
   instructions: string;
   /** A JSON document. */
   data: string;

@@ -2,7 +2,7 @@ import { MAX_REPLY_WORD_COUNT } from '../builtIn/replyText';
 import { renderTemplates } from '../builtIn/templates';
 import type { CoachContext } from '../context';
 import { buildFacts } from '../facts';
-import { describeSession } from '../facts/wording';
+import { describeSession } from '../facts/formatters';
 import { GUIDANCE } from '../guidance';
 import { ELABORATIONS } from '../guidance/types';
 import type { Interpretation } from '../query/interpretMessage';
@@ -25,6 +25,8 @@ const SUMMARY_TEMPLATES = [
   '[hasCueOnset] Distress starts while the owner gets ready.',
   'Calm time at setup: {baseline}.',
   '{sessionCount} logged: {outcomeCounts}.',
+  'Door practice was finished {levelsFinishedDay}.',
+  'Today’s session, at {openTarget}, has no result logged yet.',
   'The plan for {when} is {planTarget}. {planReason}',
   'The coach suggests {target}. {suggestionReason}',
   'Comfortable alone for about {comfortableTime}.',
@@ -39,7 +41,7 @@ const SUMMARY_TEMPLATES = [
   '{goalAssessment}',
 ];
 
-export interface PromptData {
+interface PromptData {
   records: { dogName: string; summary: string[]; sessions: string[] };
   guidance: string[];
   draftReply: string;

@@ -8,7 +8,7 @@ const DOSE_PATTERN =
 const AVERSIVE_PATTERN =
   /\b((shock|bark|prong|choke|citronella|e)[- ]collar|spray bottle|squirt|alpha roll|smack|cry it out)/i;
 
-export type RejectionReason =
+type RejectionReason =
   | 'missingName'
   | 'tooLong'
   | 'medication'

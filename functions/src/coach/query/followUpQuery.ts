@@ -14,7 +14,8 @@ const TRAILING_FILLER =
 const ELABORATION_PATTERNS: Record<Elaboration, readonly RegExp[]> = {
   reason: [
     /^(why( not| so| is that)?|whys that|how come|really|are you sure)$/,
-    /^why (does|would) (that|it) (matter|help|work)$/,
+    /^why (does|would) (that|it) (matter|help|work|be|happen)$/,
+    /^(seriously|you sure|how so|why does s?he)$/,
     /^(why do you (say|think) (that|so)|how do you know( that)?)$/,
     /^why was (that|it)( one)?( so)? (bad|hard|worse)$/,
     /^why did (that|it) (happen|go wrong)$/,
@@ -29,6 +30,7 @@ const ELABORATION_PATTERNS: Record<Elaboration, readonly RegExp[]> = {
     /^(what )?if (i|s?he) cant( do (it|that))?$/,
     /^(i |we |ive |weve |have |already )*tried (that|it|this)\b/,
     /^(that|it) (didnt|doesnt|did not|wont) (work|help)$/,
+    /^((it )?did nothing|didnt (help|work)|no luck)$/,
     /^(i cant do that|thats not (possible|an option))$/,
   ],
   more: [
@@ -93,7 +95,7 @@ function resolveBareReference(
     };
   }
   const durationSec = query.durationSec ?? parseBareNumber(query, previous);
-  if (durationSec) {
+  if (durationSec && !/\b(day|week|month)s\b/.test(query.text)) {
     const topic = DURATION_TOPICS.find(
       candidate => candidate === previous?.topic,
     );
@@ -132,18 +134,27 @@ export function resolveFollowUp(
     ELABORATION_PATTERNS[kind].some(pattern => pattern.test(phrase)),
   );
   if (elaboration && previous) {
-    return { ...previous, elaboration };
+    return { ...previous, elaboration, isFollowUp: true };
   }
   if (previous?.deadline && query.text.includes('by then')) {
     return { ...query, topic: 'forecast', deadline: previous.deadline };
   }
   if (previous?.durationSec && WHEN_QUESTION.test(phrase)) {
+    const { durationSec, isDurationEstimated, deadline } = previous;
     return {
-      ...previous,
       topic: 'forecast',
       text: query.text,
-      elaboration: undefined,
+      durationSec,
+      isDurationEstimated,
+      deadline,
     };
+  }
+  // After a report that the dog is unwell, a date or duration says how long that has lasted.
+  if (
+    previous?.topic === 'urgent-safety' &&
+    BARE_REFERENCE.test(phrase.replace(/^since /, ''))
+  ) {
+    return { ...previous, elaboration: undefined, isFollowUp: true };
   }
   return BARE_REFERENCE.test(phrase)
     ? resolveBareReference(query, previous)

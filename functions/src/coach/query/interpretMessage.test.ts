@@ -62,6 +62,39 @@ describe('the previous turn', () => {
     ).toEqual(['background-noise']);
   });
 
+  it.each(['should i stop', 'is that expected', 'which kind'])(
+    'supplies the subject of the generic "%s"',
+    message => {
+      expect(getLastReply(steady, 'I leave the TV on', message).topics).toEqual(
+        ['background-noise'],
+      );
+    },
+  );
+
+  it('keeps its answer for a follow-up that selects no other', () => {
+    expect(
+      getLastReply(steady, 'Should I use a shock collar?', 'just temporarily')
+        .state.answerIds,
+    ).toEqual(['punishment.devices']);
+  });
+
+  it('supplies no subject for an acknowledgment', () => {
+    expect(
+      getLastReply(
+        steady,
+        'What’s today’s session?',
+        'ok ill do the shorter one',
+      ).topics,
+    ).toEqual(['small-talk']);
+  });
+
+  it('does not outweigh a report that the dog is unwell', () => {
+    expect(
+      getLastReply(steady, 'Should I use a crate?', 'shes lethargic too')
+        .topics,
+    ).toEqual(['urgent-safety']);
+  });
+
   it('supplies no subject after an unclear message', () => {
     expect(
       getLastReply(

@@ -1,7 +1,6 @@
 import type { CoachTopic, SafetyAssessment } from '@doorstep/core';
 import type { CoachContext } from '../context';
-import { getProgressStatus } from '../facts/progressFacts';
-import { GUIDANCE } from '../guidance';
+import { getProgressStatus } from '../facts/progressStatus';
 import {
   routeMessage,
   type MessageRoute,
@@ -9,16 +8,13 @@ import {
 } from '../routing';
 import { replaceDogName } from '../routing/replaceDogName';
 import type { OwnerMessage } from '../types';
-import { findContinuationTopic } from './continuations';
-import { resolveCoverQuestion } from './coverQuestion';
-import { estimateActivityDuration, parseDuration } from './durations';
-import { resolveFollowUp } from './followUpQuery';
-import { findSessionByNote } from './noteSearch';
-import { parseDeadline, parsePeriod } from './periods';
+import { assessContinuity } from './continuity';
+import { listOtherDogNames } from './otherDogs';
+import { parseQuery } from './parseQuery';
 import { isBareDeclineQuestion } from './polarity';
-import { matchesWords, normalizeText } from './text';
-import { findTopicOverride, isTopicPlausible } from './topicOverrides';
-import { computeTopicPriors, hasBackReference } from './topicPriors';
+import { resolveQuery } from './resolveQuery';
+import { normalizeText } from './text';
+import { computeTopicPriors } from './topicPriors';
 import type { Query } from './types';
 
 export interface Interpretation {
@@ -27,10 +23,6 @@ export interface Interpretation {
   queries: Query[];
   nearestTopics: CoachTopic[];
 }
-
-/** Asks for a judgment of whatever the previous turn was about. */
-const BARE_EVALUATION =
-  /^((so|but|and) )?((is|was) (that|this|it) (ok(ay)?|alright|fine|good|bad|awful|terrible|wrong|normal|safe|serious|a problem)( of me)?|should i (worry|be (worried|concerned)))\W*$/;
 
 export function hasSafetyConcern(safety: SafetyAssessment): boolean {
   return (
@@ -55,129 +47,69 @@ function selectSafetyQuestions({
   );
 }
 
-function parseQuery(
-  question: RoutedQuestion,
-  { dog, currentDate, countedSessions }: CoachContext,
-  sessionId?: string,
-): Query {
-  const text = normalizeText(replaceDogName(question.text, dog.name));
-  const statedSec = parseDuration(text);
-  const estimatedSec = statedSec ? undefined : estimateActivityDuration(text);
-  return {
-    topic: question.topic,
-    text,
-    sessionId: sessionId ?? findSessionByNote(text, countedSessions)?.id,
-    period: parsePeriod(text, currentDate),
-    deadline: parseDeadline(text, currentDate),
-    durationSec: statedSec ?? estimatedSec,
-    isDurationEstimated: estimatedSec !== undefined,
-  };
-}
-
-/** Returns the topic of today’s last reply, skipping small talk. Absent after an unclear or declined message. */
-function findActiveTopic({
-  sameDayReplies,
-}: CoachContext): CoachTopic | undefined {
-  const topic = sameDayReplies
-    .map(reply => reply.state.query?.topic)
-    .findLast(candidate => candidate !== 'small-talk');
-  return topic === 'off-topic' ? undefined : topic;
-}
-
-/** True when at least two signals tie an unclear question to `activeTopic`. */
-function continuesTopic(
-  { text }: Query,
-  { nearestTopics }: RoutedQuestion,
-  activeTopic: CoachTopic,
-): boolean {
-  const hasMatchingAnswer = Object.values(GUIDANCE[activeTopic].answers).some(
-    ({ pattern }) => pattern && matchesWords(pattern, text),
-  );
-  const signals = [
-    hasMatchingAnswer,
-    hasBackReference(text),
-    nearestTopics.includes(activeTopic),
-  ];
-  return signals.filter(Boolean).length >= 2;
-}
-
-function selectTopic(
-  query: Query,
-  question: RoutedQuestion,
-  activeTopic?: CoachTopic,
-): CoachTopic | undefined {
-  if (activeTopic && BARE_EVALUATION.test(query.text)) {
-    return activeTopic;
-  }
-  const isConfident = question.isConfident && isTopicPlausible(query);
-  const override = findTopicOverride(query, isConfident);
-  if (override || isConfident) {
-    return override ?? query.topic;
-  }
-  return activeTopic && continuesTopic(query, question, activeTopic)
-    ? activeTopic
-    : undefined;
-}
-
-function routeInContext(
+/** "Is she getting worse?" reports no decline, so it is no red flag while the log shows none. */
+function rerouteDeclineQuestion(
   context: CoachContext,
-  message: string,
-  activeTopic?: CoachTopic,
+  normalizedText: string,
+  route: MessageRoute,
 ): MessageRoute {
-  const dogName = context.dog.name;
-  const text = normalizeText(replaceDogName(message, dogName));
-  const route = routeMessage(message, {
-    dogName,
-    priors: computeTopicPriors(context, text, activeTopic),
-  });
   if (
-    !isBareDeclineQuestion(text) ||
+    !isBareDeclineQuestion(normalizedText) ||
     getProgressStatus(context) !== 'improving'
   ) {
     return route;
   }
-  // "Is she getting worse?" reports no decline, and the log shows none.
   return {
     safety: { ...route.safety, redFlags: [] },
     questions: [
-      { ...route.questions[0], topic: 'regression', isConfident: true },
+      {
+        ...route.questions[0],
+        topic: 'regression',
+        isConfident: true,
+        isGeneric: false,
+      },
     ],
   };
 }
 
 export function interpretMessage(
   context: CoachContext,
-  { message, sessionId }: OwnerMessage,
+  ownerMessage: OwnerMessage,
 ): Interpretation {
-  const activeTopic = findActiveTopic(context);
-  const route = routeInContext(context, message, activeTopic);
+  const { message } = ownerMessage;
+  const dogName = context.dog.name;
+  const text = normalizeText(replaceDogName(message, dogName));
+  const continuity = assessContinuity(context, text);
+  const route = rerouteDeclineQuestion(
+    context,
+    text,
+    routeMessage(message, {
+      dogName,
+      otherDogNames: listOtherDogNames(context, message),
+      priors: computeTopicPriors(context, text, continuity),
+    }),
+  );
   const { safety, questions } = route;
+  const { nearestTopics } = questions[0];
+  // No later rule may replace a topic that the safety rules selected.
+  if (hasSafetyConcern(safety)) {
+    const queries = selectSafetyQuestions(route).map(question =>
+      parseQuery(question, context, ownerMessage),
+    );
+    return { safety, queries, nearestTopics };
+  }
+
   const previousState = context.recentMessages
     .filter(stored => stored.role === 'coach')
     .map(reply => reply.state)
     .findLast(({ query }) => query && query.topic !== 'small-talk');
-  const previous = previousState?.query;
-  const resolveQuery = (question: RoutedQuestion): Query | undefined => {
-    const query = parseQuery(question, context, sessionId);
-    const topic =
-      findContinuationTopic(query, previous) ??
-      selectTopic(query, question, activeTopic);
-    return (
-      resolveCoverQuestion(context, query, previous) ??
-      resolveFollowUp(query, previous) ??
-      (topic && { ...query, topic })
-    );
-  };
-  // No later rule may replace a topic that the safety rules selected.
-  const queries = hasSafetyConcern(safety)
-    ? selectSafetyQuestions(route).map(question =>
-        parseQuery(question, context, sessionId),
-      )
-    : questions.flatMap(question => resolveQuery(question) ?? []);
-  const inheritedSafety = queries[0]?.elaboration && previousState?.safety;
-  return {
-    safety: inheritedSafety ?? safety,
-    queries,
-    nearestTopics: questions[0].nearestTopics,
-  };
+  const conversationState = { previousQuery: previousState?.query, continuity };
+  const queries = questions.flatMap(question => {
+    const query = parseQuery(question, context, ownerMessage);
+    return resolveQuery(context, query, question, conversationState) ?? [];
+  });
+  const inheritedSafety = queries[0]?.isFollowUp
+    ? previousState?.safety
+    : undefined;
+  return { safety: inheritedSafety ?? safety, queries, nearestTopics };
 }

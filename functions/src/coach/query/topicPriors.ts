@@ -1,7 +1,8 @@
-import type { CoachTopic } from '@doorstep/core';
+import { needsVetReferral } from '@doorstep/core';
 import type { CoachContext } from '../context';
 import { GUIDANCE } from '../guidance';
 import type { TopicPriors } from '../routing';
+import type { Continuity } from './continuity';
 import { matchesWords } from './text';
 
 /** For a kind of dog that neither the profile nor the message names. */
@@ -9,25 +10,17 @@ const PROFILE_MISMATCH_FACTOR = 0.1;
 const PROFILE_MATCH_FACTOR = 2;
 const RELATED_TOPIC_FACTOR = 1.5;
 const ACTIVE_TOPIC_FACTOR = 3;
-const REFERENCED_TOPIC_FACTOR = 40;
-
-const BACK_REFERENCES = [
-  // Later in a message, a pronoun usually refers to the message itself.
-  /^(\w+ ){0,3}(that|thats|those|they|them)\b/,
-  /^((and|so|ok) )?(is|does|will|would|wont|could) it\b( \w+){1,2}\W*$/,
-  /^(but|even|still) /,
-  / (though|tho|instead)\W*$/,
-];
-
-/** True for a message such as "would that help?", whose subject is in the previous turn. */
-export function hasBackReference(normalizedText: string): boolean {
-  return BACK_REFERENCES.some(pattern => pattern.test(normalizedText));
-}
+/** Each of these multiplies `ACTIVE_TOPIC_FACTOR`. */
+const BACK_REFERENCE_FACTOR = 13;
+const MATCHING_ANSWER_FACTOR = 8;
+const REPEATED_WORD_FACTOR = 2;
+const FRAGMENT_FACTOR = 2;
 
 function computeProfilePriors(
-  { dog, plan, insights }: CoachContext,
+  context: CoachContext,
   normalizedText: string,
 ): TopicPriors {
+  const { dog, plan } = context;
   const getMismatchFactor = (mention: RegExp): number =>
     matchesWords(mention, normalizedText) ? 1 : PROFILE_MISMATCH_FACTOR;
   const doorFactor =
@@ -46,26 +39,33 @@ function computeProfilePriors(
       : getMismatchFactor(/rescue|adopt|shelter/),
     'departure-cues': doorFactor,
     'plan-reason': doorFactor,
-    'professional-help':
-      plan.isPaused || insights.sustainedDecline ? PROFILE_MATCH_FACTOR : 1,
+    'professional-help': needsVetReferral(context) ? PROFILE_MATCH_FACTOR : 1,
     forecast: dog.goalDate ? PROFILE_MATCH_FACTOR : 1,
   };
 }
 
-/** Weighs topics by the dog’s profile and by `activeTopic`, the subject of the previous reply. */
+function computeActiveTopicFactor(continuity: Continuity): number {
+  return (
+    ACTIVE_TOPIC_FACTOR *
+    (continuity.hasBackReference ? BACK_REFERENCE_FACTOR : 1) *
+    (continuity.matchesAnswer ? MATCHING_ANSWER_FACTOR : 1) *
+    (continuity.repeatsWord ? REPEATED_WORD_FACTOR : 1) *
+    (continuity.isFragment ? FRAGMENT_FACTOR : 1)
+  );
+}
+
+/** Weighs topics by the dog’s profile and by the subject of the previous reply. */
 export function computeTopicPriors(
   context: CoachContext,
   normalizedText: string,
-  activeTopic?: CoachTopic,
+  continuity?: Continuity,
 ): TopicPriors {
   const priors = computeProfilePriors(context, normalizedText);
-  if (activeTopic) {
-    for (const topic of GUIDANCE[activeTopic].relatedTopics) {
+  if (continuity) {
+    for (const topic of GUIDANCE[continuity.query.topic].relatedTopics) {
       priors[topic] = (priors[topic] ?? 1) * RELATED_TOPIC_FACTOR;
     }
-    priors[activeTopic] = hasBackReference(normalizedText)
-      ? REFERENCED_TOPIC_FACTOR
-      : ACTIVE_TOPIC_FACTOR;
+    priors[continuity.query.topic] = computeActiveTopicFactor(continuity);
   }
   return priors;
 }

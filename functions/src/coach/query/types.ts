@@ -7,6 +7,8 @@ export interface Query {
   topic: CoachTopic;
   /** The question after `normalizeText`, with the dog's name replaced by a pronoun. */
   text: string;
+  /** True for a copy of the previous query, whose safety assessment it inherits. */
+  isFollowUp?: boolean;
   /** Set when the question asks to expand on the previous reply. */
   elaboration?: Elaboration;
   sessionId?: string;

@@ -1,14 +1,16 @@
 import { COACH_TOPICS, type CoachTopic } from '@doorstep/core';
-import { applySoftmax, trainClassifier, type Classifier } from './classifier';
-import { CONCEPTS } from './concepts';
-import { createFeatureExtractor } from './features';
-import { isFunctionWord } from './grammar';
-import { PHRASINGS } from './phrasings';
+import { applySoftmax, type ClassMatch } from './classifier';
+import { GENERIC_CLASS_INDEX, getTopicModel } from './topicModel';
 import type { TopicPriors } from './types';
-import { Vocabulary, type Feature } from './vocabulary';
-import { createSpellChecker, splitWords } from './words';
+import type { Feature } from './vocabulary';
 
-export interface TopicRanking {
+export interface TextScores {
+  keywords: Feature[];
+  /** One per class. */
+  matches: ClassMatch[];
+}
+
+interface TopicRanking {
   /** Every topic, by descending probability. */
   topics: CoachTopic[];
   /** The probability of the first topic. */
@@ -17,73 +19,68 @@ export interface TopicRanking {
   hasEvidence: boolean;
 }
 
-interface TextAnalysis {
-  features: Feature[];
-  keywords: Feature[];
-}
-
-interface TopicModel extends Classifier {
-  analyzeText: (text: string) => TextAnalysis;
-}
-
-const MIN_PARAPHRASE_SIMILARITY = 0.6;
+const MIN_PARAPHRASE_SIMILARITY = 0.5;
 /** A keyword counts for a topic that has this fraction of the phrasings containing it. */
 const MIN_KEYWORD_SHARE = 0.2;
+/** Favors a near repeat of a generic phrasing, since such follow-ups are more frequent than any one topic. */
+const GENERIC_SIMILARITY_SCALE = 3;
 
-let cachedModel: TopicModel | undefined;
-
-function trainTopicModel(): TopicModel {
-  const phrasingsByTopic = COACH_TOPICS.map(topic =>
-    PHRASINGS[topic].map(splitWords),
-  );
-  const knownWords = new Set(Object.values(CONCEPTS).flatMap(splitWords));
-  phrasingsByTopic
-    .flat()
-    .forEach(words => words.forEach(word => knownWords.add(word)));
-  const correctWord = createSpellChecker(knownWords);
-  const vocabulary = new Vocabulary();
-  const extractFeatures = createFeatureExtractor(knownWords, vocabulary);
-  const examplesByTopic = phrasingsByTopic.map(phrasings =>
-    phrasings.map(extractFeatures),
-  );
-  vocabulary.sealFeatures();
-
-  function analyzeText(text: string): TextAnalysis {
-    const words = splitWords(text).map(correctWord);
-    const features = extractFeatures(words);
-    // A concept can consist of function words, such as "did I do".
-    const keywords = words.every(isFunctionWord)
-      ? []
-      : features.filter(feature => feature.kind.isKeyword);
-    return { features, keywords };
-  }
-
-  return {
-    ...trainClassifier(examplesByTopic, vocabulary.featureCount),
-    analyzeText,
-  };
+export function scoreText(text: string): TextScores {
+  const { analyzeText, matchClasses } = getTopicModel();
+  const { features, keywords } = analyzeText(text);
+  return { keywords, matches: matchClasses(features) };
 }
 
-/** Ranks the topics by their logits, averaged over `texts`, and by `priors`. */
+function computeMeanLogit(
+  scores: readonly TextScores[],
+  classIndex: number,
+): number {
+  return (
+    scores.reduce(
+      (sum, { matches }) => sum + (matches[classIndex]?.logit ?? 0),
+      0,
+    ) / scores.length
+  );
+}
+
+/** True when the texts are closer to `GENERIC_PHRASINGS` than to any topic. */
+export function isGenericText(scores: readonly TextScores[]): boolean {
+  const similarity = Math.min(
+    ...scores.map(
+      ({ matches }) => matches[GENERIC_CLASS_INDEX]?.exampleSimilarity ?? 0,
+    ),
+  );
+  const genericLogit =
+    computeMeanLogit(scores, GENERIC_CLASS_INDEX) +
+    GENERIC_SIMILARITY_SCALE * similarity;
+  return COACH_TOPICS.every(
+    (_, index) => computeMeanLogit(scores, index) < genericLogit,
+  );
+}
+
+function hasEvidence(
+  { keywords, matches }: TextScores,
+  classIndex: number,
+): boolean {
+  const { computeClassShare } = getTopicModel();
+  return (
+    (matches[classIndex]?.exampleSimilarity ?? 0) >=
+      MIN_PARAPHRASE_SIMILARITY ||
+    keywords.some(
+      keyword => computeClassShare(keyword, classIndex) >= MIN_KEYWORD_SHARE,
+    )
+  );
+}
+
+/** Ranks the topics by their logits, averaged over `scores`, and by `priors`. */
 export function rankTopics(
-  texts: readonly string[],
+  scores: readonly TextScores[],
   priors: TopicPriors,
 ): TopicRanking {
-  // Training on first use spares the other functions in the bundle its cost.
-  cachedModel ??= trainTopicModel();
-  const { analyzeText, matchClasses, computeClassShare } = cachedModel;
-  const analyses = texts.map(analyzeText).map(({ features, keywords }) => ({
-    keywords,
-    matches: matchClasses(features),
-  }));
   const probabilities = Float64Array.from(
-    COACH_TOPICS.map((topic, index) => {
-      const totalLogit = analyses.reduce(
-        (sum, { matches }) => sum + (matches[index]?.logit ?? 0),
-        0,
-      );
-      return totalLogit / texts.length + Math.log(priors[topic] ?? 1);
-    }),
+    COACH_TOPICS,
+    (topic, index) =>
+      computeMeanLogit(scores, index) + Math.log(priors[topic] ?? 1),
   );
   applySoftmax(probabilities);
   const getProbability = (topic: CoachTopic): number =>
@@ -95,13 +92,6 @@ export function rankTopics(
       (first, second) => getProbability(second) - getProbability(first),
     ),
     probability,
-    hasEvidence: analyses.some(
-      ({ keywords, matches }) =>
-        (matches[bestIndex]?.exampleSimilarity ?? 0) >=
-          MIN_PARAPHRASE_SIMILARITY ||
-        keywords.some(
-          keyword => computeClassShare(keyword, bestIndex) >= MIN_KEYWORD_SHARE,
-        ),
-    ),
+    hasEvidence: scores.some(textScores => hasEvidence(textScores, bestIndex)),
   };
 }

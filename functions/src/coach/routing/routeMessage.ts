@@ -3,56 +3,14 @@ import {
   type CoachTopic,
   type SafetyAssessment,
 } from '@doorstep/core';
-import { rankTopics } from './rankTopics';
-import { replaceDogName } from './replaceDogName';
-import { splitQuestions, type Question } from './splitQuestions';
+import { classifyQuestion, type ScoredQuestion } from './classifyQuestion';
+import { splitQuestions } from './splitQuestions';
 import type { MessageRoute, RoutedQuestion, RouteOptions } from './types';
-import { splitWords } from './words';
 
-interface ScoredQuestion {
-  question: RoutedQuestion;
-  probability: number;
-}
-
-const MIN_CONFIDENT_PROBABILITY = 0.5;
-/** One word can decide the topic of a short message, so it needs a clearer lead. */
-const MIN_SHORT_MESSAGE_PROBABILITY = 0.7;
-const MAX_SHORT_MESSAGE_WORD_COUNT = 8;
 /** Minimum probability at which a topic counts as a separate question. */
 const MIN_SEPARATE_PROBABILITY = 0.6;
-const NEAREST_TOPIC_COUNT = 3;
 const MAX_QUESTION_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 6;
-
-/** Topics that make no sense as a question to tap. */
-const UNSUGGESTED_TOPICS: readonly CoachTopic[] = ['small-talk', 'off-topic'];
-
-function classifyQuestion(
-  { text, focus }: Question,
-  { dogName = '', priors = {} }: RouteOptions,
-): ScoredQuestion {
-  const { topics, probability, hasEvidence } = rankTopics(
-    [...new Set([text, focus])].map(part => replaceDogName(part, dogName)),
-    priors,
-  );
-  const [topic = 'off-topic'] = topics;
-  const nearestTopics = topics
-    .filter(candidate => !UNSUGGESTED_TOPICS.includes(candidate))
-    .slice(0, NEAREST_TOPIC_COUNT);
-  const minProbability =
-    splitWords(text).length <= MAX_SHORT_MESSAGE_WORD_COUNT
-      ? MIN_SHORT_MESSAGE_PROBABILITY
-      : MIN_CONFIDENT_PROBABILITY;
-  return {
-    question: {
-      text,
-      topic,
-      isConfident: hasEvidence && probability >= minProbability,
-      nearestTopics,
-    },
-    probability,
-  };
-}
 
 /** Returns the questions that are clear without the rest of the message, one per topic. */
 function selectSeparateQuestions(
@@ -97,12 +55,23 @@ function selectSafetyTopics(
   return topics;
 }
 
+function assessMessageSafety(
+  text: string,
+  { dogName, otherDogNames = [] }: RouteOptions,
+): SafetyAssessment {
+  const safety = assessSafety(text, dogName);
+  const threatensOtherDog = otherDogNames.some(
+    name => assessSafety(text, name).isOwnerInCrisis,
+  );
+  return threatensOtherDog ? { ...safety, isOwnerInCrisis: true } : safety;
+}
+
 /** Applies the safety rules to `text`, then finds the topic of each question in it. */
 export function routeMessage(
   text: string,
   options: RouteOptions = {},
 ): MessageRoute {
-  const safety = assessSafety(text, options.dogName);
+  const safety = assessMessageSafety(text, options);
   const parts = splitQuestions(text);
   const whole = classifyQuestion(
     { text, focus: parts.map(part => part.focus).join(' ') },

@@ -6,6 +6,8 @@ export interface RoutedQuestion {
   topic: CoachTopic;
   /** When false, the reply offers `nearestTopics` instead of an answer. */
   isConfident: boolean;
+  /** True when the wording fits any topic, as "is that enough?" does. */
+  isGeneric: boolean;
   /** Three distinct topics that an owner could tap, most likely first. */
   nearestTopics: CoachTopic[];
 }
@@ -22,5 +24,7 @@ export type TopicPriors = Partial<Record<CoachTopic, number>>;
 export interface RouteOptions {
   /** Read as a pronoun, so that a name such as Kong does not select a topic. */
   dogName?: string;
+  /** The owner’s other dogs, whose names are read in the same way. */
+  otherDogNames?: readonly string[];
   priors?: TopicPriors;
 }

@@ -1,4 +1,5 @@
 import { isTypoOf, tokenizeText } from '@doorstep/core';
+import { isFunctionWord } from './grammar';
 
 const WORD = /\w/;
 const NUMBER =
@@ -44,6 +45,15 @@ const CANONICAL_WORDS = new Map(
     wen: 'when',
     shud: 'should',
     teh: 'the',
+    em: 'them',
+    w: 'with',
+    pls: 'please',
+    plz: 'please',
+    thru: 'through',
+    cuz: 'because',
+    bc: 'because',
+    smth: 'something',
+    rn: 'now',
   }),
 );
 
@@ -69,6 +79,12 @@ export function stemWord(word: string): string {
     .replace(/(?<=...)(ing|ed)$/, '')
     .replace(/(?<=...)e$/, '')
     .replace(/(?<=..)([^aeiou])\1$/, '$1');
+}
+
+export function listContentStems(text: string): string[] {
+  return splitWords(text)
+    .filter(word => !isFunctionWord(word))
+    .map(stemWord);
 }
 
 /** Returns a function that replaces a typo of one of `knownWords` with that word. */

@@ -3,6 +3,7 @@ import {
   getCollectionPath,
   getTombstonePath,
   type CoachQuestion,
+  type CoachRequest,
 } from '@doorstep/core';
 import type {
   CollectionReference,
@@ -10,11 +11,11 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
-import type { StoredMessage, StoredReply } from '../types';
+import type { ReplyContent, StoredMessage, StoredReply } from '../types';
 
 const RECENT_MESSAGE_COUNT = 20;
 
-export interface Turn {
+interface Turn {
   question: CoachQuestion;
   reply: StoredReply;
 }
@@ -27,8 +28,30 @@ function getMessageCollection(
 }
 
 /** A hash keeps the id within `MAX_ID_LENGTH` for every `requestId`. */
-export function getReplyId(requestId: string): string {
+function getReplyId(requestId: string): string {
   return `reply-${createHash('sha256').update(requestId).digest('base64url')}`;
+}
+
+export function buildTurn(
+  {
+    requestId,
+    dogId,
+    message,
+  }: Pick<CoachRequest, 'requestId' | 'dogId' | 'message'>,
+  content: ReplyContent,
+  createdAt: number,
+): Turn {
+  return {
+    question: { id: requestId, dogId, role: 'user', text: message, createdAt },
+    reply: {
+      ...content,
+      id: getReplyId(requestId),
+      dogId,
+      role: 'coach',
+      questionId: requestId,
+      createdAt: createdAt + 1,
+    },
+  };
 }
 
 function toTurn([question, reply]: DocumentSnapshot[]): Turn | undefined {

@@ -10,7 +10,7 @@ interface CacheEntry {
 }
 
 /** Returns the account's sessions whose `revision` is greater than `afterRevision`. */
-export type SessionFetcher = (
+type SessionFetcher = (
   uid: string,
   afterRevision: number,
 ) => Promise<Session[]>;

@@ -2,6 +2,7 @@ import { assessSafety } from '@doorstep/core';
 import { buildSeedHistory } from '../../../../dev/server/seedHistory';
 import { TEST_LOGINS } from '../../../../dev/server/testLogins';
 import { composeReply } from '../builtIn/composeReply';
+import { composeOtherDogReply } from '../builtIn/otherDogReply';
 import { buildCoachContext } from '../context';
 import { interpretMessage } from '../query/interpretMessage';
 
@@ -22,6 +23,7 @@ export function buildLoginHistory(loginId) {
 
 export function buildTestContext(history, overrides = {}) {
   return buildCoachContext({
+    otherHistories: [],
     recentMessages: [],
     currentDate: CURRENT_DATE,
     timeZone: 'UTC',
@@ -33,12 +35,12 @@ export function buildTestContext(history, overrides = {}) {
 /** Returns a function that sends one message to the built-in coach and keeps the conversation. */
 export function startConversation(history) {
   const recentMessages = [];
-  return (message, { sessionId, ...overrides } = {}) => {
+  return (message, { sessionId, askedOn, ...overrides } = {}) => {
     const context = buildTestContext(history, { ...overrides, recentMessages });
-    const reply = composeReply(
-      context,
-      interpretMessage(context, { message, sessionId }),
-    );
+    const ownerMessage = { message, sessionId, askedOn };
+    const reply =
+      composeOtherDogReply(context, ownerMessage) ??
+      composeReply(context, interpretMessage(context, ownerMessage));
     recentMessages.push(
       { role: 'user', text: message },
       { role: 'coach', ...reply },

@@ -1,4 +1,8 @@
-import { buildDog, simulateHistory } from '@doorstep/core/testing';
+import {
+  buildDog,
+  buildSession,
+  simulateHistory,
+} from '@doorstep/core/testing';
 import {
   buildDogHistory,
   buildLoginHistory,
@@ -6,6 +10,17 @@ import {
 } from './conversation';
 
 const longTermDog = buildDog({ name: 'Sir Reginald von Barkington II' });
+
+function buildOpenSessionHistory(status) {
+  const { dog, sessions } = buildDogHistory('cccc');
+  const openSession = buildSession({
+    date: CURRENT_DATE,
+    plannedSec: 85,
+    status,
+    outcome: undefined,
+  });
+  return { dog, sessions: [...sessions, openSession] };
+}
 
 export const SAMPLE_HISTORIES = {
   steady: buildLoginHistory('steady'),
@@ -19,6 +34,12 @@ export const SAMPLE_HISTORIES = {
   }),
   plateau: buildDogHistory('cccmmmmmmmmmmmmm'),
   longBreak: buildDogHistory(`cccc${'-'.repeat(40)}`),
+  levelsFinished: buildDogHistory('c'.repeat(11), {
+    onsetTiming: 'departureCues',
+    baselineCalmSec: 0,
+  }),
+  awaitingLog: buildOpenSessionHistory('completed'),
+  running: buildOpenSessionHistory('running'),
   longTerm: {
     dog: longTermDog,
     sessions: simulateHistory(longTermDog, 400, { lastDate: CURRENT_DATE }),

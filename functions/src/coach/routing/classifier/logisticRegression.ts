@@ -6,7 +6,8 @@ interface Example {
   label: number;
 }
 
-const LEARNING_RATE = 6;
+/** One per epoch. A third slows the cold start and adds little cross-validated accuracy. */
+const LEARNING_RATES = [6, 3];
 /** Skipping smaller errors leaves few classes to update per example. */
 const MIN_UPDATED_ERROR = 0.03;
 const GOLDEN_RATIO = 1.618034;
@@ -53,13 +54,13 @@ export function trainLogisticRegression({
     }
   }
 
-  function fitExample({ vector, label }: Example): void {
+  function fitExample({ vector, label }: Example, learningRate: number): void {
     writeLogits(vector);
     applySoftmax(outputs);
     for (let column = 0; column < classCount; column += 1) {
       const error = (column === label ? 1 : 0) - (outputs[column] ?? 0);
       if (Math.abs(error) >= MIN_UPDATED_ERROR) {
-        updateWeights(vector, column, LEARNING_RATE * error);
+        updateWeights(vector, column, learningRate * error);
       }
     }
   }
@@ -69,8 +70,9 @@ export function trainLogisticRegression({
       vectors.map(vector => ({ vector, label })),
     ),
   );
-  // A second epoch slows the cold start and adds no cross-validated accuracy.
-  examples.forEach(fitExample);
+  for (const learningRate of LEARNING_RATES) {
+    examples.forEach(example => fitExample(example, learningRate));
+  }
   return vector => {
     writeLogits(vector);
     return [...outputs];

@@ -3,6 +3,7 @@ import app from './app.json';
 import care from './care.json';
 import dogs from './dogs.json';
 import environment from './environment.json';
+import generic from './generic.json';
 import history from './history.json';
 import household from './household.json';
 import method from './method.json';
@@ -17,3 +18,6 @@ export const PHRASINGS: Record<CoachTopic, readonly string[]> = {
   ...household,
   ...method,
 };
+
+/** Follow-ups that fit any topic. As a class of their own, they keep common words from selecting one. */
+export const GENERIC_PHRASINGS: readonly string[] = generic;

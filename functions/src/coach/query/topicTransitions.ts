@@ -2,7 +2,7 @@ import type { CoachTopic } from '@doorstep/core';
 import { matchesWords } from './text';
 import type { Query } from './types';
 
-interface Continuation {
+interface TopicTransition {
   previousTopics: readonly CoachTopic[];
   pattern: RegExp;
   topic: CoachTopic;
@@ -10,8 +10,8 @@ interface Continuation {
 
 const PLAN_TOPICS: readonly CoachTopic[] = ['next-session', 'plan-reason'];
 
-/** Phrases whose subject is whatever the previous reply was about. */
-const CONTINUATIONS: readonly Continuation[] = [
+/** Phrases that select a topic only after certain others. */
+const TOPIC_TRANSITIONS: readonly TopicTransition[] = [
   {
     previousTopics: ['medication', 'calming-products'],
     pattern:
@@ -19,9 +19,15 @@ const CONTINUATIONS: readonly Continuation[] = [
     topic: 'medication',
   },
   {
+    previousTopics: ['medication'],
+    pattern:
+      /sleep|dopey|drowsy|groggy|wobbly|every day|daily|before (a |the )?session/,
+    topic: 'medication',
+  },
+  {
     previousTopics: PLAN_TOPICS,
     pattern:
-      /which (one|should|do)|(that|it|seem|feel|sound)s? (\w+ ){0,2}(too (much|long|hard|big)|a lot|big jump)|why (so|only) /,
+      /which (one|should|do)|if i (pick|choose)|(that|it|seem|feel|sound)s? (\w+ ){0,2}(too (much|long|hard|big)|a lot|big (jump|step))|why (so|only) /,
     topic: 'plan-reason',
   },
   {
@@ -70,11 +76,11 @@ const CONTINUATIONS: readonly Continuation[] = [
   },
 ];
 
-export function findContinuationTopic(
+export function findTransitionTopic(
   { text }: Query,
   previous?: Query,
 ): CoachTopic | undefined {
-  return CONTINUATIONS.find(
+  return TOPIC_TRANSITIONS.find(
     ({ previousTopics, pattern }) =>
       previous &&
       previousTopics.includes(previous.topic) &&

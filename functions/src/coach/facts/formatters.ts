@@ -101,15 +101,25 @@ export function formatTarget(target: SessionTarget): string {
     : `level ${target.predepartureLevel ?? 1} of door practice`;
 }
 
-/** Returns "19 of 24 sessions", "all 5 sessions" or "the one session". */
-export function formatCalmShare({ calmCount, sessionCount }: Totals): string {
-  if (calmCount < sessionCount) {
-    return `${calmCount} of ${formatCount(sessionCount, 'session')}`;
+/** Returns "19 of 24 sessions", "both sessions" or "all 5 sessions"; nothing without a calm one among several. */
+export function formatCalmShare({
+  calmCount,
+  sessionCount,
+}: Totals): string | undefined {
+  if (calmCount === 0 || sessionCount === 1) {
+    return undefined;
   }
-  return (
-    ['the one session', 'both sessions'][calmCount - 1] ??
-    `all ${calmCount} sessions`
-  );
+  if (calmCount < sessionCount) {
+    return `${calmCount} of ${sessionCount} sessions`;
+  }
+  return sessionCount === 2 ? 'both sessions' : `all ${sessionCount} sessions`;
+}
+
+/** Returns "2 of the last 6 sessions", "each of the last 3 sessions" or "the last session". */
+export function formatLatestShare(count: number, sessionCount: number): string {
+  return sessionCount === 1
+    ? 'the last session'
+    : `${count === sessionCount ? 'each' : count} of the last ${sessionCount} sessions`;
 }
 
 /** Quotes the start of `note`, with the closing punctuation inside the quotation marks. */
