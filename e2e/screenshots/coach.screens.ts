@@ -1,15 +1,58 @@
+import { getCollectionPath, MS_PER_DAY } from '@doorstep/core';
+import { getEmulatorAdmin } from '../../dev/server/emulatorAdmin';
+import { MESSAGE_PAGE_SIZE } from '../../src/store/coachMessages';
 import type { Device } from '../support/device';
-import { test } from '../support/fixtures';
-import { completeDogSetup } from '../support/flows';
+import { expect, test } from '../support/fixtures';
+import { beginSession, completeDogSetup } from '../support/flows';
 
-async function waitUntilSettled(device: Device) {
+const LIST_RENDER_TIMEOUT_MS = 500;
+
+/** Resolves once `question` is answered or has failed. */
+async function askCoach(device: Device, question: string) {
+  await device.fillField('Your question', question);
+  await device.tapControl('Send');
   await device.getText(/^Reading .* history…$/).waitFor({ state: 'hidden' });
 }
 
-async function askAndWait(device: Device, question: string) {
-  await device.fillField('Your question', question);
-  await device.tapControl('Send');
-  await waitUntilSettled(device);
+async function getAccountCollection(
+  device: Device,
+  name: 'coachMessages' | 'rateLimits',
+) {
+  return getEmulatorAdmin().firestore.collection(
+    getCollectionPath(await device.getUid(), name),
+  );
+}
+
+/** Copies the account's one stored turn to earlier dates, until the conversation exceeds a page. */
+async function seedEarlierTurns(device: Device) {
+  const collection = await getAccountCollection(device, 'coachMessages');
+  const { docs } = await collection.get();
+  const batch = collection.firestore.batch();
+  for (let dayCount = 1; dayCount <= MESSAGE_PAGE_SIZE / 2; dayCount++) {
+    for (const message of docs.map(snapshot => snapshot.data())) {
+      batch.set(collection.doc(`${message.role}-${dayCount}`), {
+        ...message,
+        questionId: `user-${dayCount}`,
+        createdAt: message.createdAt - dayCount * MS_PER_DAY,
+      });
+    }
+  }
+  await batch.commit();
+}
+
+/** Repeats the scroll, because the list renders further turns as it moves. */
+async function scrollToFirstTurn(device: Device) {
+  const button = device.getControl('Show earlier messages');
+  await expect(async () => {
+    await button.evaluate(element =>
+      element.scrollIntoView({ block: 'center' }),
+    );
+    await device.page.waitForTimeout(LIST_RENDER_TIMEOUT_MS);
+    await expect(button).toBeInViewport({
+      ratio: 0.9,
+      timeout: LIST_RENDER_TIMEOUT_MS,
+    });
+  }).toPass();
 }
 
 test('captures a conversation with the coach', async ({
@@ -25,9 +68,9 @@ test('captures a conversation with the coach', async ({
   await device.tapControl('Ask why');
   await device.page.getByTestId('coach-reply').waitFor();
   await captureScreen('coach-reply-pace');
-  await askAndWait(device, 'She barked on Wednesday. Are we going backwards?');
+  await askCoach(device, 'She barked on Wednesday. Are we going backwards?');
   await captureScreen('coach-reply-chart');
-  await askAndWait(device, 'She chewed her paw until it bled');
+  await askCoach(device, 'She chewed her paw until it bled');
   await captureScreen('coach-vet-advice');
   await device.tapControl('This week and suggested questions');
   await captureScreen('coach-suggestions');
@@ -45,10 +88,12 @@ test('captures the coach without a connection', async ({
   await device.signIn('twoDogs');
   await device.tapControl('Coach');
   await captureScreen('coach-opening-two-dogs');
+  await askCoach(device, 'How is Biscuit doing?');
+  await captureScreen('coach-other-dog');
   await device.runDevControl('network', 'offline');
-  await askAndWait(device, 'She swallowed a sock');
+  await askCoach(device, 'She swallowed a sock');
   await captureScreen('coach-offline-emergency');
-  await askAndWait(device, 'I want to kill myself');
+  await askCoach(device, 'I want to kill myself');
   await captureScreen('coach-offline-crisis');
   await device.fillField('Your question', 'A very long story. '.repeat(110));
   await captureScreen('coach-too-long');
@@ -62,7 +107,7 @@ test('captures the locked coach', async ({ device, captureScreen }) => {
   await device.signIn('lapsed');
   await device.tapControl('Coach');
   await captureScreen('coach-locked');
-  await askAndWait(device, 'She has not eaten for two days');
+  await askCoach(device, 'She has not eaten for two days');
   await captureScreen('coach-locked-vet-advice');
 });
 
@@ -77,4 +122,70 @@ test('captures the coach before the first session', async ({
   await captureScreen('coach-card-daily-line');
   await device.tapControl('Coach');
   await captureScreen('coach-opening-first');
+});
+
+test('captures questions that were not sent or were refused', async ({
+  device,
+  captureScreen,
+}) => {
+  await device.signIn('steady');
+  await device.tapControl('Coach');
+  await askCoach(device, 'What’s our longest calm time?');
+  await device.runDevControl('network', 'offline');
+  await askCoach(device, 'Should I leave a chew toy?');
+  await device.runDevControl('network', 'online');
+  await device.getText('Not sent').waitFor();
+  await captureScreen('coach-not-sent');
+
+  const rateLimits = await getAccountCollection(device, 'rateLimits');
+  await rateLimits
+    .doc('coachReply')
+    .update({ callCount: Number.MAX_SAFE_INTEGER });
+  await device.tapControl('Retry');
+  await device.getText(/try again in a few minutes/).waitFor();
+  await captureScreen('coach-rate-limited');
+
+  await getEmulatorAdmin().auth.updateUser(await device.getUid(), {
+    disabled: true,
+  });
+  await device.launchApp();
+  await device.tapControl('Coach');
+  await device.getText('Please sign in again to continue.').waitFor();
+  await captureScreen('coach-sign-in-required');
+});
+
+test('captures a conversation with earlier messages', async ({
+  device,
+  captureScreen,
+}) => {
+  await device.signIn('steady');
+  await device.tapControl('Coach');
+  await askCoach(device, 'Does leaving the radio on help?');
+  await seedEarlierTurns(device);
+  await device.launchApp();
+  await device.tapControl('Coach');
+  await scrollToFirstTurn(device);
+  await captureScreen('coach-earlier-messages');
+
+  await device.runDevControl('network', 'offline');
+  await device.tapControl('Show earlier messages');
+  await device.getText('Needs connection').waitFor();
+  await scrollToFirstTurn(device);
+  await captureScreen('coach-earlier-messages-offline');
+});
+
+test('captures the crisis sheet on Log Result', async ({
+  device,
+  captureScreen,
+}) => {
+  await device.signIn('steady');
+  await beginSession(device);
+  await device.runDevControl('skipSession');
+  await device.tapControl('Distressed');
+  await device.fillField('Note', 'I can’t go on. I want to kill myself.');
+  await device.tapControl('Save result');
+  await device.getText('Please reach out to someone').waitFor();
+  await captureScreen('coach-log-crisis');
+  await device.getControl('I understand').scrollIntoViewIfNeeded();
+  await captureScreen('coach-log-crisis-end');
 });

@@ -1,7 +1,9 @@
 import {
   coachQuestionSchema,
   idSchema,
+  localDateSchema,
   type CoachQuestion,
+  type LocalDate,
 } from '@doorstep/core';
 import { string } from 'yup';
 import type { ApiErrorCode } from '../api/ApiError';
@@ -12,12 +14,15 @@ import type { Table } from './table';
 /** A question that has no reply yet. Its `id` is the `requestId` of every attempt. */
 export interface OutboxQuestion extends CoachQuestion {
   sessionId?: string;
+  /** The date of the first attempt. `createdAt` is the time of the latest. */
+  askedOn?: LocalDate;
   /** Absent while the question is pending. */
   errorCode?: ApiErrorCode;
 }
 
 const outboxQuestionSchema = coachQuestionSchema.shape({
   sessionId: idSchema,
+  askedOn: localDateSchema,
   errorCode: string<ApiErrorCode>(),
 });
 

@@ -1,4 +1,8 @@
-import type { CoachMessage, CoachReply } from '@doorstep/core';
+import {
+  toLocalDate,
+  type CoachMessage,
+  type CoachReply,
+} from '@doorstep/core';
 import type { AccountStore } from './accountStore';
 import { getCoachMessages } from './coachMessages';
 import { getCoachOutbox, type OutboxQuestion } from './coachOutbox';
@@ -12,7 +16,7 @@ export interface CoachTurn {
 
 export type QuestionInput = Pick<
   OutboxQuestion,
-  'dogId' | 'text' | 'sessionId'
+  'dogId' | 'text' | 'sessionId' | 'askedOn'
 >;
 
 export function isPendingTurn({ question, reply }: CoachTurn): boolean {
@@ -50,7 +54,7 @@ export function buildTurns(
 /** Stores `input` as the newest, pending turn. An identical unanswered question keeps its id. */
 export function enqueueQuestion(
   store: AccountStore,
-  { dogId, text, sessionId }: QuestionInput,
+  { dogId, text, sessionId, askedOn }: QuestionInput,
   now: number,
 ): OutboxQuestion {
   const outbox = getCoachOutbox(store);
@@ -68,6 +72,7 @@ export function enqueueQuestion(
     role: 'user',
     text,
     sessionId,
+    askedOn: askedOn ?? toLocalDate(now),
     // This device's clock can be behind the server's.
     createdAt: Math.max(
       now,

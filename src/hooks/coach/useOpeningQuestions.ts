@@ -8,7 +8,7 @@ import {
 import { useCurrentDate } from '../useClockValue';
 import { usePlan } from '../usePlan';
 
-export interface OpeningQuestion {
+interface OpeningQuestion {
   topic: SuggestedTopic;
   text: string;
 }

@@ -58,6 +58,7 @@ export function useSendQuestion(): SendQuestion {
     dogId,
     text,
     sessionId,
+    askedOn,
   }: OutboxQuestion): Promise<void> {
     if (isSignInRequired) {
       throw new ApiError('unauthenticated', 'Firebase has no signed-in user');
@@ -75,6 +76,7 @@ export function useSendQuestion(): SendQuestion {
       dogId,
       message: text,
       sessionId,
+      askedOn,
       currentDate: toLocalDate(clock.getNow()),
       timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     });

@@ -1,4 +1,4 @@
-import { OWNER_CRISIS_TEXT } from '@doorstep/core';
+import { describeEmergency, OWNER_CRISIS_TEXT } from '@doorstep/core';
 import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '../../api/ApiError';
 import {
@@ -6,7 +6,7 @@ import {
   FREE_SESSION_USED,
 } from '../../testing/billingFakes';
 import { advanceTimers, pressControl } from '../../testing/renderApp';
-import { askCoach, renderCoach } from './testing/renderCoach';
+import { askCoach, renderCoach, TWO_DOGS } from './testing/renderCoach';
 
 const RESTRICTIONS = {
   offline: services => services.connectivity.setOnline(false),
@@ -47,6 +47,13 @@ it('gives no vet advice for an ordinary offline question', async () => {
   await renderRestrictedCoach('offline');
   await askCoach('Should I leave a chew toy?');
   expect(screen.queryByLabelText('See vet advice')).toBeNull();
+});
+
+it('names the other dog in offline advice about that dog', async () => {
+  const { services } = await renderCoach({ dogs: TWO_DOGS });
+  await applyRestriction(services, 'offline');
+  await askCoach('Biscuit swallowed a sock');
+  expect(screen.getByText(describeEmergency('Biscuit'))).toBeOnTheScreen();
 });
 
 describe('without a subscription', () => {

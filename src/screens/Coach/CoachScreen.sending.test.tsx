@@ -1,3 +1,4 @@
+import { addDays, MS_PER_DAY } from '@doorstep/core';
 import { buildSession } from '@doorstep/core/testing';
 import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '../../api/ApiError';
@@ -142,6 +143,26 @@ describe('a failed question', () => {
     await restartOnCoach(services);
     await pressControl('Retry');
     expectTwoAttemptsWithOneId(coach);
+  });
+
+  it('keeps askedOn when it is retried on a later date', async () => {
+    const { coach, services } = await renderFailedQuestion();
+    services.clock.advanceBy(MS_PER_DAY);
+    await restartOnCoach(services);
+    await pressControl('Retry');
+    expect(coach.requestReply.mock.lastCall[0]).toMatchObject({
+      askedOn: TEST_DATE,
+      currentDate: addDays(TEST_DATE, 1),
+    });
+  });
+
+  it('updates askedOn when it is typed again on a later date', async () => {
+    const { coach, services } = await renderFailedQuestion();
+    services.clock.advanceBy(MS_PER_DAY);
+    await askCoach(QUESTION);
+    expect(coach.requestReply.mock.lastCall[0].askedOn).toBe(
+      addDays(TEST_DATE, 1),
+    );
   });
 
   it('returns to the composer without replacing the draft', async () => {

@@ -56,7 +56,7 @@ export function FailureNotice({
       : describeApiError(new ApiError(code, code));
 
   return (
-    <Row justify="flex-end" isWrapping style={styles.notice}>
+    <Row gap="xs" justify="flex-end" isWrapping style={styles.notice}>
       <Row gap="xs" role="alert" style={styles.message}>
         <Icon icon={icon ?? CircleAlert} size={14} color={color} />
         <Text variant="caption" color={color}>

@@ -30,7 +30,7 @@ function EarlierPageButton({
   const { isLoadingEarlierPage, earlierPageError, loadEarlierPage } =
     conversation;
   return (
-    <Column gap="xs" align="center">
+    <Column gap="sm" align="center" style={styles.item}>
       <Button
         label="Show earlier messages"
         variant="secondary"
@@ -70,7 +70,7 @@ export function TurnList({ dog, conversation, onRetry }: Props): ReactElement {
     const previousTurn = turns[index + 1];
     const previousDate = previousTurn ? getTurnDate(previousTurn) : currentDate;
     return (
-      <Column gap="md" style={styles.turn}>
+      <Column gap="md" style={styles.item}>
         {date !== previousDate && (
           <Text variant="label" color="textSecondary" align="center">
             {formatRelativeDate(date, currentDate)}
@@ -134,5 +134,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  turn: { paddingVertical: spacing.sm },
+  item: { paddingVertical: spacing.sm },
 });

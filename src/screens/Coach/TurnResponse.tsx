@@ -1,5 +1,6 @@
 import {
   assessSafety,
+  findSubjectDog,
   getVetAdvice,
   getVetAdviceTitle,
   OWNER_CRISIS_TEXT,
@@ -8,6 +9,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { Text } from '../../components/ui';
 import { VetAdviceCard } from '../../components/Vet/VetAdviceCard';
+import { useDogs } from '../../hooks/useRecords';
 import { isPendingTurn, type CoachTurn } from '../../store/coachTurns';
 import { Bubble } from './Bubble';
 import { PendingBubble } from './PendingBubble';
@@ -21,14 +23,22 @@ interface Props {
 /** The reply, or until it arrives the safety advice that needs no server. */
 export function TurnResponse({ dog, turn }: Props): ReactElement {
   const { question, reply } = turn;
-  const safety = useMemo(
-    () => (reply ? undefined : assessSafety(question.text, dog.name)),
-    [dog.name, reply, question.text],
+  const dogs = useDogs();
+  // The advice names the dog that the question is about, which may be another.
+  const subjectDog = useMemo(
+    () => findSubjectDog(question.text, [dog, ...dogs]) ?? dog,
+    [question.text, dog, dogs],
   );
-  const vetAdvice = safety ? getVetAdvice(safety, dog.name) : reply?.vetAdvice;
+  const safety = useMemo(
+    () => (reply ? undefined : assessSafety(question.text, subjectDog.name)),
+    [subjectDog.name, reply, question.text],
+  );
+  const vetAdvice = safety
+    ? getVetAdvice(safety, subjectDog.name)
+    : reply?.vetAdvice;
   const vetCard = vetAdvice && (
     <VetAdviceCard
-      dog={dog}
+      dog={subjectDog}
       title={getVetAdviceTitle(vetAdvice.isEmergency)}
       {...vetAdvice}
     />
