@@ -2,7 +2,7 @@ import type { Session } from '@doorstep/core';
 import Film from 'lucide-react-native/icons/film';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAttachVideo } from '../../hooks/clips/useAttachVideo';
 import { useSessionClip } from '../../hooks/clips/useClip';
 import { colors } from '../../theme';
@@ -27,7 +27,7 @@ export function AttachVideoRow({
     return clip.source === 'file' ? <AttachedVideoRow clip={clip} /> : null;
   }
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <ListGroup>
         <ListRow
           icon={Film}
@@ -37,7 +37,11 @@ export function AttachVideoRow({
               ? 'From any camera, trimmed to your time out'
               : 'From any camera'
           }
-          trailing={isAttaching && <ActivityIndicator color={colors.info} />}
+          leading={
+            isAttaching ? (
+              <ActivityIndicator color={colors.info} style={styles.spinner} />
+            ) : undefined
+          }
           onPress={isAttaching ? undefined : pickVideo}
         />
       </ListGroup>
@@ -46,3 +50,8 @@ export function AttachVideoRow({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the icon tile that it replaces.
+  spinner: { width: 36 },
+});

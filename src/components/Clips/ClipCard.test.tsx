@@ -64,6 +64,11 @@ it('deletes the clip after a confirmation', async () => {
   expect(store.clips.getRecord('clip-1').deletedAt).toBeDefined();
 });
 
+it('offers to remove a clip that another phone never uploads', async () => {
+  await renderSessionDetail({ uploadState: 'pending' });
+  expect(screen.getByLabelText('Remove clip')).toBeOnTheScreen();
+});
+
 it('explains a missing clip after a lost link', async () => {
   await renderSessionDetail(undefined, { monitorLostAt: 1 });
   expect(screen.getByText('No clip for this session')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { Clip, Session } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { useSessionClip, useUploadJob } from '../../hooks/clips/useClip';
-import { TextLink, useSheet } from '../ui';
+import { useSheet } from '../ui';
 import { ClipPlayer } from './ClipPlayer';
 import { ClipStatusNotice } from './ClipStatusNotice';
 import { LateReadingNotice } from './LateReadingNotice';
@@ -24,11 +24,10 @@ function AttachedClip({
       {clip.reading ? (
         <LateReadingNotice session={session} reading={clip.reading} />
       ) : (
-        <ClipStatusNotice clip={clip}>
-          {!isPlayable && (
-            <TextLink label="Remove clip" onPress={removeSheet.open} />
-          )}
-        </ClipStatusNotice>
+        <ClipStatusNotice
+          clip={clip}
+          onRemove={isPlayable ? undefined : removeSheet.open}
+        />
       )}
       <RemoveClipSheet controller={removeSheet} clip={clip} />
     </>

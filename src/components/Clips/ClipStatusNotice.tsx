@@ -1,21 +1,23 @@
 import type { Clip } from '@doorstep/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { describeApiError } from '../../api/ApiError';
 import { useClipProgress } from '../../hooks/clips/useClipProgress';
 import { colors } from '../../theme';
-import { Button, IconTile, ProgressBar, useToast } from '../ui';
+import { Button, IconButton, IconTile, ProgressBar, useToast } from '../ui';
 import { ClipNotice } from './ClipNotice';
 import { CLIP_STATUS_CONTENT } from './clipStatusContent';
 
 interface Props {
   clip: Clip;
-  children?: ReactNode;
+  /** Offered when the status has no other action. */
+  onRemove?(): void;
 }
 
 /** Says why `clip` has no reading yet, and offers the next action. */
-export function ClipStatusNotice({ clip, children }: Props): ReactElement {
+export function ClipStatusNotice({ clip, onRemove }: Props): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const { status, uploadFraction, canRetry, retryClip } = useClipProgress(
@@ -28,7 +30,7 @@ export function ClipStatusNotice({ clip, children }: Props): ReactElement {
     if (status === 'subscriptionRequired') {
       return (
         <Button
-          label="See subscriptions"
+          label="Subscribe"
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate('Paywall')}
@@ -42,6 +44,16 @@ export function ClipStatusNotice({ clip, children }: Props): ReactElement {
           variant="secondary"
           size="small"
           onPress={retryClip}
+        />
+      );
+    }
+    if (onRemove) {
+      return (
+        <IconButton
+          icon={Trash}
+          color="textSecondary"
+          accessibilityLabel="Remove clip"
+          onPress={onRemove}
         />
       );
     }
@@ -61,7 +73,6 @@ export function ClipStatusNotice({ clip, children }: Props): ReactElement {
       {uploadFraction !== undefined && (
         <ProgressBar accessibilityLabel="Upload" fraction={uploadFraction} />
       )}
-      {children}
     </ClipNotice>
   );
 }

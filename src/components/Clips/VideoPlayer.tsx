@@ -98,7 +98,7 @@ export function VideoPlayer({ clip, url, onError }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 3 / 2,
+    aspectRatio: 4 / 3,
     justifyContent: 'center',
     borderRadius: radii.tile,
     backgroundColor: colors.primary,

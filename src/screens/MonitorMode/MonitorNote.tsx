@@ -13,10 +13,12 @@ export function MonitorNote({ icon, message, trailing }: Props): ReactElement {
   return (
     <Row style={styles.note}>
       <Icon icon={icon} color="accent" />
-      <Text color="onHero" style={styles.message}>
-        {message}
-      </Text>
-      {trailing}
+      <Row isFlexible isWrapping style={styles.content}>
+        <Text color="onHero" style={styles.message}>
+          {message}
+        </Text>
+        {trailing}
+      </Row>
     </Row>
   );
 }
@@ -28,5 +30,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.heroFill,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: { rowGap: 0 },
+  message: { flexGrow: 1, flexBasis: '73%', paddingVertical: spacing.sm },
 });
