@@ -1,6 +1,5 @@
-import { generateBarkingClip } from '../functions/src/clips/analysis/testing';
 import {
-  attachVideo,
+  attachBarkingVideo,
   beginMonitoredSession,
   finishSessionEarly,
   saveLogAndOpenDetail,
@@ -70,6 +69,7 @@ test.describe('with a second phone in Monitor Mode', () => {
     await expect(device.getText('The clip didn’t upload')).toBeVisible();
 
     await monitor.launchApp();
+    await expect(monitor.getText('Waiting for session')).toBeVisible();
     await monitor.runDevControl('mediaStore', 'succeed');
     await expect(device.getControl('Play clip')).toBeVisible();
   });
@@ -77,14 +77,12 @@ test.describe('with a second phone in Monitor Mode', () => {
 
 test('an attached video is read, and its timeline seeks', async ({
   device,
-}, testInfo) => {
-  const filePath = testInfo.outputPath('barking.mp4');
-  await generateBarkingClip(filePath);
+}) => {
   await device.signIn(LOGIN_ID);
   await completeSession(device);
   await device.tapControl('Already done — see result');
 
-  await attachVideo(device, filePath);
+  await attachBarkingVideo(device);
   await expect(device.getText('The clip suggests mild signs')).toBeVisible();
   await expect(device.getControl('Play clip')).toBeVisible();
   await device.tapControl('Play from Barking at 0:05');

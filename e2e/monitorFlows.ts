@@ -1,5 +1,9 @@
+import { generateBarkingClip } from '../functions/src/clips/analysis/testing';
 import type { Device } from './support/device';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+
+/** The retry after this many failures waits 8 s. */
+const UPLOAD_FAILURE_COUNT = 4;
 
 export async function openMonitorMode(monitor: Device) {
   await monitor.tapControl('Settings');
@@ -35,4 +39,26 @@ export async function attachVideo(owner: Device, filePath: string) {
   const fileChooser = owner.page.waitForEvent('filechooser');
   await owner.tapControl(/^Attach a video/);
   await (await fileChooser).setFiles(filePath);
+}
+
+export async function attachBarkingVideo(owner: Device) {
+  const filePath = test.info().outputPath('barking.mp4');
+  await generateBarkingClip(filePath);
+  await attachVideo(owner, filePath);
+}
+
+/** Fails every upload from `startUpload` on, and resolves once the backoff leaves time for a screenshot. */
+export async function failUploads(
+  { page }: Device,
+  startUpload: () => Promise<void>,
+) {
+  let requestCount = 0;
+  await page.route(/createUpload/, route => {
+    requestCount += 1;
+    return route.abort();
+  });
+  await startUpload();
+  await expect
+    .poll(() => requestCount)
+    .toBeGreaterThanOrEqual(UPLOAD_FAILURE_COUNT);
 }

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { Device } from './support/device';
+import { chooseFile } from './spreadsheetFlows';
 import { expect, test } from './support/fixtures';
 import { getPlannedTarget } from './support/flows';
 
@@ -10,22 +10,14 @@ const AMBIGUOUS_LOG = [
   '5/4/2025;a while;Good;',
 ].join('\r\n');
 
-async function importFile(device: Device, buffer: Buffer) {
-  await device.tapControl('Import a spreadsheet');
-  const chooser = device.page.waitForEvent('filechooser');
-  await device.tapControl('Choose a file');
-  await (
-    await chooser
-  ).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer });
-}
-
 test('imports a file after a corrected column and two answers, and keeps the free session', async ({
   device,
   createDevice,
 }) => {
   await device.signIn('spreadsheet');
   await device.tapControl('Settings');
-  await importFile(device, Buffer.from(AMBIGUOUS_LOG));
+  await device.tapControl('Import a spreadsheet');
+  await chooseFile(device, 'log.csv', AMBIGUOUS_LOG);
   await device.tapControl('Out: Skipped');
   await device.tapControl('Time alone');
   await device.tapControl('Continue');
@@ -58,7 +50,12 @@ test('exports without a subscription, and importing the export adds nothing', as
   const download = await pendingDownload;
   expect(download.suggestedFilename()).toMatch(/^doorstep-maple-[\d-]+\.csv$/);
 
-  await importFile(device, await readFile(await download.path()));
+  await device.tapControl('Import a spreadsheet');
+  await chooseFile(
+    device,
+    'log.csv',
+    await readFile(await download.path(), 'utf8'),
+  );
   await device.tapControl('Continue');
   await expect(device.getText('Nothing new to import')).toBeVisible();
   await expect(device.getText(/^24 sessions are already/)).toBeVisible();

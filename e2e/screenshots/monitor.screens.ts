@@ -1,38 +1,88 @@
-import { writeFile } from 'node:fs/promises';
-import { generateClip } from '../../functions/src/clips/analysis/testing';
+import { getEmulatorAdmin } from '../../dev/server/emulatorAdmin';
 import {
-  attachVideo,
+  attachBarkingVideo,
   beginMonitoredSession,
+  failUploads,
   finishSessionEarly,
   openMonitorMode,
   saveLogAndOpenDetail,
   setUpMonitor,
 } from '../monitorFlows';
+import type { Device } from '../support/device';
 import { test } from '../support/fixtures';
 
-test('captures the setup of a monitor', async ({ device, captureScreen }) => {
+/** Attaches a video to the history row at `rowIndex`, which queues its upload. */
+async function queueUpload(device: Device, rowIndex = 0) {
+  await device.tapControl('Progress');
+  await device.scrollToText('History');
+  await device.tapLocator(device.getControl(/ · Calm$/).nth(rowIndex));
+  await attachBarkingVideo(device);
+  await device.getControl('Play clip').waitFor();
+  await device.tapControl('Back');
+}
+
+test('captures the setup of a monitor', async ({
+  device,
+  captureScreen,
+  dogName,
+}) => {
   await device.signIn('steady');
-  await device.tapControl('Start session');
-  await device.tapControl(/^Link monitor device/);
-  await captureScreen('monitor-setup-help');
-  await device.tapControl('Got it');
-  await device.tapControl('Close');
   await openMonitorMode(device);
   await captureScreen('monitor-intro');
   await device.runDevControl('cameraPermission', 'denied');
   await captureScreen('monitor-denied');
+  await device.runDevControl('network', 'hung');
   await device.runDevControl('microphonePermission', 'denied');
   await device.runDevControl('cameraPermission', 'granted');
-  await device.runDevControl('network', 'offline');
-  await captureScreen('monitor-offline-silent');
+  await captureScreen('monitor-connecting');
   await device.tapControl(/Rename$/);
   await captureScreen('monitor-rename');
+  await device.fillField('Monitor name', '');
+  await device.tapControl('Save name');
+  await captureScreen('monitor-rename-invalid');
+  await device.fillField('Monitor name', dogName ?? 'Hallway phone');
+  await device.tapControl('Save name');
+  await device.runDevControl('network', 'offline');
+  await device.scrollToText(/^The microphone is off/);
+  await captureScreen('monitor-offline-silent');
+
+  await device.runDevControl('network', 'online');
+  await device.runDevControl('microphonePermission', 'granted');
+  const uid = await device.getUid();
+  await getEmulatorAdmin().auth.updateUser(uid, { disabled: true });
+  await device.launchApp();
+  await device.getControl('Sign in').scrollIntoViewIfNeeded();
+  await captureScreen('monitor-sign-in-again');
 });
 
 test('captures the locked monitor', async ({ device, captureScreen }) => {
   await device.signIn('lapsed');
   await openMonitorMode(device);
   await captureScreen('monitor-locked');
+  await device.tapControl('Close');
+  await queueUpload(device);
+  await openMonitorMode(device);
+  await device.scrollToText(/needs a subscription/);
+  await captureScreen('monitor-upload-locked');
+});
+
+test('captures the upload notes', async ({ device, captureScreen }) => {
+  await device.signIn('twoDogs');
+  await device.runDevControl('network', 'offline');
+  await queueUpload(device, 1);
+  await queueUpload(device, 0);
+  await openMonitorMode(device);
+  await device.tapControl('Turn on the camera');
+  await device.scrollToText(/^Waiting to upload/);
+  await captureScreen('monitor-upload-queued');
+  await device.runDevControl('mediaStore', 'unavailable');
+  await device.runDevControl('network', 'online');
+  await device.getText('Waiting for session').waitFor();
+  await device.scrollToText(/isn’t available yet/);
+  await captureScreen('monitor-upload-unavailable');
+  await failUploads(device, () => device.tapControl('Retry'));
+  await device.scrollToText(/we’ll keep trying/);
+  await captureScreen('monitor-upload-failed');
 });
 
 test('captures a monitored session', async ({
@@ -45,14 +95,7 @@ test('captures a monitored session', async ({
   await setUpMonitor(monitor, 'steady');
   await monitor.runDevControl('mediaStore', 'slow');
   await captureScreen('monitor-waiting', monitor);
-  await device.tapControl('Start session');
-  await device.scrollToText(/will record$/);
-  await captureScreen('link-ready');
-  await device.tapControl(/^Link monitor device/);
-  await captureScreen('link-picker');
-  await device.tapControl(/^Spare phone/);
-  await device.tapControl('Begin session');
-  await device.scrollToText(/^Recording ·/);
+  await beginMonitoredSession(device);
   await captureScreen('link-still');
   await captureScreen('monitor-recording', monitor);
   await device.tapControl(/^Enlarge the picture/);
@@ -69,58 +112,40 @@ test('captures a monitored session', async ({
   await monitor.scrollToText('Uploading today’s clip');
   await captureScreen('monitor-uploading', monitor);
   await monitor.runDevControl('mediaStore', 'succeed');
-  await device.tapControl('Accept');
+  await device.getControl('Accept').waitFor();
   await captureScreen('clip-log-suggestion');
+  await device.tapControl('Accept');
+  await captureScreen('clip-log-accepted');
   await saveLogAndOpenDetail(device);
   await device.page.getByTestId('clip-thumbnail').waitFor();
   await captureScreen('clip-detail');
 });
 
-test('captures a lost link and attached videos', async ({
+test('captures a lost link and a camera failure', async ({
   device,
   createDevice,
   captureScreen,
-}, testInfo) => {
-  const filePath = testInfo.outputPath('video.mp4');
+}) => {
   const monitor = await createDevice();
   await device.signIn('steady');
   await setUpMonitor(monitor, 'steady');
   await beginMonitoredSession(device);
   await monitor.runDevControl('network', 'offline');
-  await device.scrollToText(/^We lost the link/);
+  await captureScreen('monitor-recording-offline', monitor);
+  await device.getText(/^We lost the link/).waitFor();
   await captureScreen('link-lost');
-  await device.runDevControl('skipSession');
-  await device.tapControl('Calm');
-  await saveLogAndOpenDetail(device);
-  await writeFile(filePath, '');
-  await attachVideo(device, filePath);
-  await captureScreen('clip-none');
 
-  await generateClip({
-    filePath,
-    durationSec: 60,
-    sounds: [{ sound: 'bark', startSec: 40, endSec: 45 }],
-    movement: { startSec: 15, endSec: 35 },
-  });
+  await monitor.runDevControl('failCamera');
+  await captureScreen('monitor-camera-stopped', monitor);
+  await monitor.runDevControl('network', 'online');
+  await monitor.getText('Waiting for session').waitFor();
+  await monitor.scrollToText(/wasn’t fully recorded/);
+  await captureScreen('monitor-recording-failed', monitor);
+  await device.scrollToText('Link again and restart the clip');
+  await captureScreen('link-again');
+  // Online, the server would attach the partial recording.
   await device.runDevControl('network', 'offline');
-  await attachVideo(device, filePath);
-  await captureScreen('clip-offline');
-  await device.runDevControl('mediaStore', 'slow');
-  await device.runDevControl('network', 'online');
-  await device.page.locator('[aria-valuenow="10"]').waitFor();
-  await captureScreen('clip-uploading');
-  await device.runDevControl('mediaStore', 'succeed');
-  await device.getControl('Accept').scrollIntoViewIfNeeded();
-  await captureScreen('clip-late-reading');
-  await device.tapControl('Accept');
-  await captureScreen('clip-late-reading-confirm');
-  await device.tapControl('Keep my answer');
-  await device.tapControl('Remove clip');
-  await captureScreen('clip-remove');
-  await device.tapControl('Remove clip');
-
-  await writeFile(filePath, 'not a video');
-  await attachVideo(device, filePath);
-  await device.getText('The clip can’t tell us').waitFor();
-  await captureScreen('clip-unreadable');
+  await device.runDevControl('skipSession');
+  await device.getText('No clip for this session').waitFor();
+  await captureScreen('clip-log-none');
 });
