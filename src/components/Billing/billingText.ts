@@ -20,6 +20,7 @@ export function formatPrice(price: number, currencyCode: string): string {
   });
 }
 
+/** Joined with no-break spaces. */
 export function formatExpiryDate(expiresAt: number): string {
-  return formatDate(toLocalDate(expiresAt), 'withYear');
+  return formatDate(toLocalDate(expiresAt), 'withYear').replace(/ /g, '\u00A0');
 }

@@ -26,11 +26,10 @@ function AvatarCircle({ size }: { size: number }): ReactElement {
 }
 
 export function DogAvatar({ dogId, size = 44 }: Props): ReactElement {
-  const circle = <AvatarCircle size={size} />;
-  return dogId === undefined ? (
-    circle
-  ) : (
-    <DogPaletteProvider dogId={dogId}>{circle}</DogPaletteProvider>
+  return (
+    <DogPaletteProvider dogId={dogId}>
+      <AvatarCircle size={size} />
+    </DogPaletteProvider>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import {
   DOG_PALETTES,
@@ -8,18 +8,25 @@ import { useAccount } from '../../hooks/useAccount';
 import { assignPaletteIndexes } from './assignPaletteIndexes';
 
 interface Props {
-  dogId: string;
+  /** When undefined, the enclosing palette applies. */
+  dogId: string | undefined;
   children: ReactNode;
 }
 
 /** Draws the illustrations in `children` in the colors of the dog with `dogId`. */
 export function DogPaletteProvider({ dogId, children }: Props): ReactElement {
   const { dogs } = useAccount().store;
-  const paletteIndex = useStore(
-    dogs.rows,
-    () => assignPaletteIndexes(dogs.getAllRecords()).get(dogId) ?? 0,
+  const enclosingPalette = useContext(DogPaletteContext);
+  const palette = useStore(dogs.rows, () => {
+    if (dogId === undefined) {
+      return undefined;
+    }
+    const index = assignPaletteIndexes(dogs.getAllRecords()).get(dogId) ?? 0;
+    return DOG_PALETTES[index % DOG_PALETTES.length];
+  });
+  return (
+    <DogPaletteContext value={palette ?? enclosingPalette}>
+      {children}
+    </DogPaletteContext>
   );
-  const palette =
-    DOG_PALETTES[paletteIndex % DOG_PALETTES.length] ?? DOG_PALETTES[0];
-  return <DogPaletteContext value={palette}>{children}</DogPaletteContext>;
 }

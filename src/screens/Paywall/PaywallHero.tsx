@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DogSleeping } from '../../assets/illustrations/DogSleeping';
-import { DogPaletteProvider } from '../../components/Dog/DogPaletteProvider';
 import { formatTarget } from '../../components/Session/formatTarget';
 import { Column, HeroBackground, Text } from '../../components/ui';
 import { useOptionalActiveDog } from '../../hooks/useActiveDog';
@@ -13,17 +12,15 @@ import { radii, spacing } from '../../theme';
 
 const MAX_LARGE_TITLE_LENGTH = 30;
 
-function HeroContent({
+function Headline({
   title,
   subtitle,
 }: {
   title: string;
   subtitle: string;
 }): ReactElement {
-  const window = useWindowDimensions();
   return (
     <>
-      <DogSleeping width={window.height * 0.22} />
       <Text
         role="heading"
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
@@ -39,16 +36,14 @@ function HeroContent({
   );
 }
 
-function DogHeroContent({ dog }: { dog: Dog }): ReactElement {
+function DogHeadline({ dog }: { dog: Dog }): ReactElement {
   const target = formatTarget(getPlanTarget(usePlan(dog)));
   const day = useDayStatus(dog.id).completedSession ? 'Tomorrow' : 'Today';
   return (
-    <DogPaletteProvider dogId={dog.id}>
-      <HeroContent
-        title={`Keep ${dog.name}’s plan going`}
-        subtitle={`${day}’s step is ready: ${target}.`}
-      />
-    </DogPaletteProvider>
+    <Headline
+      title={`Keep ${dog.name}’s plan going`}
+      subtitle={`${day}’s step is ready: ${target}.`}
+    />
   );
 }
 
@@ -63,11 +58,12 @@ export function PaywallHero(): ReactElement {
       style={[styles.hero, { paddingTop: insets.top + window.height * 0.05 }]}
     >
       <HeroBackground />
+      <DogSleeping width={window.height * 0.22} />
       {dog ? (
-        <DogHeroContent dog={dog} />
+        <DogHeadline dog={dog} />
       ) : (
-        <HeroContent
-          title="A calmer dog, day by day"
+        <Headline
+          title={'A calmer dog, day\u00A0by\u00A0day'}
           subtitle="One subscription covers all your dogs."
         />
       )}

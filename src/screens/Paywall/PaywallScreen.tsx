@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { DogPaletteProvider } from '../../components/Dog/DogPaletteProvider';
 import { useCheckout } from '../../hooks/billing/useCheckout';
 import { useSubscriptionStatus } from '../../hooks/billing/useEntitlement';
+import { useOptionalActiveDog } from '../../hooks/useActiveDog';
 import { PaywallOffer } from './PaywallOffer';
 import { PurchaseConfirmation } from './PurchaseConfirmation';
 
-export function PaywallScreen(): ReactElement {
+function PaywallContent(): ReactElement {
   const status = useSubscriptionStatus();
   const checkout = useCheckout();
 
@@ -15,4 +17,13 @@ export function PaywallScreen(): ReactElement {
     return <PurchaseConfirmation isVerified={false} />;
   }
   return <PaywallOffer checkout={checkout} />;
+}
+
+export function PaywallScreen(): ReactElement {
+  const dog = useOptionalActiveDog();
+  return (
+    <DogPaletteProvider dogId={dog?.id}>
+      <PaywallContent />
+    </DogPaletteProvider>
+  );
 }

@@ -40,14 +40,14 @@ export function ProductOption({
     >
       <Row gap="md" style={styles.content}>
         <SelectionMark isSelected={isSelected} />
-        <Row isFlexible isWrapping justify="space-between">
-          <Column style={styles.cell}>
+        <Row isFlexible isWrapping>
+          <Column style={styles.term}>
             <Text variant="cardTitle">{label}</Text>
             <Text variant="caption" color="textSecondary">
               {description}
             </Text>
           </Column>
-          <Row isWrapping style={styles.cell}>
+          <Row isWrapping justify="flex-end" style={styles.price}>
             {savingsPercent > 0 && (
               <Pill tone="calm" label={`Save ${savingsPercent}%`} />
             )}
@@ -61,5 +61,6 @@ export function ProductOption({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.xs },
-  cell: { maxWidth: '100%' },
+  term: { maxWidth: '100%' },
+  price: { flexGrow: 1, flexBasis: '45%', rowGap: 0 },
 });

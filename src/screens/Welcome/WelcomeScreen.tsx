@@ -16,9 +16,22 @@ import { useSignIn } from '../../hooks/useSignIn';
 import type { StackScreenProps } from '../../navigators/routes';
 import { AppleButton } from './AppleButton';
 
-function HallwayScene(): ReactElement {
+/** The height of the logo, the text and the footer. */
+const RESERVED_HEIGHT = 340;
+const RESERVED_HEIGHT_WITH_ERROR = 380;
+const MAX_SCENE_WIDTH = 430;
+
+function HallwayScene({
+  reservedHeight,
+}: {
+  reservedHeight: number;
+}): ReactElement {
   const window = useWindowDimensions();
-  const width = Math.min(window.width, (window.height - 340) * 0.8, 430);
+  const width = Math.min(
+    window.width,
+    (window.height - reservedHeight) * 0.8,
+    MAX_SCENE_WIDTH,
+  );
   return (
     <View style={styles.scene}>
       <Hallway width={width} />
@@ -76,7 +89,11 @@ export function WelcomeScreen({
           Doorstep
         </Text>
       </Row>
-      <HallwayScene />
+      <HallwayScene
+        reservedHeight={
+          errorMessage ? RESERVED_HEIGHT_WITH_ERROR : RESERVED_HEIGHT
+        }
+      />
       <Column gap="md">
         <Text role="heading" variant="title" color="onHero" align="center">
           {'Help your dog feel\nsafe home alone'}
