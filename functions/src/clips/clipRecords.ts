@@ -52,7 +52,7 @@ export async function requireSession(
 export async function updateClipRecords(
   { firestore }: Dependencies,
   uid: string,
-  { id, sessionId }: Clip,
+  { id, sessionId }: Pick<Clip, 'id' | 'sessionId'>,
   getUpdates: (clip: Clip, session: Session) => RecordUpdates,
 ): Promise<void> {
   await firestore.runTransaction(async transaction => {

@@ -3,7 +3,7 @@ import { logger } from 'firebase-functions/logger';
 import { createClipDirectory, generateBarkingClip } from './analysis/testing';
 import { readClip } from './readClip';
 import { createClipAccount } from './testing/clipAccount';
-import { handleClipChange } from './triggers';
+import { handleClipChange, handleSessionChange } from './triggers';
 
 const clipDirectory = createClipDirectory();
 const videoPath = clipDirectory.getPath('barking.mp4');
@@ -139,6 +139,19 @@ describe('handleClipChange', () => {
       session: { aiSuggestion: { outcome: 'mild', signs: [], confidence: 1 } },
     });
     await runTrigger();
+    expect(await readStoredSession()).not.toHaveProperty('aiSuggestion');
+  });
+});
+
+describe('handleSessionChange', () => {
+  it('removes the suggestion when an unread clip replaces its clip', async () => {
+    const aiSuggestion = { outcome: 'mild', signs: [], confidence: 1 };
+    const { dependencies, uid, session, readStoredSession } =
+      await createAccount({ session: { clipId: 'clip-1', aiSuggestion } });
+    await handleSessionChange(dependencies, uid, {
+      before: { ...session, clipId: 'clip-0' },
+      after: session,
+    });
     expect(await readStoredSession()).not.toHaveProperty('aiSuggestion');
   });
 });

@@ -13,6 +13,21 @@ export function getStartUpdates(clip: Clip, session: Session): RecordUpdates {
   };
 }
 
+/** Makes `aiSuggestion` match the reading of `clip`, if that is the session's clip. */
+export function getSuggestionUpdates(
+  { id, reading }: Clip,
+  session: Session,
+): RecordUpdates {
+  const aiSuggestion = reading?.outcome
+    ? {
+        outcome: reading.outcome,
+        signs: reading.signs,
+        confidence: reading.confidence,
+      }
+    : FieldValue.delete();
+  return session.clipId === id ? { session: { aiSuggestion } } : {};
+}
+
 /** The reading is only a suggestion: no field of the owner's log is updated. */
 export function getResultUpdates(
   clip: Clip,
@@ -22,12 +37,9 @@ export function getResultUpdates(
   if (clip.deletedAt !== undefined) {
     return {};
   }
-  const { outcome, signs, confidence, durationSec } = reading;
-  const aiSuggestion = outcome
-    ? { outcome, signs, confidence }
-    : FieldValue.delete();
+  const { durationSec } = reading;
   return {
     clip: { reading, durationSec, readingFailedAt: FieldValue.delete() },
-    session: session.clipId === clip.id ? { aiSuggestion } : undefined,
+    ...getSuggestionUpdates({ ...clip, reading }, session),
   };
 }

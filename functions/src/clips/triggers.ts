@@ -12,6 +12,7 @@ import { logger } from 'firebase-functions/logger';
 import type { Dependencies } from '../dependencies';
 import { updateClipRecords, type RecordUpdates } from './clipRecords';
 import { createReading } from './readClip';
+import { getSuggestionUpdates } from './readingUpdates';
 
 export interface RecordChange<T> {
   before: T | undefined;
@@ -57,15 +58,12 @@ export async function handleClipChange(
   }
 }
 
-/** Marks the clips of a deleted or discarded session, which `handleClipChange` then removes. */
-export async function handleSessionChange(
+/** `handleClipChange` then removes each marked clip. */
+async function markClipsDeleted(
   dependencies: Dependencies,
   uid: string,
-  { after: session }: RecordChange<Session>,
+  session: Session,
 ): Promise<void> {
-  if (!session || canHaveClip(session)) {
-    return;
-  }
   const { docs } = await dependencies.firestore
     .collection(getCollectionPath(uid, 'clips'))
     .where('sessionId', '==', session.id)
@@ -75,5 +73,22 @@ export async function handleSessionChange(
     await updateClipRecords(dependencies, uid, clip, () => ({
       clip: { deletedAt: dependencies.getNow() },
     }));
+  }
+}
+
+export async function handleSessionChange(
+  dependencies: Dependencies,
+  uid: string,
+  { before, after: session }: RecordChange<Session>,
+): Promise<void> {
+  if (!session) {
+    return;
+  }
+  const { id: sessionId, clipId, aiSuggestion } = session;
+  if (!canHaveClip(session)) {
+    await markClipsDeleted(dependencies, uid, session);
+  } else if (aiSuggestion && clipId && clipId !== before?.clipId) {
+    const clip = { id: clipId, sessionId };
+    await updateClipRecords(dependencies, uid, clip, getSuggestionUpdates);
   }
 }
