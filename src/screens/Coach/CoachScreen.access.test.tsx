@@ -1,5 +1,6 @@
 import { describeEmergency, OWNER_CRISIS_TEXT } from '@doorstep/core';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { ApiError } from '../../api/ApiError';
 import {
   buildEntitlement,
@@ -41,6 +42,14 @@ describe.each(Object.keys(RESTRICTIONS))('while %s', restriction => {
     await askCoach(question);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
+});
+
+it('dials a helpline from the crisis advice', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  await renderRestrictedCoach('offline');
+  await askCoach('I want to kill myself');
+  await pressControl(/^Call 988/);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:988');
 });
 
 it('gives no vet advice for an ordinary offline question', async () => {

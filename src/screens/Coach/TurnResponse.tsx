@@ -7,6 +7,7 @@ import {
   type Dog,
 } from '@doorstep/core';
 import { useMemo, type ReactElement } from 'react';
+import { HelplineList } from '../../components/Coach/HelplineList';
 import { Text } from '../../components/ui';
 import { VetAdviceCard } from '../../components/Vet/VetAdviceCard';
 import { useDogs } from '../../hooks/useRecords';
@@ -36,6 +37,8 @@ export function TurnResponse({ dog, turn }: Props): ReactElement {
   const vetAdvice = safety
     ? getVetAdvice(safety, subjectDog.name)
     : reply?.vetAdvice;
+  const hasCrisisText =
+    safety?.isOwnerInCrisis ?? reply?.text.includes(OWNER_CRISIS_TEXT);
   const vetCard = vetAdvice && (
     <VetAdviceCard
       dog={subjectDog}
@@ -52,8 +55,9 @@ export function TurnResponse({ dog, turn }: Props): ReactElement {
           <Text selectable>{OWNER_CRISIS_TEXT}</Text>
         </Bubble>
       )}
-      {isPendingTurn(turn) && <PendingBubble dogName={dog.name} />}
       {reply && <ReplyBubble dog={dog} reply={reply} />}
+      {hasCrisisText && <HelplineList />}
+      {isPendingTurn(turn) && <PendingBubble dogName={dog.name} />}
       {!vetAdvice?.isEmergency && vetCard}
     </>
   );

@@ -6,6 +6,7 @@ import {
 } from '@doorstep/core';
 import Heart from 'lucide-react-native/icons/heart';
 import { useEffect, useState, type ReactElement } from 'react';
+import { HelplineList } from '../../components/Coach/HelplineList';
 import { Button, Sheet, Text, useSheet } from '../../components/ui';
 import { VetAdviceSheet } from '../../components/Vet/VetAdviceSheet';
 
@@ -44,6 +45,7 @@ export function NoteSafetyAdvice({
         description={OWNER_CRISIS_TEXT}
         onDismiss={onClose}
       >
+        <HelplineList />
         {vetAdvice && <Text color="textSecondary">{vetAdvice.reason}</Text>}
         <Button label="I understand" onPress={() => sheet.close()} />
       </Sheet>
