@@ -22,6 +22,20 @@ const importZones = [
   },
 ];
 
+const lucideBarrel = {
+  name: 'lucide-react-native',
+  message: 'Metro does not tree-shake; import the single icon.',
+};
+
+const vendorPackages = [
+  '@hookform/resolvers/yup',
+  'firebase/firestore',
+  'firebase/firestore/lite',
+].map(name => ({
+  name,
+  message: 'Import it from src/vendor, or release builds get a second copy.',
+}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -33,19 +47,19 @@ module.exports = {
   rules: {
     curly: ['error', 'all'],
     'import/no-restricted-paths': ['error', { zones: importZones }],
-    'no-restricted-imports': [
-      'error',
-      {
-        paths: [
-          {
-            name: 'lucide-react-native',
-            message: 'Metro does not tree-shake; import the single icon.',
-          },
-        ],
-      },
-    ],
+    'no-restricted-imports': ['error', { paths: [lucideBarrel] }],
   },
   overrides: [
+    {
+      files: ['index.js', 'src/**'],
+      excludedFiles: ['src/vendor/*'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { paths: [lucideBarrel, ...vendorPackages] },
+        ],
+      },
+    },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

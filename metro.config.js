@@ -9,4 +9,7 @@ loadEnvironmentFile(path.join(__dirname, '.env'));
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   cacheVersion: getCacheVersion(process.env),
+  transformer: {
+    babelTransformerPath: require.resolve('./scripts/release/metroTransformer'),
+  },
 });

@@ -9,9 +9,9 @@ import {
   type Platform,
 } from './release/bundle';
 import {
+  assertIosBytecodeSize,
   assertOnlyProductionSources,
   assertSingleFirebaseApp,
-  describeIosBytecodeSize,
   formatMegabytes,
 } from './release/bundleRules';
 import { checkAutolinking, checkCodegen } from './release/nativeModules';
@@ -73,7 +73,8 @@ checkDevelopmentBundle();
 console.log('Phone dev entry: bundles');
 
 const iosByteCount = checkReleaseBundle('ios');
-console.log(`iOS bytecode: ${describeIosBytecodeSize(iosByteCount)}`);
+console.log(`iOS bytecode: ${formatMegabytes(iosByteCount)}`);
+assertIosBytecodeSize(iosByteCount);
 
 const androidByteCount = checkReleaseBundle('android');
 console.log(`Android bytecode: ${formatMegabytes(androidByteCount)}`);

@@ -42,7 +42,7 @@ export function buildBundle({
       `--entry-file=${entryPath}`,
       `--platform=${platform}`,
       `--dev=${isDevelopment}`,
-      '--minify=false',
+      `--minify=${!isDevelopment}`,
       '--max-workers=2',
       `--bundle-output=${outputPath}`,
       `--sourcemap-output=${sourceMapPath}`,

@@ -34,8 +34,10 @@ export function assertSingleFirebaseApp(sourcePaths: string[]): void {
   }
 }
 
-/** Reports the size like a benchmark: a missed goal is stated, and does not fail the check. */
-export function describeIosBytecodeSize(byteCount: number): string {
-  const verdict = byteCount <= MAX_IOS_BYTECODE_BYTES ? 'met' : 'MISSED';
-  return `${formatMegabytes(byteCount)}, goal ≤ ${formatMegabytes(MAX_IOS_BYTECODE_BYTES)}: ${verdict}`;
+export function assertIosBytecodeSize(byteCount: number): void {
+  if (byteCount > MAX_IOS_BYTECODE_BYTES) {
+    throw new Error(
+      `the iOS bytecode must be at most ${MAX_IOS_BYTECODE_BYTES} bytes, received ${byteCount}`,
+    );
+  }
 }

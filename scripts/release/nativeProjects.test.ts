@@ -26,6 +26,20 @@ describe.each(Object.values(fonts))('the font %s', fontName => {
   });
 });
 
+describe('the release builds minify, as the release check does', () => {
+  it('in Xcode', () => {
+    expect(readText(XCODE_PROJECT_PATH)).toMatch(
+      /EXTRA_PACKAGER_ARGS = "--minify true";[^}]*\};\s*name = Release;/,
+    );
+  });
+
+  it('in Gradle', () => {
+    expect(readText('android/app/build.gradle')).toContain(
+      'extraPackagerArgs = ["--minify", "true"]',
+    );
+  });
+});
+
 describe('app.json', () => {
   it('has the bundle id of every iOS build configuration', () => {
     const bundleIds = readText(XCODE_PROJECT_PATH).match(

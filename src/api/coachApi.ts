@@ -10,7 +10,7 @@ import {
   orderBy,
   query,
   where,
-} from 'firebase/firestore/lite';
+} from '../vendor/firestoreLite';
 import type { FirebaseClients } from './firebaseClients';
 import { callFunction } from './functionsApi';
 import { withTimeout } from './withTimeout';

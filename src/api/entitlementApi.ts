@@ -3,7 +3,7 @@ import {
   getEntitlementPath,
   type Entitlement,
 } from '@doorstep/core';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot } from '../vendor/firestore';
 import type { Unsubscribe } from '../services/device';
 import type { FirebaseClients } from './firebaseClients';
 import { callFunction } from './functionsApi';

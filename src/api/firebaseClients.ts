@@ -3,8 +3,8 @@ import type { Auth } from 'firebase/auth';
 import {
   getFirestore as getListenerFirestore,
   type Firestore as ListenerFirestore,
-} from 'firebase/firestore';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+} from '../vendor/firestore';
+import { getFirestore, type Firestore } from '../vendor/firestoreLite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface FirebaseClients {

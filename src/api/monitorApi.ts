@@ -8,7 +8,7 @@ import {
   collection as getListenerCollection,
   doc as getListenerDocument,
   onSnapshot,
-} from 'firebase/firestore';
+} from '../vendor/firestore';
 import {
   deleteDoc,
   deleteField,
@@ -19,7 +19,7 @@ import {
   updateDoc,
   type DocumentData,
   type DocumentReference,
-} from 'firebase/firestore/lite';
+} from '../vendor/firestoreLite';
 import type { Unsubscribe } from '../services/device';
 import type { FirebaseClients } from './firebaseClients';
 import { withTimeout } from './withTimeout';

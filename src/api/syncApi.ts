@@ -5,7 +5,7 @@ import {
   getUserPath,
   type SyncedCollection,
 } from '@doorstep/core';
-import { doc as getListenerDocument, onSnapshot } from 'firebase/firestore';
+import { doc as getListenerDocument, onSnapshot } from '../vendor/firestore';
 import {
   collection,
   deleteField,
@@ -20,7 +20,7 @@ import {
   where,
   writeBatch,
   type DocumentData,
-} from 'firebase/firestore/lite';
+} from '../vendor/firestoreLite';
 import type { Unsubscribe } from '../services/device';
 import type { FirebaseClients } from './firebaseClients';
 

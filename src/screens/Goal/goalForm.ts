@@ -1,5 +1,5 @@
 import type { Dog } from '@doorstep/core';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { yupResolver } from '../../vendor/yupResolver';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { object, string, type InferType } from 'yup';
 import { durationInputSchema } from '../../components/ui';

@@ -6,7 +6,7 @@ import {
   type Session,
   type SessionLog,
 } from '@doorstep/core';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { yupResolver } from '../../vendor/yupResolver';
 import {
   useForm,
   useWatch,

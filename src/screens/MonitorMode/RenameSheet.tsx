@@ -1,5 +1,5 @@
 import { MAX_DEVICE_NAME_LENGTH } from '@doorstep/core';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { yupResolver } from '../../vendor/yupResolver';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { object } from 'yup';

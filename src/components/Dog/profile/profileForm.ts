@@ -6,7 +6,7 @@ import {
   SIGNS,
   type DogProfile,
 } from '@doorstep/core';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { yupResolver } from '../../../vendor/yupResolver';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { array, boolean, object, string, type InferType } from 'yup';
 import { durationInputSchema } from '../../ui';
