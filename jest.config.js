@@ -19,6 +19,8 @@ const nodeProject = {
 
 module.exports = {
   maxWorkers: '100%',
+  // Jest allows a worker 500 ms to exit, and freeing a heap of several GB takes longer.
+  workerIdleMemoryLimit: '512MB',
   testTimeout: 60_000,
   projects: [
     {
