@@ -9,6 +9,7 @@ import {
   type SessionTarget,
 } from '@doorstep/core';
 import { useMemo } from 'react';
+import { memoizeLastCall } from './memoizeLastCall';
 import { useSessions } from './useRecords';
 
 export interface EasierTarget {
@@ -38,6 +39,8 @@ export function findEasierTarget(
   return undefined;
 }
 
+const selectEasierTarget = memoizeLastCall(findEasierTarget);
+
 /** Returns the coach's alternative to the plan's target for a session on `date`. */
 export function useEasierTarget(
   dog: Dog,
@@ -45,7 +48,7 @@ export function useEasierTarget(
 ): EasierTarget | undefined {
   const sessions = useSessions(dog.id);
   return useMemo(
-    () => findEasierTarget(dog, sessions, date),
+    () => selectEasierTarget(dog, sessions, date),
     [dog, sessions, date],
   );
 }

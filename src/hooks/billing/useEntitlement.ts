@@ -3,10 +3,10 @@ import {
   getUnsubscribedStatus,
   isSubscriptionActive,
   type AccessStatus,
+  type Dog,
   type Entitlement,
   type Session,
 } from '@doorstep/core';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import {
   CURRENT_ROW_ID,
@@ -15,11 +15,12 @@ import {
   getReceiptTable,
   type ReceiptRow,
 } from '../../store/entitlementTables';
+import type { SyncedRow } from '../../store/syncedRow';
+import { memoizeLastCall } from '../memoizeLastCall';
 import { useAccount } from '../useAccount';
 import { useAuthSession } from '../useAuthSession';
 import { useClockValue } from '../useClockValue';
 import { useIsOnline } from '../useIsOnline';
-import { useDogs } from '../useRecords';
 
 const EXPIRY_POLL_INTERVAL_MS = 1_000;
 
@@ -41,37 +42,38 @@ export function usePendingReceipt(): ReceiptRow | undefined {
   return useStore(getReceiptTable(store).rows, () => findPendingReceipt(store));
 }
 
-/** Omits a deleted dog's unfinished sessions, which the owner can neither complete nor discard. */
-export function useAccountSessions(): Session[] {
-  const rows = useStore(useAccount().store.sessions.rows);
-  const dogs = useDogs();
-  return useMemo(
-    () =>
-      Array.from(rows.values(), row => row.record).filter(
-        ({ status, dogId }) =>
-          status === 'completed' || dogs.some(dog => dog.id === dogId),
+/** Ignores a deleted dog's unfinished sessions, which the owner can neither complete nor discard. */
+const selectUnsubscribedStatus = memoizeLastCall(
+  (
+    uid: string,
+    entitlement: Entitlement | undefined,
+    dogRows: ReadonlyMap<string, SyncedRow<Dog>>,
+    sessionRows: ReadonlyMap<string, SyncedRow<Session>>,
+  ) => {
+    const dogIds = Array.from(dogRows.values())
+      .filter(({ record }) => record.deletedAt === undefined)
+      .map(({ id }) => id);
+    return getUnsubscribedStatus(
+      entitlement ?? createEmptyEntitlement(uid),
+      Array.from(sessionRows.values(), row => row.record).filter(
+        ({ status, dogId }) => status === 'completed' || dogIds.includes(dogId),
       ),
-    [dogs, rows],
-  );
-}
+    );
+  },
+);
 
 /** Returns `loading` on a new phone, where the history can arrive before the entitlement. */
 export function useAccessStatus(): AccessStatus | 'loading' {
-  const { uid } = useAccount();
+  const { store, uid } = useAccount();
   const entitlement = useCachedEntitlement();
   const canReachServer = useCanReachServer();
-  const sessions = useAccountSessions();
+  const dogRows = useStore(store.dogs.rows);
   const isSubscribed = useClockValue(
     now => entitlement !== undefined && isSubscriptionActive(entitlement, now),
     EXPIRY_POLL_INTERVAL_MS,
   );
-  const unsubscribedStatus = useMemo(
-    () =>
-      getUnsubscribedStatus(
-        entitlement ?? createEmptyEntitlement(uid),
-        sessions,
-      ),
-    [entitlement, sessions, uid],
+  const unsubscribedStatus = useStore(store.sessions.rows, sessionRows =>
+    selectUnsubscribedStatus(uid, entitlement, dogRows, sessionRows),
   );
   if (!entitlement && canReachServer) {
     return 'loading';

@@ -9,7 +9,7 @@ import {
   type Session,
 } from '@doorstep/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   formatSuggestion,
@@ -20,7 +20,11 @@ import { useCurrentDate } from '../../hooks/useClockValue';
 import { findEasierTarget } from '../../hooks/useEasierTarget';
 import { usePlan } from '../../hooks/usePlan';
 import { useSessions } from '../../hooks/useRecords';
-import { useIsTimeAwayMissing, type LogControl } from './logForm';
+import {
+  useIsTimeAwayMissing,
+  type LogControl,
+  type LogValues,
+} from './logForm';
 
 interface Props {
   control: LogControl;
@@ -28,23 +32,19 @@ interface Props {
   session: Session;
 }
 
-/** Shows the plan that saving the form would produce. */
-export function PlanPreview({
-  control,
+type PlanEffectProps = Omit<Props, 'control'> &
+  Pick<LogValues, 'outcome' | 'actualSec' | 'firstSignSec'>;
+
+function UnmemoizedPlanEffect({
   dog,
   session,
-}: Props): ReactElement | null {
-  const [outcome, actualSec, firstSignSec] = useWatch({
-    control,
-    name: ['outcome', 'actualSec', 'firstSignSec'],
-  });
+  outcome,
+  actualSec,
+  firstSignSec,
+}: PlanEffectProps): ReactElement {
   const currentDate = useCurrentDate();
   const sessions = useSessions(dog.id);
   const currentPlan = usePlan(dog);
-  const isTimeAwayMissing = useIsTimeAwayMissing(control, session);
-  if (!outcome || isTimeAwayMissing) {
-    return null;
-  }
 
   const loggedSession = logSession(
     { ...session, status: 'completed' },
@@ -79,5 +79,34 @@ export function PlanPreview({
         </Text>
       )}
     </Column>
+  );
+}
+
+const PlanEffect = memo(UnmemoizedPlanEffect);
+
+/** Shows the plan that saving the form would produce. */
+export function PlanPreview({
+  control,
+  dog,
+  session,
+}: Props): ReactElement | null {
+  // Deferred, so that replaying a long history does not delay the selection mark.
+  const outcome = useDeferredValue(useWatch({ control, name: 'outcome' }));
+  const [actualSec, firstSignSec] = useWatch({
+    control,
+    name: ['actualSec', 'firstSignSec'],
+  });
+  const isTimeAwayMissing = useIsTimeAwayMissing(control, session);
+  if (!outcome || isTimeAwayMissing) {
+    return null;
+  }
+  return (
+    <PlanEffect
+      dog={dog}
+      session={session}
+      outcome={outcome}
+      actualSec={actualSec}
+      firstSignSec={firstSignSec}
+    />
   );
 }

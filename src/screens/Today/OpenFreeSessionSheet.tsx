@@ -1,9 +1,9 @@
 import { isRunningSession } from '@doorstep/core';
 import type { ReactElement } from 'react';
 import { ConfirmSheet, type SheetController } from '../../components/ui';
-import { useAccountSessions } from '../../hooks/billing/useEntitlement';
 import { useAccount } from '../../hooks/useAccount';
 import { useDogs } from '../../hooks/useRecords';
+import { useSessionsByDogId } from '../../hooks/useSessionSnapshot';
 import { discardSession } from '../../store/sessionActions';
 
 interface Props {
@@ -17,8 +17,12 @@ export function OpenFreeSessionSheet({
   onDiscard,
 }: Props): ReactElement {
   const { store } = useAccount();
-  const runningSessions = useAccountSessions().filter(isRunningSession);
-  const dog = useDogs().find(({ id }) => id === runningSessions[0]?.dogId);
+  const dogs = useDogs();
+  const sessionsByDogId = useSessionsByDogId();
+  const runningSessions = dogs.flatMap(
+    ({ id }) => sessionsByDogId.get(id)?.filter(isRunningSession) ?? [],
+  );
+  const dog = dogs.find(({ id }) => id === runningSessions[0]?.dogId);
 
   function discardRunningSessions(): void {
     runningSessions.forEach(session => discardSession(store, session.id));
