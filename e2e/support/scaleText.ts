@@ -11,6 +11,14 @@ export async function scaleText(page: Page, fontScale: number) {
       Math.min(fontScale, maxFontScales[variant]),
     ]),
   );
+  // react-native-web's `Dimensions` reports a constant `fontScale`.
+  await page.route('**/bundle.js', async route => {
+    const bundle = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript; charset=utf-8',
+      body: bundle.replaceAll('fontScale: 1,', `fontScale: ${fontScale},`),
+    });
+  });
   await page.addInitScript(
     ([scales, maxTimerScale]) => {
       new MutationObserver(() => {
