@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, type ColorName, type Tone } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -8,6 +8,9 @@ import { SelectionMark } from './SelectionMark';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this font scale, `value` and `trailing` move below the text, so that no word has to break. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.5;
 
 interface Props {
   title: string;
@@ -40,11 +43,12 @@ export function ListRow({
   selection,
   accessibilityLabel,
 }: Props): ReactElement {
+  const isStacked = PixelRatio.getFontScale() > MAX_SINGLE_LINE_FONT_SCALE;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Row isFlexible isWrapping>
-        <View style={styles.text}>
+        <View style={[styles.text, isStacked && styles.stackedText]}>
           <Text variant="bodyBold" color={titleColor}>
             {title}
           </Text>
@@ -94,4 +98,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.cardBorder,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  stackedText: { flexBasis: '100%' },
 });
