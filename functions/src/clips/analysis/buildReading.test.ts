@@ -17,7 +17,6 @@ function buildClip({
       ...second,
       lowPower: 1e-6,
       vocalPower: 1e-6,
-      highPower: 1e-6,
     })),
     vocalizations: barkTimesSec.map(startSec => ({
       sign: 'bark',

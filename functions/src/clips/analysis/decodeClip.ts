@@ -1,8 +1,6 @@
 import { MAX_RECORDED_SEC, type ClipEvent } from '@doorstep/core';
 import { access } from 'node:fs/promises';
 import { decodeAudio, type AudioBlock } from './audio/decodeAudio';
-import { extractSounds } from './audio/sounds';
-import { detectVocalizations } from './audio/vocalizations';
 import { probeMedia, UnreadableMediaError } from './ffmpeg';
 import { decodeKeyframes, type KeyframePair } from './video/decodeKeyframes';
 
@@ -51,7 +49,7 @@ export async function decodeClip(
   return {
     durationSec: Math.min(durationSec, MAX_RECORDED_SEC),
     audioBlocks: audio?.blocks ?? [],
-    vocalizations: audio ? detectVocalizations(extractSounds(audio)) : [],
+    vocalizations: audio?.vocalizations ?? [],
     keyframePairs: keyframePairs ?? [],
   };
 }

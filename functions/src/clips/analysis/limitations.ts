@@ -1,5 +1,5 @@
 import type { ClipEvent, ClipInterval, ClipLimitation } from '@doorstep/core';
-import { convertToDecibels } from './audio/audioFrames';
+import { convertToDecibels } from './audio/melSpectrum';
 import type { DecodedClip } from './decodeClip';
 import { getLengthSec, getOverlapSec, selectContained } from './intervals';
 import { sumBy } from './statistics';

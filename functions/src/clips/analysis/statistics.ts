@@ -5,21 +5,6 @@ export function sumBy<Item>(
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-export function getMean(values: readonly number[]): number {
-  return sumBy(values, value => value) / values.length;
-}
-
-export function getWeightedMean<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number,
-  getWeight: (item: Item) => number,
-): number {
-  return (
-    sumBy(items, item => getValue(item) * getWeight(item)) /
-    sumBy(items, getWeight)
-  );
-}
-
 /** Returns 0 when `values` is empty. `quantile` is between 0 and 1. */
 export function getQuantile(
   values: readonly number[],

@@ -7,7 +7,7 @@ import {
   type ClipInterval,
   type ClipTimeline,
 } from '@doorstep/core';
-import { convertToDecibels } from './audio/audioFrames';
+import { convertToDecibels } from './audio/melSpectrum';
 import type { DecodedClip } from './decodeClip';
 import { getOverlapSec, groupIntervals, sortIntervals } from './intervals';
 import { getQuantile, roundFraction } from './statistics';

@@ -1,30 +1,37 @@
-import type { ClipInterval } from '@doorstep/core';
+import type { ClipEvent, ClipInterval } from '@doorstep/core';
 import {
   MAX_DECODED_SEC,
   readBlocks,
   runMediaCommand,
   type MediaSource,
 } from '../ffmpeg';
-import { getMean } from '../statistics';
+import { sumBy } from '../statistics';
 import {
-  AudioFrameAnalyzer,
-  combineBandPowers,
   HOP_SAMPLE_COUNT,
   HOP_SEC,
+  MelAnalyzer,
   SAMPLE_RATE_HZ,
-  type AudioFrame,
-  type BandPowers,
-} from './audioFrames';
-import { SoundSegmenter, type SoundSegment } from './soundSegments';
+  type MelSpectrum,
+} from './melSpectrum';
+import { StreamingClassifier } from './streamingClassifier';
+import { VocalizationSegmenter } from './vocalizations';
 
-export const BLOCK_SEC = 0.25;
+const BLOCK_FRAME_COUNT = 10;
+/** The first mel band above 250 Hz. */
+const VOCAL_START_BAND = 8;
 
-/** The mean power of `BLOCK_SEC` of audio. */
-export interface AudioBlock extends ClipInterval, BandPowers {}
+/** The mean power of `BLOCK_FRAME_COUNT` frames. */
+export interface AudioBlock extends ClipInterval {
+  /** 60–250 Hz: engines, footsteps and the fundamental of speech. */
+  lowPower: number;
+  /** 250–3,800 Hz. */
+  vocalPower: number;
+}
 
 export interface DecodedAudio {
   blocks: AudioBlock[];
-  segments: SoundSegment[];
+  /** Each single bark, howl and whine, in time order. */
+  vocalizations: ClipEvent[];
 }
 
 const OUTPUT_ARGUMENTS = [
@@ -36,26 +43,37 @@ const OUTPUT_ARGUMENTS = [
   ['-f', 's16le', 'pipe:1'],
 ].flat();
 
-/** Streams the first audio track, retaining its features and none of its samples. */
+function buildBlock(
+  spectra: readonly MelSpectrum[],
+  blockIndex: number,
+): AudioBlock {
+  const getMeanPower = (startBand: number, endBand?: number): number =>
+    sumBy(spectra, spectrum =>
+      sumBy(spectrum.slice(startBand, endBand), power => power),
+    ) / spectra.length;
+  return {
+    startSec: blockIndex * BLOCK_FRAME_COUNT * HOP_SEC,
+    endSec: (blockIndex + 1) * BLOCK_FRAME_COUNT * HOP_SEC,
+    lowPower: getMeanPower(0, VOCAL_START_BAND),
+    vocalPower: getMeanPower(VOCAL_START_BAND),
+  };
+}
+
+/** Streams the first audio track, retaining none of its samples. */
 export async function decodeAudio(source: MediaSource): Promise<DecodedAudio> {
-  const analyzer = new AudioFrameAnalyzer();
-  const segmenter = new SoundSegmenter();
+  const analyzer = new MelAnalyzer();
+  const segmenter = new VocalizationSegmenter();
+  const classifier = new StreamingClassifier(step => segmenter.pushStep(step));
   const blocks: AudioBlock[] = [];
-  let blockFrames: AudioFrame[] = [];
-  let timeSec = 0;
+  let blockSpectra: MelSpectrum[] = [];
 
   function processHop(hop: Buffer): void {
-    const frame = analyzer.analyzeHop(hop);
-    segmenter.pushFrame(frame, timeSec);
-    timeSec += HOP_SEC;
-    blockFrames.push(frame);
-    if (blockFrames.length * HOP_SEC >= BLOCK_SEC) {
-      blocks.push({
-        startSec: timeSec - BLOCK_SEC,
-        endSec: timeSec,
-        ...combineBandPowers(blockFrames, getMean),
-      });
-      blockFrames = [];
+    const spectrum = analyzer.analyzeHop(hop);
+    classifier.pushSpectrum(spectrum);
+    blockSpectra.push(spectrum);
+    if (blockSpectra.length === BLOCK_FRAME_COUNT) {
+      blocks.push(buildBlock(blockSpectra, blocks.length));
+      blockSpectra = [];
     }
   }
 
@@ -70,6 +88,7 @@ export async function decodeAudio(source: MediaSource): Promise<DecodedAudio> {
         processHop,
       ),
   );
-  segmenter.endSegment(timeSec);
-  return { blocks, segments: segmenter.segments };
+  classifier.flushSteps();
+  segmenter.endSegment();
+  return { blocks, vocalizations: segmenter.vocalizations };
 }

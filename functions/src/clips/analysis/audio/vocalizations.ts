@@ -1,32 +1,63 @@
-import type { ClipEvent } from '@doorstep/core';
+import type { ClipEvent, DetectableSign } from '@doorstep/core';
 import { getLengthSec, groupIntervals } from '../intervals';
 import { sumBy } from '../statistics';
-import { BARK_MODEL, type BarkModel } from './barkModel';
-import { classifySound } from './classifySound';
-import { flatMapWithContext, type Sound } from './sounds';
+import { STEP_SEC, VOCAL_SIGNS, type StepPrediction } from './network';
 
+/** A vocalization is a run of steps above `SEGMENT_LOGIT` that reaches `DETECTION_LOGIT`. */
+export const SEGMENT_LOGIT = 0;
+/** Choose it again after training: see docs/clip-reading.md. */
+export const DETECTION_LOGIT = 2.25;
 const MIN_DETECTION_COUNT = 3;
 const MAX_DETECTION_GAP_SEC = 30;
 
-/** Returns each single bark, howl and whine. */
-export function detectVocalizations(
-  sounds: readonly Sound[],
-  barkModel: BarkModel = BARK_MODEL,
-): ClipEvent[] {
-  return flatMapWithContext(sounds, (sound, context) => {
-    const sign = classifySound(sound, context, barkModel);
-    return sign
-      ? [{ sign, startSec: sound.startSec, endSec: sound.endSec }]
-      : [];
-  });
+function selectSign(steps: readonly StepPrediction[]): DetectableSign {
+  return VOCAL_SIGNS.map((sign, index) => ({
+    sign,
+    logit: sumBy(steps, ({ signLogits }) => signLogits[index] ?? 0),
+  })).reduce((best, candidate) =>
+    candidate.logit > best.logit ? candidate : best,
+  ).sign;
 }
 
-/** Discards isolated vocalizations. A sustained one counts once per whole second. */
+/** Extracts each single bark, howl and whine from a stream of predictions. */
+export class VocalizationSegmenter {
+  readonly vocalizations: ClipEvent[] = [];
+  private segmentSteps: StepPrediction[] = [];
+  private stepCount = 0;
+
+  pushStep(step: StepPrediction): void {
+    if (step.dogLogit > SEGMENT_LOGIT) {
+      this.segmentSteps.push(step);
+    } else {
+      this.endSegment();
+    }
+    this.stepCount += 1;
+  }
+
+  /** Emits the vocalization in progress, if any. Call it once more at the end of the stream. */
+  endSegment(): void {
+    const { segmentSteps, stepCount } = this;
+    if (segmentSteps.some(({ dogLogit }) => dogLogit >= DETECTION_LOGIT)) {
+      this.vocalizations.push({
+        sign: selectSign(segmentSteps),
+        // The onset can be anywhere in the first step.
+        startSec: (stepCount - segmentSteps.length + 0.5) * STEP_SEC,
+        endSec: stepCount * STEP_SEC,
+      });
+    }
+    this.segmentSteps = [];
+  }
+}
+
+/**
+ * Discards isolated vocalizations. A sustained one counts once per second, to the nearest
+ * second, because its detected length omits the quiet onset.
+ */
 export function selectRepeated(
   vocalizations: readonly ClipEvent[],
 ): ClipEvent[] {
   const countDetections = (event: ClipEvent): number =>
-    Math.max(1, Math.floor(getLengthSec(event)));
+    Math.max(1, Math.round(getLengthSec(event)));
   return groupIntervals(vocalizations, MAX_DETECTION_GAP_SEC)
     .filter(
       ({ members }) => sumBy(members, countDetections) >= MIN_DETECTION_COUNT,

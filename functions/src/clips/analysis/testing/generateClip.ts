@@ -1,8 +1,11 @@
 import type { ClipInterval } from '@doorstep/core';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { SAMPLE_RATE_HZ } from '../audio/audioFrames';
-import { synthesizeAudio, type SoundInterval } from './synthesizeAudio';
+import {
+  SAMPLE_RATE_HZ,
+  synthesizeAudio,
+  type SoundInterval,
+} from './synthesizeAudio';
 
 export interface GeneratedClipOptions {
   /** The extension selects the container. */

@@ -1,7 +1,7 @@
 import type { ClipInterval } from '@doorstep/core';
 import { createSeededRandom } from '@doorstep/core/testing';
-import { SAMPLE_RATE_HZ } from '../audio/audioFrames';
 
+export const SAMPLE_RATE_HZ = 16_000;
 const SOUND_AMPLITUDE = 0.15;
 const FADE_SEC = 0.02;
 
