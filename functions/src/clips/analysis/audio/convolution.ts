@@ -106,14 +106,20 @@ function applyFilters(
   }
 }
 
+/** Overwrites `reusableValues` when it has the output's length, and otherwise allocates. */
 export function applyConvolution(
   input: FeatureMap,
   convolution: Convolution,
+  reusableValues?: Float32Array,
 ): FeatureMap {
   const frameCount = getOutputSize(input.frameCount, convolution.time);
   const bandCount = getOutputSize(input.bandCount, convolution.frequency);
   const channelCount = convolution.biases.length;
-  const values = new Float32Array(frameCount * bandCount * channelCount);
+  const valueCount = frameCount * bandCount * channelCount;
+  const values =
+    reusableValues?.length === valueCount
+      ? reusableValues
+      : new Float32Array(valueCount);
   const filterLength = convolution.weights.length / channelCount;
   const patch = {
     valueCount: 0,

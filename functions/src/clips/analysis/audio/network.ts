@@ -42,20 +42,25 @@ function decodeConvolution({
   };
 }
 
-const HIDDEN_LAYERS = trainedModel.hiddenLayers.map(layer => ({
+interface HiddenLayer {
+  convolution: Convolution;
+  isResidual: boolean;
+  /** Reused for the next chunk, because V8 lets tens of MB of dead buffers accumulate. */
+  outputValues?: Float32Array;
+}
+
+const HIDDEN_LAYERS: HiddenLayer[] = trainedModel.hiddenLayers.map(layer => ({
   convolution: decodeConvolution(layer),
   isResidual: layer.isResidual,
 }));
 const OUTPUT_LAYER = decodeConvolution(trainedModel.outputLayer);
 
-function applyHiddenLayer(
-  input: FeatureMap,
-  { convolution, isResidual }: (typeof HIDDEN_LAYERS)[number],
-): FeatureMap {
-  const output = applyConvolution(input, convolution);
+function applyHiddenLayer(input: FeatureMap, layer: HiddenLayer): FeatureMap {
+  const output = applyConvolution(input, layer.convolution, layer.outputValues);
   const { values } = output;
+  layer.outputValues = values;
   for (let index = 0; index < values.length; index += 1) {
-    const residual = isResidual ? (input.values[index] ?? 0) : 0;
+    const residual = layer.isResidual ? (input.values[index] ?? 0) : 0;
     values[index] = Math.max(0, (values[index] ?? 0) + residual);
   }
   return output;
