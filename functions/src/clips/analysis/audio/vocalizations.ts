@@ -6,7 +6,7 @@ import { STEP_SEC, VOCAL_SIGNS, type StepPrediction } from './network';
 /** A vocalization is a run of steps above `SEGMENT_LOGIT` that reaches `DETECTION_LOGIT`. */
 export const SEGMENT_LOGIT = 0;
 /** Choose it again after training: see docs/clip-reading.md. */
-export const DETECTION_LOGIT = 2.25;
+export const DETECTION_LOGIT = 1.75;
 const MIN_DETECTION_COUNT = 3;
 const MAX_DETECTION_GAP_SEC = 30;
 
