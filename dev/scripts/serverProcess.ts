@@ -8,7 +8,8 @@ import { isPortInUse } from './ports';
 export const DATA_DIRECTORY = '.dev-data';
 
 const START_TIMEOUT_MS = 180_000;
-const STOP_TIMEOUT_MS = 20_000;
+/** The Firebase CLI waits up to 60 s for functions. Killing it sooner orphans the Firestore emulator. */
+const STOP_TIMEOUT_MS = 80_000;
 const POLL_INTERVAL_MS = 250;
 
 export interface ServerDefinition {
