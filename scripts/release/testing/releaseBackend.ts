@@ -1,6 +1,7 @@
 // The entry point that treeShake.emulator.test.ts bundles.
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFunctionsEmulator } from 'firebase/functions';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../../../dev/addresses';
 import { createMemoryKeyValueStore } from '../../../dev/fakes/memoryKeyValueStore';
 import { createBackend } from '../../../src/api/backend';
@@ -22,8 +23,10 @@ export function connectBackend(appName) {
   connectAuthEmulator(auth, `http://${DEV_HOST}:${DEV_PORTS.auth}`, {
     disableWarnings: true,
   });
+  const clients = createFirebaseClients(app, auth);
+  connectFunctionsEmulator(clients.functions, DEV_HOST, DEV_PORTS.functions);
   return {
-    backend: createBackend(createFirebaseClients(app, auth)),
+    backend: createBackend(clients),
     closeClients: () => deleteApp(app),
   };
 }
