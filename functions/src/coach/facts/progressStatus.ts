@@ -18,12 +18,10 @@ type ProgressStatus = 'tooEarly' | 'improving' | 'flat' | 'declining';
 
 /** Returns the absence that the log supports today; 0 when it supports none. */
 export function getComfortableSec(context: CoachContext): number {
-  const { currentCalmSec = 0, bestTime } = context.insights;
   return needsVetReferral(context)
     ? 0
     : Math.min(
-        currentCalmSec,
-        bestTime?.durationSec ?? 0,
+        context.insights.confirmedCalmSec,
         getRecommendedTarget(context).plannedSec,
       );
 }

@@ -44,6 +44,23 @@ it('lists only signs logged three times or more', () => {
   ]);
 });
 
+describe('confirmedCalmSec', () => {
+  const LONG_MILD_ABSENCE = { plannedSec: 600, outcome: 'mild' };
+
+  it('is the current calm time when the best time is longer', () => {
+    expect(computeInsightsAfter([300, 120]).confirmedCalmSec).toBe(120);
+  });
+
+  it('does not exceed the best time', () => {
+    const entries = [60, LONG_MILD_ABSENCE, LONG_MILD_ABSENCE];
+    expect(computeInsightsAfter(entries).confirmedCalmSec).toBe(60);
+  });
+
+  it('is 0 without a calm absence', () => {
+    expect(computeInsightsAfter([LONG_MILD_ABSENCE]).confirmedCalmSec).toBe(0);
+  });
+});
+
 describe('milestones', () => {
   it('reports progress toward the next milestone', () => {
     expect(computeInsightsAfter([150]).milestones).toMatchObject({

@@ -33,6 +33,8 @@ export interface Insights extends SetbackHistory {
   latestSession?: LoggedSession;
   currentCalmSec?: number;
   bestTime?: BestTime;
+  /** `currentCalmSec`, capped at `bestTime`; 0 without a calm absence. */
+  confirmedCalmSec: number;
   /** Calm time over the last `TREND_DAY_COUNT` days. */
   trend?: Trend;
   /** Pre-departure level over the last `TREND_DAY_COUNT` days. */
@@ -66,6 +68,10 @@ export function computeInsights(
     computePlan(dog, countedSessions),
   );
   const bestTime = findBestTime(countedSessions);
+  const confirmedCalmSec = Math.min(
+    currentCalmSec ?? 0,
+    bestTime?.durationSec ?? 0,
+  );
   const growth = computeGrowth(countedSessions, currentDate);
   return {
     ...findSetbacks(countedSessions),
@@ -73,6 +79,7 @@ export function computeInsights(
     latestSession: countedSessions[countedSessions.length - 1],
     currentCalmSec,
     bestTime,
+    confirmedCalmSec,
     trend: computeTrend(trendSessions),
     levelTrend: computeLevelTrend(trendSessions),
     weeklySummary: computeWeeklySummary(countedSessions, currentDate),
@@ -80,7 +87,11 @@ export function computeInsights(
     recurringSigns: findRecurringSigns(countedSessions),
     patterns: findPatterns(countedSessions, timeZone),
     growth,
-    goal: assessGoal(dog, { currentCalmSec, bestTime, growth }, currentDate),
+    goal: assessGoal(
+      dog,
+      { currentCalmSec, confirmedCalmSec, growth },
+      currentDate,
+    ),
     sustainedDecline: detectSustainedDecline(countedSessions, currentDate),
     milestones: getMilestoneProgress(bestTime?.durationSec ?? 0),
   };

@@ -5,10 +5,11 @@ import { computeInsightsAfter } from './testing/computeInsightsAfter';
 
 const IMPROVING = {
   currentCalmSec: 300,
-  bestTime: { durationSec: 300 },
+  confirmedCalmSec: 300,
   growth: { currentCalmSec: 300, dailyRate: 0.05 },
 };
 const FLAT = { ...IMPROVING, growth: { currentCalmSec: 300, dailyRate: 0 } };
+const NO_HISTORY = { confirmedCalmSec: 0 };
 
 it('is absent without a goal', () => {
   expect(assessGoal(buildDog(), IMPROVING, FIRST_DATE)).toBeUndefined();
@@ -21,10 +22,10 @@ describe.each([
   ['the date is within the forecast', 'uncertain', IMPROVING, 1800, 40],
   ['the trend is flat', 'uncertain', FLAT, 1800, 150],
   ['the forecast starts after the date', 'outOfReach', IMPROVING, 1800, 14],
-  ['all-calm steps would be too slow', 'outOfReach', {}, 1800, 14],
+  ['all-calm steps would be too slow', 'outOfReach', NO_HISTORY, 1800, 14],
   ['the date has passed', 'outOfReach', IMPROVING, 1800, -1],
   ['the goal is 8 h', 'overFourHours', IMPROVING, 28800, 150],
-  ['there is no history', 'tooEarly', {}, 1800, 150],
+  ['there is no history', 'tooEarly', NO_HISTORY, 1800, 150],
 ])('when %s', (_, expectedStatus, evidence, goalSec, dayCount) => {
   const goalDate =
     dayCount === null ? undefined : addDays(FIRST_DATE, dayCount);

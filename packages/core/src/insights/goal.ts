@@ -3,7 +3,6 @@ import type { Dog, LocalDate } from '../model/records';
 import { clampTarget, increaseTarget } from '../plan/targets';
 import { formatDuration } from '../time/duration';
 import { countDaysBetween } from '../time/localDate';
-import type { BestTime } from './calmTime';
 import {
   computeForecast,
   formatForecast,
@@ -25,7 +24,6 @@ export interface GoalAssessment {
   goalDate?: LocalDate;
   /** Days until `goalDate`; negative once it has passed. */
   remainingDayCount?: number;
-  /** The current calm time, capped at the longest calm absence; 0 without one. */
   confirmedCalmSec: number;
   /** `confirmedCalmSec` as a fraction of `goalSec`, from 0 to 1. */
   progress: number;
@@ -34,7 +32,7 @@ export interface GoalAssessment {
 
 interface GoalEvidence {
   currentCalmSec?: number;
-  bestTime?: Pick<BestTime, 'durationSec'>;
+  confirmedCalmSec: number;
   growth?: Growth;
 }
 
@@ -85,10 +83,7 @@ export function assessGoal(
   if (!goalSec) {
     return undefined;
   }
-  const confirmedCalmSec = Math.min(
-    evidence.currentCalmSec ?? 0,
-    evidence.bestTime?.durationSec ?? 0,
-  );
+  const { confirmedCalmSec, growth } = evidence;
   const goal = {
     goalSec,
     goalDate,
@@ -97,7 +92,7 @@ export function assessGoal(
       : undefined,
     confirmedCalmSec,
     progress: Math.min(1, confirmedCalmSec / goalSec),
-    forecast: computeForecast(evidence.growth, goalSec),
+    forecast: computeForecast(growth, goalSec),
   };
   return { ...goal, status: getGoalStatus(dog, evidence, goal) };
 }
