@@ -115,13 +115,6 @@ export function formatCalmShare({
   return sessionCount === 2 ? 'both sessions' : `all ${sessionCount} sessions`;
 }
 
-/** Returns "2 of the last 6 sessions", "each of the last 3 sessions" or "the last session". */
-export function formatLatestShare(count: number, sessionCount: number): string {
-  return sessionCount === 1
-    ? 'the last session'
-    : `${count === sessionCount ? 'each' : count} of the last ${sessionCount} sessions`;
-}
-
 /** Quotes the start of `note`, with the closing punctuation inside the quotation marks. */
 export function quoteNote(note: string = ''): string | undefined {
   const words = note.split(/\s+/).filter(Boolean);

@@ -1,6 +1,7 @@
 import {
   describePattern,
   formatCount,
+  formatLatestShare,
   formatList,
   SIGNS,
   type LoggedSession,
@@ -13,7 +14,6 @@ import {
   capitalizeText,
   describeSession,
   formatDay,
-  formatLatestShare,
   formatOptionalDuration,
   quoteNote,
   SIGN_NOUNS,

@@ -4,6 +4,7 @@ import {
   describeWeeklySummary,
   formatCount,
   formatDuration,
+  formatLatestShare,
   formatList,
   LONG_BREAK_DAY_COUNT,
   needsVetReferral,
@@ -26,7 +27,6 @@ import {
   formatCalmShare,
   formatDay,
   formatDayCount,
-  formatLatestShare,
   formatOptionalDuration,
   formatTarget,
 } from './formatters';

@@ -6,7 +6,7 @@ import {
 } from '../insights';
 import { SIGN_LABELS } from '../model/labels';
 import type { LocalDate } from '../model/records';
-import { formatCount } from '../model/text';
+import { formatCount, formatLatestShare } from '../model/text';
 import { LONG_BREAK_DAY_COUNT } from '../pace';
 import { formatDuration } from '../time/duration';
 import { countDaysBetween, getDayNumber } from '../time/localDate';
@@ -79,7 +79,7 @@ const buildSignLine: LineBuilder = ({ dog, insights }) => {
   return (
     recurringSign && {
       title: 'What to watch for',
-      text: `You logged “${SIGN_LABELS[recurringSign.sign]}” in ${recurringSign.occurrenceCount} of the last ${recurringSign.sessionCount} sessions. What ${dog.name} does just before it is your cue to stop.`,
+      text: `You logged “${SIGN_LABELS[recurringSign.sign]}” in ${formatLatestShare(recurringSign.occurrenceCount, recurringSign.sessionCount)}. What ${dog.name} does just before it is your cue to stop.`,
       topic: 'reading-signs',
     }
   );

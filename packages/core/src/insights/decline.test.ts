@@ -18,7 +18,7 @@ describe('sustained decline', () => {
       addDays(FIRST_DATE, 7),
     );
     expect(describeSustainedDecline(sustainedDecline, 'Maple')).toMatch(
-      /^Maple was distressed in 3 of the last 3 sessions\..*your vet\.$/,
+      /^Maple was distressed in each of the last 3 sessions\..*your vet\.$/,
     );
   });
 

@@ -1,4 +1,5 @@
 import type { LocalDate, LoggedSession } from '../model/records';
+import { formatLatestShare } from '../model/text';
 import { formatDuration } from '../time/duration';
 import { getCalmSec, isMeasuredAbsence } from './calmTime';
 import { filterRecentDays } from './recentDays';
@@ -84,7 +85,7 @@ export function describeSustainedDecline(
 ): string {
   const evidence =
     decline.kind === 'repeatedDistress'
-      ? `${dogName} was distressed in ${decline.distressedCount} of the last ${decline.sessionCount} sessions.`
+      ? `${dogName} was distressed in ${formatLatestShare(decline.distressedCount, decline.sessionCount)}.`
       : `${dogName}’s calm time has fallen from about ${formatDuration(decline.fromSec)} to ${formatDuration(decline.toSec)}.`;
   return `${evidence} Pain or illness can make being alone harder, so please talk to your vet.`;
 }

@@ -14,3 +14,10 @@ export function formatList(items: readonly string[]): string {
   }
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
+
+/** Returns "2 of the last 6 sessions", "each of the last 3 sessions" or "the last session". */
+export function formatLatestShare(count: number, sessionCount: number): string {
+  return sessionCount === 1
+    ? 'the last session'
+    : `${count === sessionCount ? 'each' : count} of the last ${sessionCount} sessions`;
+}

@@ -98,7 +98,7 @@ describe('red flags', () => {
 
   it('lists repeated distress', () => {
     expect(buildText(['distressed', 'distressed', 'distressed'])).toContain(
-      '• Repeated distress: In 3 of the last 3 sessions',
+      '• Repeated distress: In each of the last 3 sessions',
     );
   });
 });

@@ -2,6 +2,7 @@ import type { SustainedDecline } from '../../insights/decline';
 import { filterRecentDays } from '../../insights/recentDays';
 import { RED_FLAG_LABELS } from '../../model/labels';
 import type { LoggedSession } from '../../model/records';
+import { formatLatestShare } from '../../model/text';
 import { getCountedSessions } from '../../plan/countedSessions';
 import {
   countDistressedDays,
@@ -23,7 +24,7 @@ function buildDeclineEntry(decline: SustainedDecline): VetSummaryEntry {
   return decline.kind === 'repeatedDistress'
     ? {
         label: 'Repeated distress',
-        value: `In ${decline.distressedCount} of the last ${decline.sessionCount} sessions`,
+        value: `In ${formatLatestShare(decline.distressedCount, decline.sessionCount)}`,
       }
     : {
         label: 'Falling calm time',
