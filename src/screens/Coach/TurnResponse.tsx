@@ -25,11 +25,15 @@ interface Props {
 export function TurnResponse({ dog, turn }: Props): ReactElement {
   const { question, reply } = turn;
   const dogs = useDogs();
+  const canHaveVetAdvice = !reply || reply.vetAdvice !== undefined;
   // The advice names the dog that the question is about, which may be another.
-  const subjectDog = useMemo(
-    () => findSubjectDog(question.text, [dog, ...dogs]) ?? dog,
-    [question.text, dog, dogs],
-  );
+  const subjectDog = useMemo(() => {
+    if (!canHaveVetAdvice) {
+      return dog;
+    }
+    const otherDogs = dogs.filter(({ id }) => id !== dog.id);
+    return findSubjectDog(question.text, [dog, ...otherDogs]) ?? dog;
+  }, [canHaveVetAdvice, question.text, dog, dogs]);
   const safety = useMemo(
     () => (reply ? undefined : assessSafety(question.text, subjectDog.name)),
     [subjectDog.name, reply, question.text],

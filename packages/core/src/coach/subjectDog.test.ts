@@ -1,5 +1,11 @@
+import { assessSafety } from '../safety';
 import { buildDog } from '../testing';
 import { findSubjectDog } from './subjectDog';
+
+jest.mock('../safety', () => {
+  const safety = jest.requireActual('../safety');
+  return { ...safety, assessSafety: jest.fn(safety.assessSafety) };
+});
 
 const DOGS = ['Maple', 'Luna', 'Biscuit', 'Max', 'Zoë'].map(name =>
   buildDog({ id: name, name }),
@@ -27,4 +33,11 @@ it.each([
   'She bit Luna',
 ])('finds no named subject in "%s"', text => {
   expect(findSubjectDog(text, DOGS)).toBeUndefined();
+});
+
+it('returns a sole dog without running the safety rules', () => {
+  const [dog] = DOGS;
+  assessSafety.mockClear();
+  expect(findSubjectDog('Maple swallowed a sock', [dog])).toBe(dog);
+  expect(assessSafety).not.toHaveBeenCalled();
 });

@@ -76,11 +76,15 @@ function reportsHarmToNamedDog(clause: string, dogs: readonly Dog[]): boolean {
 /**
  * Returns the dog that `text` names as its subject. A clause that reports harm
  * takes precedence. Of two dogs with one name, the earlier in `dogs` is returned.
+ * A sole dog is the subject of any text.
  */
 export function findSubjectDog(
   text: string,
   dogs: readonly Dog[],
 ): Dog | undefined {
+  if (dogs.length === 1) {
+    return dogs[0];
+  }
   const harmClause = text
     .split(CLAUSE_BOUNDARY)
     .find(clause => reportsHarmToNamedDog(clause, dogs));
