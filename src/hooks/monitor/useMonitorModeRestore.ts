@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
-  loadMonitorSettings,
+  isMonitorModeOpen,
   updateMonitorSettings,
 } from '../../monitor/device/monitorSettings';
 import { useServices } from '../../services/Services';
@@ -18,7 +18,7 @@ export function useMonitorModeRestore(): void {
 
   useEffect(() => {
     if (
-      loadMonitorSettings(store).isMonitorModeOpen &&
+      isMonitorModeOpen(store) &&
       camera.getPermissionStatus('camera') === 'granted'
     ) {
       navigation.navigate('MonitorMode');
@@ -26,8 +26,7 @@ export function useMonitorModeRestore(): void {
     return navigation.addListener('state', () => {
       const routes = navigation.getState()?.routes ?? [];
       const isOpen = routes.some(({ name }) => name === 'MonitorMode');
-      const wasOpen = loadMonitorSettings(store).isMonitorModeOpen ?? false;
-      if (isOpen !== wasOpen) {
+      if (isOpen !== isMonitorModeOpen(store)) {
         updateMonitorSettings(store, { isMonitorModeOpen: isOpen });
       }
     });

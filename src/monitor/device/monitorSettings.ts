@@ -44,16 +44,27 @@ function saveMonitorSettings(
   return settings;
 }
 
+export function findMonitorSettings(
+  store: AccountStore,
+): MonitorSettings | undefined {
+  return getSettingsTable(store).getAllRows()[0];
+}
+
 /** Stores the defaults on first use, so that the link id stays the same. */
 export function loadMonitorSettings(store: AccountStore): MonitorSettings {
   return (
-    getSettingsTable(store).getAllRows()[0] ??
+    findMonitorSettings(store) ??
     saveMonitorSettings(store, {
       id: createId(),
       deviceName: 'Spare phone',
       cameraPosition: 'back',
     })
   );
+}
+
+/** Unlike `loadMonitorSettings`, this stores nothing on a phone that has never been a monitor. */
+export function isMonitorModeOpen(store: AccountStore): boolean {
+  return findMonitorSettings(store)?.isMonitorModeOpen ?? false;
 }
 
 export function updateMonitorSettings(

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { findMonitorSettings } from '../../monitor/device/monitorSettings';
 import { FREE_SESSION_USED } from '../../testing/billingFakes';
 import { invalidateSignIn } from '../../testing/deviceEvents';
 import {
@@ -28,6 +29,12 @@ async function sendCommand({ monitor }) {
     }),
   );
 }
+
+it('stores no monitor settings on a phone that has not opened it', async () => {
+  const { store } = await renderApp();
+  await pressControl('Start session');
+  expect(findMonitorSettings(store)).toBeUndefined();
+});
 
 it('waits for a session with the screen kept awake', async () => {
   const { wakeLock } = await renderMonitorMode();
