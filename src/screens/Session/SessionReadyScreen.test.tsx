@@ -1,5 +1,6 @@
 import { buildDog, buildSession } from '@doorstep/core/testing';
 import { act, screen } from '@testing-library/react-native';
+import { FREE_SESSION_USED } from '../../testing/billingFakes';
 import { pressControl, renderApp } from '../../testing/renderApp';
 import { TEST_DATE } from '../../testing/testServices';
 
@@ -38,4 +39,16 @@ it.each([
   await pressControl('Begin session');
 
   expect(store.runs.getAllRows()).toEqual([]);
+});
+
+it('says that a subscription is needed when access ends before the session begins', async () => {
+  const { services } = await renderApp();
+  await pressControl('Start session');
+  act(() => services.backend.entitlement.setEntitlement(FREE_SESSION_USED));
+
+  await pressControl('Begin session');
+
+  expect(
+    screen.getByText('The next session needs a subscription.'),
+  ).toBeOnTheScreen();
 });

@@ -30,11 +30,28 @@ import { useCurrentDate } from '../../hooks/useClockValue';
 import { useEasierTarget } from '../../hooks/useEasierTarget';
 import { usePlan } from '../../hooks/usePlan';
 import { useDog } from '../../hooks/useRecords';
+import {
+  useStartRefusal,
+  type StartRefusal,
+} from '../../hooks/useStartRefusal';
 import type { StackScreenProps } from '../../navigators/routes';
 import { useServices } from '../../services/Services';
 import { beginSession } from '../../store/sessionActions';
 import { ReadyChecklist } from './ReadyChecklist';
-import { useStartRefusal } from './useStartRefusal';
+
+function describeRefusal(refusal: StartRefusal, dogName: string): string {
+  switch (refusal) {
+    case 'dogDeleted':
+      return `${dogName} was removed on another phone.`;
+    case 'subscriptionRequired':
+      return 'The next session needs a subscription.';
+    case 'dailyLimitReached':
+      return `${dogName} has already done today’s session.`;
+    case 'sessionRunning':
+    case 'freeSessionRunning':
+      return 'A session is already running on another phone.';
+  }
+}
 
 export function SessionReadyScreen({
   navigation,
@@ -59,8 +76,9 @@ export function SessionReadyScreen({
   const isAbsence = target.type === 'absence';
 
   function handleBegin(): void {
+    // Today's button has checked too, but another phone can cause a refusal while this screen is open.
     if (refusal) {
-      showToast('error', refusal);
+      showToast('error', describeRefusal(refusal, dog.name));
       navigation.goBack();
       return;
     }

@@ -5,8 +5,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { Button, Sheet, useSheet } from '../../components/ui';
-import { useAccessStatus } from '../../hooks/billing/useEntitlement';
-import { usePaidAccess } from '../../hooks/billing/usePaidAccess';
+import { useStartRefusal } from '../../hooks/useStartRefusal';
 import { OpenFreeSessionSheet } from './OpenFreeSessionSheet';
 
 interface Props {
@@ -14,11 +13,9 @@ interface Props {
   isDailyLimitReached: boolean;
 }
 
-/** Checks the subscription first, then the daily limit. */
 export function StartButton({ dog, isDailyLimitReached }: Props): ReactElement {
   const navigation = useNavigation();
-  const hasPaidAccess = usePaidAccess();
-  const isFreeSessionOpen = useAccessStatus() === 'freeSessionRunning';
+  const refusal = useStartRefusal(dog);
   const freeSessionSheet = useSheet();
   const dailyLimitSheet = useSheet();
 
@@ -27,11 +24,11 @@ export function StartButton({ dog, isDailyLimitReached }: Props): ReactElement {
   }
 
   function handlePress(): void {
-    if (!hasPaidAccess) {
+    if (refusal === 'subscriptionRequired') {
       navigation.navigate('Paywall');
-    } else if (isDailyLimitReached) {
+    } else if (refusal === 'dailyLimitReached') {
       dailyLimitSheet.open();
-    } else if (isFreeSessionOpen) {
+    } else if (refusal === 'freeSessionRunning') {
       freeSessionSheet.open();
     } else {
       openReadyScreen();
@@ -44,7 +41,7 @@ export function StartButton({ dog, isDailyLimitReached }: Props): ReactElement {
         <Button
           label="Start session"
           variant="heroPrimary"
-          icon={hasPaidAccess ? Play : Lock}
+          icon={refusal === 'subscriptionRequired' ? Lock : Play}
           onPress={handlePress}
         />
         <OpenFreeSessionSheet
