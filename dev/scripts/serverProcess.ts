@@ -4,12 +4,12 @@ import { openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isPortInUse } from './ports';
+import { killProcessGroup, killProcessTree } from './processGroups';
 
 export const DATA_DIRECTORY = '.dev-data';
 
 const START_TIMEOUT_MS = 180_000;
-/** The Firebase CLI waits up to 60 s for functions. Killing it sooner orphans the Firestore emulator. */
-const STOP_TIMEOUT_MS = 80_000;
+export const STOP_TIMEOUT_MS = 10_000;
 const POLL_INTERVAL_MS = 250;
 
 export interface ServerDefinition {
@@ -72,15 +72,17 @@ export function spawnServer({
     },
     async stopProcess() {
       const { pid } = child;
-      if (pid !== undefined && !hasExited()) {
-        const killTimer = setTimeout(
-          () => process.kill(-pid, 'SIGKILL'),
-          STOP_TIMEOUT_MS,
-        );
-        process.kill(-pid, 'SIGINT');
-        await once(child, 'exit');
-        clearTimeout(killTimer);
+      if (pid === undefined || hasExited()) {
+        return;
       }
+      // The Firebase CLI starts the Firestore emulator in a separate process group.
+      const killTimer = setTimeout(() => killProcessTree(pid), STOP_TIMEOUT_MS);
+      // Not sent to the group: SIGINT kills a function worker that is still
+      // starting, and the Firebase CLI then waits 60 s for its request.
+      child.kill('SIGINT');
+      await once(child, 'exit');
+      clearTimeout(killTimer);
+      killProcessGroup(pid);
     },
   };
 }
