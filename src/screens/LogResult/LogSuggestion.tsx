@@ -15,9 +15,9 @@ interface Props {
 
 /** Connects the clip's suggestion to `form`. */
 export function LogSuggestion({ form, session }: Props): ReactElement {
-  const [outcome, signs] = useWatch({
+  const [outcome, signs, actualSec] = useWatch({
     control: form.control,
-    name: ['outcome', 'signs'],
+    name: ['outcome', 'signs', 'actualSec'],
   });
 
   function acceptSuggestion(suggestion: SuggestedLog): void {
@@ -27,7 +27,7 @@ export function LogSuggestion({ form, session }: Props): ReactElement {
 
   return (
     <ClipSuggestion
-      session={{ ...session, outcome, signs }}
+      session={{ ...session, outcome, signs, actualSec }}
       onAccept={acceptSuggestion}
     />
   );

@@ -20,3 +20,21 @@ it('keeps the owner’s signs and note when a suggestion is applied', () => {
     applySuggestedLog(session, { outcome: 'mild', signs: ['bark'] }),
   ).toMatchObject({ signs: ['pant', 'bark'], note: 'Doorbell' });
 });
+
+it.each([
+  [10, 20, 10],
+  [30, 20, 20],
+  [0, undefined, 0],
+  [undefined, 20, 20],
+  [undefined, undefined, undefined],
+])(
+  'combines the owner’s first sign at %s s and the clip’s at %s s as %s s',
+  (loggedSec, suggestedSec, expectedSec) => {
+    const log = applySuggestedLog(buildSession({ firstSignSec: loggedSec }), {
+      outcome: 'mild',
+      signs: ['bark'],
+      firstSignSec: suggestedSec,
+    });
+    expect(log.firstSignSec).toBe(expectedSec);
+  },
+);

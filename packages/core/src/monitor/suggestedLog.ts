@@ -36,7 +36,16 @@ export function keepWorseOutcome(
     : suggestion;
 }
 
-/** Keeps the signs that the owner logged, since most signs have no detector. */
+function getEarlierSec(
+  firstSec?: number,
+  secondSec?: number,
+): number | undefined {
+  return firstSec === undefined || secondSec === undefined
+    ? (firstSec ?? secondSec)
+    : Math.min(firstSec, secondSec);
+}
+
+/** Keeps the owner's signs and an earlier `firstSignSec`, since most signs have no detector. */
 export function applySuggestedLog(
   session: Omit<SessionLog, 'outcome'>,
   suggestion: SuggestedLog,
@@ -44,7 +53,7 @@ export function applySuggestedLog(
   return {
     outcome: suggestion.outcome,
     signs: [...new Set([...session.signs, ...suggestion.signs])],
-    firstSignSec: suggestion.firstSignSec ?? session.firstSignSec,
+    firstSignSec: getEarlierSec(session.firstSignSec, suggestion.firstSignSec),
     actualSec: session.actualSec,
     note: session.note,
   };

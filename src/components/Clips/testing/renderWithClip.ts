@@ -21,8 +21,11 @@ async function renderWithClip(clipFields, sessionFields) {
   };
 }
 
-export async function renderLogResult(clipFields) {
-  const app = await renderWithClip(clipFields, { outcome: undefined });
+export async function renderLogResult(clipFields, sessionFields) {
+  const app = await renderWithClip(clipFields, {
+    outcome: undefined,
+    ...sessionFields,
+  });
   await pressControl('Log how it went');
   return app;
 }
