@@ -1,10 +1,14 @@
 import {
+  HEARTBEAT_INTERVAL_SEC,
   LINK_TIMEOUT_SEC,
   LISTENER_TIMEOUT_SEC,
   type MonitorLink,
 } from '@doorstep/core';
 import { getAssignments } from './assignments';
 import type { OwnerContext } from './ownerContext';
+
+/** A poll finds a heartbeat late. From this age, the next poll follows one heartbeat interval later. */
+const POLLED_HEARTBEAT_AGE_SEC = LISTENER_TIMEOUT_SEC - HEARTBEAT_INTERVAL_SEC;
 
 interface LinkWatchdog {
   handleHeartbeat(link: MonitorLink): void;
@@ -23,11 +27,11 @@ export function startLinkWatchdog({
   const lastSeenAtByLinkId = new Map<string, number>();
   let isStopped = false;
 
-  function handleHeartbeat(link: MonitorLink): void {
+  function recordHeartbeat(link: MonitorLink, ageSec: number): void {
     lastSeenAtByLinkId.set(link.id, link.lastSeenAt);
     for (const { id, clipId } of assignments.getAllRows()) {
       if (clipId === link.recordingClipId) {
-        heartbeatAgeSecByClipId.delete(clipId);
+        heartbeatAgeSecByClipId.set(clipId, ageSec);
         store.sessions.updateRecord(id, { clipId, monitorLostAt: undefined });
       }
     }
@@ -42,7 +46,7 @@ export function startLinkWatchdog({
     if (lastSeenAt === undefined) {
       lastSeenAtByLinkId.set(linkId, link.lastSeenAt);
     } else if (link.lastSeenAt > lastSeenAt) {
-      handleHeartbeat(link);
+      recordHeartbeat(link, POLLED_HEARTBEAT_AGE_SEC);
     }
   }
 
@@ -64,7 +68,7 @@ export function startLinkWatchdog({
 
   const timer = setInterval(detectLinkLoss, 1000);
   return {
-    handleHeartbeat,
+    handleHeartbeat: link => recordHeartbeat(link, 0),
     stopWatchdog() {
       isStopped = true;
       clearInterval(timer);

@@ -104,6 +104,20 @@ it('keeps the link by polling while its listener is hung', async () => {
   expect(getSession().monitorLostAt).toBeUndefined();
 });
 
+it.each([8, 9, 10, 11])(
+  'reports a link lost after %i s of polling within 15 s',
+  async pollingSec => {
+    const { api, monitor, advanceTime, getSession } =
+      await startRecordedSession();
+    const { value: unsubscribe } = api.subscribeToLinks.mock.results[0];
+    unsubscribe();
+    await advanceTime(pollingSec);
+    monitor.isConnected = false;
+    await advanceTime(15);
+    expect(getSession().monitorLostAt).toEqual(expect.any(Number));
+  },
+);
+
 it('does not count a suspension of this app as a lost link', async () => {
   const { monitor, clock, advanceTime, getSession } =
     await startRecordedSession();
