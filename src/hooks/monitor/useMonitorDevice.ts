@@ -83,12 +83,19 @@ export function useMonitorDevice(): MonitorDevice {
     return () => clearTimeout(timer);
   }, [hasCameraError]);
 
+  function reportCameraError(): void {
+    setHasCameraError(true);
+    if (recording) {
+      setHasRecordingFailed(true);
+    }
+  }
+
   return {
     connection,
     recording,
     hasCameraError,
     hasRecordingFailed,
     setController,
-    reportCameraError: () => setHasCameraError(true),
+    reportCameraError,
   };
 }

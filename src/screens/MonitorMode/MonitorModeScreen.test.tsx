@@ -120,6 +120,14 @@ it('reports a failed recording after the camera has restarted', async () => {
   expect(screen.getByText(/wasn’t fully recorded/)).toBeOnTheScreen();
 });
 
+it('reports a recording that a camera error interrupted', async () => {
+  const { backend, camera } = await renderMonitorMode();
+  await sendCommand(backend);
+  await act(async () => camera.Preview.mock.lastCall[0].onError());
+  await advanceTimers(5_000);
+  expect(screen.getByText(/wasn’t fully recorded/)).toBeOnTheScreen();
+});
+
 describe('after a restart of the app', () => {
   async function restartApp(services) {
     screen.unmount();
