@@ -4,7 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import Video, { type VideoRef } from 'react-native-video';
+import Video, { type OnLoadData, type VideoRef } from 'react-native-video';
 import { useClipThumbnail } from '../../hooks/clips/useClipThumbnail';
 import { colors, radii, spacing } from '../../theme';
 import { IconButton } from '../ui';
@@ -39,6 +39,15 @@ export function VideoPlayer({ clip, url, onError }: Props): ReactElement {
     setPlayback('playing');
   }
 
+  function handleLoad({ duration }: OnLoadData): void {
+    // A streamed WebM file declares no duration.
+    setLoadedDurationSec(isFinite(duration) ? duration : 0);
+    // The timeline can be tapped before there is a player to seek.
+    if (!isLoaded && positionSec > 0) {
+      seekTo(positionSec);
+    }
+  }
+
   function handleEnd(): void {
     setPlayback('idle');
     seekTo(0);
@@ -55,10 +64,7 @@ export function VideoPlayer({ clip, url, onError }: Props): ReactElement {
             paused={!isPlaying || !isFocused}
             resizeMode="contain"
             ignoreSilentSwitch="ignore"
-            // A streamed WebM file declares no duration.
-            onLoad={({ duration }) =>
-              setLoadedDurationSec(isFinite(duration) ? duration : 0)
-            }
+            onLoad={handleLoad}
             onProgress={({ currentTime }) => setPositionSec(currentTime)}
             onEnd={handleEnd}
             onError={onError}
