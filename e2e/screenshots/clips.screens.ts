@@ -106,10 +106,13 @@ test('captures an attached video', async ({
   await captureScreen('clip-unavailable');
   // A change of connection restarts the upload.
   await failUploads(device, () => device.runDevControl('network', 'online'));
+  await device.scrollToText('Needs connection');
+  await captureScreen('clip-server-unreachable');
+  await device.runDevControl('mediaStore', 'fail');
+  await device.page.unrouteAll();
   await device.scrollToText('The clip didn’t upload');
   await captureScreen('clip-upload-failed');
   await device.runDevControl('mediaStore', 'slow');
-  await device.page.unrouteAll();
   await device.page.locator('[aria-valuenow^="2"]').waitFor();
   await captureScreen('clip-uploading');
   await device.runDevControl('mediaStore', 'succeed');

@@ -1,5 +1,5 @@
 import type { Clip } from '@doorstep/core';
-import type { UploadStatus } from './uploads/uploadJobs';
+import type { UploadErrorCode, UploadStatus } from './uploads/uploadJobs';
 
 /** Why a clip has no reading yet. */
 export type ClipStatus =
@@ -18,7 +18,7 @@ interface ClipStatusInput {
   /** Whether the file is on this device. */
   isLocal: boolean;
   uploadStatus: UploadStatus | undefined;
-  isOnline: boolean;
+  isServerReachable: boolean;
 }
 
 const REMOTE_STATUSES = {
@@ -27,20 +27,23 @@ const REMOTE_STATUSES = {
   failed: 'remoteUploadFailed',
 } as const;
 
+const FAILURE_STATUSES: Partial<Record<UploadErrorCode, ClipStatus>> = {
+  connection: 'needsConnection',
+  subscriptionRequired: 'subscriptionRequired',
+  unavailable: 'unavailable',
+};
+
 export function getClipStatus({
   clip,
   isLocal,
   uploadStatus,
-  isOnline,
+  isServerReachable,
 }: ClipStatusInput): ClipStatus {
-  if (!isOnline) {
+  if (!isServerReachable) {
     return 'needsConnection';
   }
   if (uploadStatus?.kind === 'failed') {
-    const { errorCode } = uploadStatus;
-    return errorCode === 'subscriptionRequired' || errorCode === 'unavailable'
-      ? errorCode
-      : 'uploadFailed';
+    return FAILURE_STATUSES[uploadStatus.errorCode] ?? 'uploadFailed';
   }
   if (clip.uploadState === 'done') {
     return clip.readingFailedAt === undefined ? 'reading' : 'readingFailed';

@@ -6,6 +6,16 @@ import { ApiError } from '../../api/ApiError';
 import { advanceTimers, pressControl } from '../../testing/renderApp';
 import { renderSessionDetail } from './testing/renderWithClip';
 
+const mockSeek = jest.fn();
+
+jest.mock('react-native-video', () => {
+  const { useImperativeHandle } = require('react');
+  return function MockVideo({ ref }) {
+    useImperativeHandle(ref, () => ({ seek: mockSeek }));
+    return null;
+  };
+});
+
 const READ_CLIP = { reading: buildClipReading() };
 
 function getVideoProps() {
@@ -33,6 +43,14 @@ it('creates the thumbnail only after the player has loaded the clip', async () =
   act(() => getVideoProps().onLoad({ duration: 60 }));
   await advanceTimers();
   expect(screen.getByTestId('clip-thumbnail')).toBeOnTheScreen();
+});
+
+it('seeks to a sign that was chosen before the clip loaded', async () => {
+  await renderSessionDetail(READ_CLIP);
+  await pressControl('Play from Barking at 0:20');
+  mockSeek.mockClear();
+  act(() => getVideoProps().onLoad({ duration: 60 }));
+  expect(mockSeek).toHaveBeenCalledWith(20);
 });
 
 it('requests a new URL when the owner retries a failed playback', async () => {
@@ -113,4 +131,20 @@ it.each([
   app.backend.clips.createUpload.mockRejectedValue(new ApiError(code, ''));
   await pickVideo(app);
   expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+it('shows "Needs connection" when createUpload is unreachable', async () => {
+  const app = await renderSessionDetail();
+  app.backend.clips.createUpload.mockRejectedValue(
+    new ApiError('connection', 'timed out'),
+  );
+  await pickVideo(app);
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('says that the clip did not upload when the transfer fails', async () => {
+  const app = await renderSessionDetail();
+  app.mediaStore.put.mockRejectedValue(new Error('refused'));
+  await pickVideo(app);
+  expect(screen.getByText('The clip didn’t upload')).toBeOnTheScreen();
 });

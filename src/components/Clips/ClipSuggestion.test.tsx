@@ -1,5 +1,6 @@
 import { buildClipReading } from '@doorstep/core/testing';
 import { act, screen } from '@testing-library/react-native';
+import { REQUEST_TIMEOUT_MS } from '../../api/withTimeout';
 import { advanceTimers, pressControl } from '../../testing/renderApp';
 import { renderLogResult } from './testing/renderWithClip';
 
@@ -12,6 +13,17 @@ it('fills in the log when the reading is accepted', async () => {
     signs: ['bark'],
     firstSignSec: 20,
   });
+});
+
+it('accepts a first sign within the time away that was just entered', async () => {
+  const { getSession } = await renderLogResult(
+    { reading: buildClipReading() },
+    { actualSec: 0 },
+  );
+  await pressControl('We did the full 60 s');
+  await pressControl('Accept');
+  await pressControl('Save result');
+  expect(getSession().firstSignSec).toBe(20);
 });
 
 it('keeps a more severe outcome when the reading is accepted', async () => {
@@ -66,6 +78,14 @@ it('shows "Needs connection" with a retry when offline', async () => {
   act(() => connectivity.setOnline(false));
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
+});
+
+it('shows "Needs connection" when a connected phone cannot reach the server', async () => {
+  const { backend, store } = await renderLogResult({});
+  backend.sync.commitWrites.mockReturnValue(new Promise(() => {}));
+  act(() => store.sessions.updateRecord('session-1', { note: 'Unsynced' }));
+  await advanceTimers(REQUEST_TIMEOUT_MS + 1_000);
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 });
 
 it('requests a failed reading again', async () => {

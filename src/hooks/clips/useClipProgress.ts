@@ -1,5 +1,6 @@
 import type { Clip } from '@doorstep/core';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import type { ApiError } from '../../api/ApiError';
 import { REQUEST_TIMEOUT_MS } from '../../api/withTimeout';
 import { getClipStatus, type ClipStatus } from '../../monitor/clipStatus';
@@ -50,9 +51,15 @@ export function useClipProgress(
   const { backend } = useServices();
   const { store, sync } = useAccount();
   const isOnline = useIsOnline();
+  const syncErrorCode = useStore(sync.status, ({ error }) => error?.code);
   const isLocal = useUploadJob(clip.id) !== undefined;
   const uploadStatus = useUploadStatus(clip.id);
-  const status = getClipStatus({ clip, isLocal, uploadStatus, isOnline });
+  const status = getClipStatus({
+    clip,
+    isLocal,
+    uploadStatus,
+    isServerReachable: isOnline && syncErrorCode !== 'connection',
+  });
 
   const retry = useApiMutation(
     async () => {

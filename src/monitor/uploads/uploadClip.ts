@@ -59,6 +59,17 @@ async function discardJob(
   await removeJob(context, job);
 }
 
+/** Resolves to 0 when the file is missing. */
+async function getFileSizeBytes(
+  { fileSystem }: UploadContext,
+  job: UploadJob,
+): Promise<number> {
+  const filePath = getClipFilePath(fileSystem, job);
+  return (await fileSystem.hasFile(filePath))
+    ? fileSystem.getSizeBytes(filePath)
+    : 0;
+}
+
 /** A large file can take any time, so only a transfer without progress times out. */
 function putFile(
   { store, mediaStore, fileSystem }: UploadContext,
@@ -119,18 +130,18 @@ export async function uploadClip(
   context: UploadContext,
   job: UploadJob,
 ): Promise<void> {
-  const { store, sync, fileSystem } = context;
-  const filePath = getClipFilePath(fileSystem, job);
-  const sizeBytes = (await fileSystem.hasFile(filePath))
-    ? await fileSystem.getSizeBytes(filePath)
-    : 0;
-  if (sizeBytes === 0 || isJobObsolete(store, job)) {
+  const { store, sync } = context;
+  if (isJobObsolete(store, job)) {
     return discardJob(context, job);
   }
 
   // The server authorizes only a clip that it knows, and a monitor has to pull the record.
   await sync.syncNow();
   if (store.clips.getRecord(job.id).uploadState !== 'done') {
+    const sizeBytes = await getFileSizeBytes(context, job);
+    if (sizeBytes === 0) {
+      return discardJob(context, job);
+    }
     await transferFile(context, job, sizeBytes);
     await sync.syncNow();
   }

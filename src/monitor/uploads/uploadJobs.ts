@@ -23,11 +23,14 @@ export interface UploadJob {
   startOffsetSec?: number;
 }
 
+/** `transferFailed` is any failure other than an `ApiError`, usually from `MediaStore.put`. */
+export type UploadErrorCode = ApiErrorCode | 'transferFailed';
+
 /** Kept in memory, so a restart queues every job again. A job without a status is queued. */
 export type UploadStatus =
   | { kind: 'recording' }
   | { kind: 'uploading'; fraction: number }
-  | { kind: 'failed'; errorCode: ApiErrorCode };
+  | { kind: 'failed'; errorCode: UploadErrorCode };
 
 const uploadJobSchema: ObjectSchema<UploadJob> = object({
   id: idSchema.required(),

@@ -3,7 +3,7 @@ import { openAccountStore } from '../../store/accountStore';
 import { createSyncEngine } from '../../sync/syncEngine';
 import { createEngineContext } from '../testing/monitorFixtures';
 import { attachVideo } from './attachVideo';
-import { getUploadStatuses } from './uploadJobs';
+import { getUploadJobs, getUploadStatuses } from './uploadJobs';
 import { startUploadQueue } from './uploadQueue';
 
 async function createQueuedUpload() {
@@ -129,4 +129,26 @@ it('detaches a clip whose file is missing', async () => {
   fileSystem.files.clear();
   await startQueue();
   expect(store.sessions.getRecord(sessionId).clipId).toBeUndefined();
+});
+
+it('keeps an uploaded clip whose file was removed before its job', async () => {
+  const { startQueue, fileSystem, store, getClip } = await createQueuedUpload();
+  store.clips.updateRecord(getClip().id, { uploadState: 'done' });
+  fileSystem.files.clear();
+  await startQueue();
+  expect(getClip().deletedAt).toBeUndefined();
+  expect(getUploadJobs(store).getAllRows()).toEqual([]);
+});
+
+it('finishes an upload that was in progress when the queue restarted', async () => {
+  const { startQueue, mediaStore, advanceTime, getClip } =
+    await createQueuedUpload();
+  mediaStore.put.mockImplementationOnce(
+    () => new Promise(resolve => setTimeout(resolve, 5_000)),
+  );
+  const stopQueue = await startQueue();
+  stopQueue();
+  await startQueue();
+  await advanceTime(5);
+  expect(getClip().uploadState).toBe('done');
 });

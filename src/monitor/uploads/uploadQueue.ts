@@ -1,4 +1,4 @@
-import { toApiError, type ApiErrorCode } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import type { Connectivity, Unsubscribe } from '../../services/device';
 import { getRetryDelayMs } from '../../sync/backoff';
 import { isJobObsolete, uploadClip, type UploadContext } from './uploadClip';
@@ -8,11 +8,12 @@ import {
   retryAllUploads,
   retryUpload,
   setUploadStatus,
+  type UploadErrorCode,
   type UploadJob,
 } from './uploadJobs';
 
 /** Waiting does not resolve these, so they are not retried on a timer. */
-const REFUSAL_CODES: ApiErrorCode[] = [
+const REFUSAL_CODES: UploadErrorCode[] = [
   'invalidRequest',
   'subscriptionRequired',
   'unavailable',
@@ -41,6 +42,19 @@ export function startUploadQueue(options: UploadQueueOptions): Unsubscribe {
     retryTimers.set(clipId, timer);
   }
 
+  function handleFailure(clipId: string, error: unknown): void {
+    if (signal.aborted) {
+      // Leaves the job to the next queue, which may be running already.
+      setUploadStatus(store, clipId, undefined);
+      return;
+    }
+    const errorCode = error instanceof ApiError ? error.code : 'transferFailed';
+    setUploadStatus(store, clipId, { kind: 'failed', errorCode });
+    if (!REFUSAL_CODES.includes(errorCode)) {
+      scheduleRetry(clipId);
+    }
+  }
+
   async function runJob(job: UploadJob): Promise<void> {
     clearTimeout(retryTimers.get(job.id));
     setUploadStatus(store, job.id, { kind: 'uploading', fraction: 0 });
@@ -48,11 +62,7 @@ export function startUploadQueue(options: UploadQueueOptions): Unsubscribe {
       await uploadClip({ ...options, signal }, job);
       setUploadStatus(store, job.id, undefined);
     } catch (error) {
-      const errorCode = toApiError(error).code;
-      setUploadStatus(store, job.id, { kind: 'failed', errorCode });
-      if (!signal.aborted && !REFUSAL_CODES.includes(errorCode)) {
-        scheduleRetry(job.id);
-      }
+      handleFailure(job.id, error);
     }
   }
 

@@ -3,7 +3,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { ApiErrorCode } from '../../api/ApiError';
 import { Text, TextLink } from '../../components/ui';
 import { formatDate } from '../../format/dates';
 import { useAccount } from '../../hooks/useAccount';
@@ -11,12 +10,13 @@ import { useCurrentDate } from '../../hooks/useClockValue';
 import { useDogs } from '../../hooks/useRecords';
 import {
   retryUpload,
+  type UploadErrorCode,
   type UploadJob,
   type UploadStatus,
 } from '../../monitor/uploads/uploadJobs';
 import { MonitorNote } from './MonitorNote';
 
-const FAILURE_EXPLANATIONS: Partial<Record<ApiErrorCode, string>> = {
+const FAILURE_EXPLANATIONS: Partial<Record<UploadErrorCode, string>> = {
   subscriptionRequired:
     'Uploading needs a subscription, so it stays on this phone.',
   unavailable: 'Uploading isn’t available yet, so it stays on this phone.',
