@@ -1,5 +1,5 @@
 import { mkdirSync, rmSync } from 'node:fs';
-import { context } from 'esbuild';
+import { context, type BuildContext } from 'esbuild';
 import { prepareFunctionsBundle } from '../../scripts/functionsBundle';
 import { PREVIEW_BUNDLE_URL } from '../addresses';
 import { isPortInUse } from './ports';
@@ -42,12 +42,15 @@ export async function runWithStack(
   runTask: () => Promise<number>,
 ): Promise<void> {
   let servers: ServerProcess[] = [];
+  let functionsBuild: BuildContext | undefined;
   let isStopping = false;
 
   async function stopStack(exitCode: number): Promise<void> {
     if (!isStopping) {
       isStopping = true;
       await Promise.all(servers.map(server => server.stopProcess()));
+      // An undisposed context can keep esbuild's process running after this one exits.
+      await functionsBuild?.dispose();
       process.exit(exitCode);
     }
   }
@@ -65,7 +68,7 @@ export async function runWithStack(
     rmSync(DATA_DIRECTORY, { recursive: true, force: true });
     mkdirSync(DATA_DIRECTORY);
 
-    const functionsBuild = await context(
+    functionsBuild = await context(
       prepareFunctionsBundle('dev/functions/index.ts', 'dev/functions/build'),
     );
     await functionsBuild.rebuild();
