@@ -1,7 +1,7 @@
 const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
 
 const nodeProject = {
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/jest.environment.js',
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?functions/build'],
   transform: {
     '\\.ts$': [

@@ -1,12 +1,13 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { BuildOptions } from 'esbuild';
 import functionsPackage from '../functions/package.json';
+import { MODEL_PATH } from '../functions/src/clips/analysis/audio/network';
 
 /**
- * Writes the package.json of `outputDirectory` and returns the options that
- * bundle `entryPath` into it. The core package is inlined, so that the
- * directory installs on its own.
+ * Writes a package.json and the sound model to `outputDirectory`, and returns the
+ * options that bundle `entryPath` into it. The core package is inlined, so that
+ * the directory installs on its own.
  */
 export function prepareFunctionsBundle(
   entryPath: string,
@@ -27,6 +28,10 @@ export function prepareFunctionsBundle(
   writeFileSync(
     path.join(outputDirectory, 'package.json'),
     JSON.stringify(manifest, null, 2),
+  );
+  copyFileSync(
+    MODEL_PATH,
+    path.join(outputDirectory, path.basename(MODEL_PATH)),
   );
   return {
     entryPoints: [entryPath],

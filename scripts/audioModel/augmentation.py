@@ -13,11 +13,21 @@ OVERDRIVE = (1.5, 8)
 EQUALIZER_DEVIATION_DB = (1, 7)
 EQUALIZER_KNOT_COUNT = (3, 10)
 HIGH_PASS_HZ = (20, 400)
-LOW_PASS_HZ = (1800, 20_000)
+LOW_PASS_HZ = (2500, 30_000)
+# Many cameras sample their audio at 8 kHz.
+NARROW_BAND_CUTOFF_HZ = (3400, 4200)
+PITCH_DRIFT_DEVIATION = (0.01, 0.05)
+PITCH_DRIFT_KNOT_COUNT = (4, 30)
 
 
 def change_speed(samples: np.ndarray, speed: float) -> np.ndarray:
     return np.interp(np.arange(0, len(samples), speed), np.arange(len(samples)), samples)
+
+
+def add_pitch_drift(random: Generator, samples: np.ndarray) -> np.ndarray:
+    curve = draw_smooth_curve(random, len(samples), random.integers(*PITCH_DRIFT_KNOT_COUNT))
+    positions = np.cumsum(1 + curve * random.uniform(*PITCH_DRIFT_DEVIATION))
+    return np.interp(positions, np.arange(len(samples)), samples, right=0)
 
 
 def add_reverberation(random: Generator, samples: np.ndarray) -> np.ndarray:
@@ -41,8 +51,12 @@ def equalize_powers(random: Generator, mel_powers: np.ndarray) -> np.ndarray:
     gains = 10 ** (curve * random.uniform(*EQUALIZER_DEVIATION_DB) / 10)
     gains /= 1 + (draw_log_uniform(random, *HIGH_PASS_HZ) / BAND_CENTERS_HZ) ** 4
     gains /= 1 + (BAND_CENTERS_HZ / draw_log_uniform(random, *LOW_PASS_HZ)) ** 6
-    return mel_powers * gains
+    return mel_powers * gains.astype(np.float32)
+
+
+def limit_bandwidth(random: Generator, mel_powers: np.ndarray) -> np.ndarray:
+    return mel_powers * (BAND_CENTERS_HZ < random.uniform(*NARROW_BAND_CUTOFF_HZ))
 
 
 def scale_to_peak(mel_powers: np.ndarray, peak_db: float) -> np.ndarray:
-    return mel_powers * 10 ** (peak_db / 10) / (mel_powers.sum(1).max() + MIN_POWER)
+    return mel_powers * (10 ** (peak_db / 10) / (mel_powers.sum(1).max() + MIN_POWER))

@@ -1,16 +1,21 @@
-"""The convolutional network and its export to the detector's weights file."""
+"""The convolutional network."""
 
-import base64
+from typing import NamedTuple
 
 import torch
 from torch import nn
-from torch.nn.utils import fuse_conv_bn_eval
 
 from features import build_network_input
-from recordings import VOCAL_SIGNS
 
 FRAMES_PER_STEP = 4
-MAX_INT8 = 127
+
+
+class Logits(NamedTuple):
+    # The shape is (batch, step).
+    dog: torch.Tensor
+    # The shapes are (batch, class, step). The vocal signs come first in classes.
+    classes: torch.Tensor
+    teacher_classes: torch.Tensor
 
 
 class Layer(nn.Module):
@@ -44,61 +49,30 @@ class Layer(nn.Module):
 
 
 class Network(nn.Module):
-    def __init__(self) -> None:
+    def __init__(self, class_count: int, teacher_class_count: int) -> None:
         super().__init__()
         self.layers = nn.Sequential(
-            Layer(2, 16, (5, 3), stride=(2, 2), padding=(2, 1)),
-            Layer(16, 16, (3, 3), stride=(1, 2)),
-            Layer(16, 32, (3, 3), stride=(2, 2)),
-            Layer(32, 48, (3, 3), stride=(1, 2)),
-            Layer(48, 64, (3, 4), padding=(1, 0)),
+            Layer(2, 16, (5, 5), stride=(2, 2), padding=(2, 2)),
+            Layer(16, 32, (3, 3), stride=(1, 2)),
+            Layer(32, 48, (3, 3), stride=(2, 2)),
+            Layer(48, 48, (3, 3)),
+            Layer(48, 64, (3, 3), stride=(1, 2)),
+            Layer(64, 128, (1, 5), padding=(0, 0)),
             *(
-                Layer(64, 64, (3, 1), padding=(step_count, 0), dilation=(step_count, 1))
-                for step_count in (2, 5)
+                Layer(128, 128, (3, 1), padding=(step_count, 0), dilation=(step_count, 1))
+                for step_count in (1, 2, 5)
             ),
+            nn.Dropout2d(0.1),
         )
-        self.dropout = nn.Dropout2d(0.15)
-        self.output = nn.Conv2d(64, 1 + len(VOCAL_SIGNS), 1)
+        self.dog_output = nn.Conv1d(128, 1, 1)
+        self.class_output = nn.Conv1d(128, class_count, 1)
+        self.teacher_output = nn.Conv1d(128, teacher_class_count, 1)
 
-    def forward(self, mel_powers: torch.Tensor) -> torch.Tensor:
-        """Returns logits with the shape (batch, output, step): any dog, then each sign."""
+    def forward(self, mel_powers: torch.Tensor) -> Logits:
         inputs = build_network_input(mel_powers).contiguous(memory_format=torch.channels_last)
-        return self.output(self.dropout(self.layers(inputs))).squeeze(3)
-
-
-def encode_convolution(convolution: nn.Conv2d) -> dict:
-    """Quantizes each filter to 8 bits, in the order (time, frequency, input channel)."""
-    filters = convolution.weight.detach().permute(0, 2, 3, 1).flatten(1)
-    scales = filters.abs().amax(1) / MAX_INT8
-    quantized_filters = (filters / scales[:, None]).round().to(torch.int8)
-    time_axis, frequency_axis = (
-        {"kernelSize": kernel_size, "stride": stride, "padding": padding, "dilation": dilation}
-        for kernel_size, stride, padding, dilation in zip(
-            convolution.kernel_size,
-            convolution.stride,
-            convolution.padding,
-            convolution.dilation,
-            strict=True,
+        features = self.layers(inputs).squeeze(3)
+        return Logits(
+            self.dog_output(features)[:, 0],
+            self.class_output(features),
+            self.teacher_output(features),
         )
-    )
-    return {
-        "time": time_axis,
-        "frequency": frequency_axis,
-        "biases": [round(bias, 5) for bias in convolution.bias.tolist()],
-        "scales": [round(scale, 8) for scale in scales.tolist()],
-        "weights": base64.b64encode(quantized_filters.numpy().tobytes()).decode(),
-    }
-
-
-def encode_network(network: Network) -> dict:
-    network.eval()
-    return {
-        "hiddenLayers": [
-            {
-                "isResidual": layer.is_residual,
-                **encode_convolution(fuse_conv_bn_eval(layer.convolution, layer.normalization)),
-            }
-            for layer in network.layers
-        ],
-        "outputLayer": encode_convolution(network.output),
-    }

@@ -6,6 +6,7 @@ from pathlib import Path
 
 import av
 import numpy as np
+import torch
 
 from features import SAMPLE_RATE_HZ, compute_mel_powers
 
@@ -34,7 +35,8 @@ def decode_samples(file_path: Path) -> np.ndarray:
 def read_recording(directory: Path, label: dict[str, str]) -> Recording:
     samples = decode_samples(directory / label["file"])
     source = label.get("source", label["file"])
-    return Recording(label["sign"], label["category"], source, samples, compute_mel_powers(samples))
+    mel_powers = compute_mel_powers(torch.from_numpy(samples)).numpy()
+    return Recording(label["sign"], label["category"], source, samples, mel_powers)
 
 
 def read_recordings(directory: Path) -> list[Recording]:

@@ -41,18 +41,18 @@ SOUND_MODELS = {
     "howl": SoundModel(
         length_sec=(0.9, 3),
         gap_sec=(0.3, 1.5),
-        pitch_hz=(280, 650),
+        pitch_hz=(220, 650),
         pitch_rise=(0.1, 0.35),
         pitch_slope=(-0.2, 0.08),
         pitch_jitter=(0, 0.015),
-        harmonic_decay_db=(6, 16),
+        harmonic_decay_db=(4, 16),
         attack=(0.005, 0.2),
         release=(0.005, 0.4),
     ),
     "whine": SoundModel(
         length_sec=(0.15, 0.8),
         gap_sec=(0.06, 0.7),
-        pitch_hz=(550, 2000),
+        pitch_hz=(550, 2600),
         pitch_rise=(0.08, 0.35),
         pitch_slope=(-0.35, 0.08),
         pitch_jitter=(0, 0.04),
@@ -73,10 +73,10 @@ SOUND_MODELS = {
     ),
 }
 JITTER_RATE_HZ = 30
-MAX_HARMONIC_COUNT = 7
+MAX_HARMONIC_COUNT = 10
 HARMONIC_DEVIATION_DB = 5
 SIREN_PERIOD_SEC = (0.2, 7)
-SIREN_PITCH_HZ = (800, 1600)
+SIREN_PITCH_HZ = (700, 1600)
 SIREN_PITCH_RATIO = (1.2, 1.6)
 CHIME_COUNT = (1, 4)
 CHIME_PITCH_HZ = (350, 900)

@@ -15,7 +15,7 @@ function buildClip({
     durationSec,
     audioBlocks: seconds.map(second => ({
       ...second,
-      lowPower: 1e-6,
+      totalPower: 2e-6,
       vocalPower: 1e-6,
     })),
     vocalizations: barkTimesSec.map(startSec => ({

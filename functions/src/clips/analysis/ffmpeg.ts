@@ -119,13 +119,13 @@ export async function probeMedia(source: MediaSource): Promise<MediaInfo> {
 export async function readBlocks(
   stream: Readable,
   blockByteCount: number,
-  onBlock: (block: Buffer) => void,
+  onBlock: (block: Buffer) => void | Promise<void>,
 ): Promise<void> {
   let pending = Buffer.alloc(0);
   for await (const chunk of stream) {
     pending = Buffer.concat([pending, chunk]);
     while (pending.length >= blockByteCount) {
-      onBlock(pending.subarray(0, blockByteCount));
+      await onBlock(pending.subarray(0, blockByteCount));
       pending = pending.subarray(blockByteCount);
     }
   }

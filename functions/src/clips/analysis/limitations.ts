@@ -1,8 +1,7 @@
 import type { ClipEvent, ClipInterval, ClipLimitation } from '@doorstep/core';
-import { convertToDecibels } from './audio/melSpectrum';
 import type { DecodedClip } from './decodeClip';
 import { getLengthSec, getOverlapSec, selectContained } from './intervals';
-import { sumBy } from './statistics';
+import { convertToDecibels, sumBy } from './statistics';
 import {
   isUsablePair,
   MAX_KEYFRAME_GAP_SEC,
@@ -33,8 +32,7 @@ function findAudioLimitation(
     return 'noAudioTrack';
   }
   const audibleBlocks = audioBlocks.filter(
-    block =>
-      convertToDecibels(block.lowPower + block.vocalPower) > MAX_SILENCE_DB,
+    block => convertToDecibels(block.totalPower) > MAX_SILENCE_DB,
   );
   return getCoveredSec(audibleBlocks, absences) <
     getCoveredSec(audioBlocks, absences) * MIN_COVERAGE_FRACTION

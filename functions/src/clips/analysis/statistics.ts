@@ -1,3 +1,9 @@
+const MIN_POWER = 1e-12;
+
+export function convertToDecibels(power: number): number {
+  return 10 * Math.log10(Math.max(power, MIN_POWER));
+}
+
 export function sumBy<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number,

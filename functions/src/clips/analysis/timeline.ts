@@ -7,10 +7,9 @@ import {
   type ClipInterval,
   type ClipTimeline,
 } from '@doorstep/core';
-import { convertToDecibels } from './audio/melSpectrum';
 import type { DecodedClip } from './decodeClip';
 import { getOverlapSec, groupIntervals, sortIntervals } from './intervals';
-import { getQuantile, roundFraction } from './statistics';
+import { convertToDecibels, getQuantile, roundFraction } from './statistics';
 import { isUsablePair } from './video/movement';
 
 /** Detections at most this far apart form one continuous event. */

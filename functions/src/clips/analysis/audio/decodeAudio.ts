@@ -7,26 +7,19 @@ import {
 } from '../ffmpeg';
 import { sumBy } from '../statistics';
 import {
-  HOP_SAMPLE_COUNT,
-  HOP_SEC,
-  MelAnalyzer,
   SAMPLE_RATE_HZ,
-  type MelSpectrum,
-} from './melSpectrum';
+  STEP_SAMPLE_COUNT,
+  STEP_SEC,
+  type AudioStep,
+} from './network';
 import { StreamingClassifier } from './streamingClassifier';
 import { VocalizationSegmenter } from './vocalizations';
 
-const BLOCK_FRAME_COUNT = 10;
-/** The first mel band above 250 Hz. */
-const VOCAL_START_BAND = 8;
+const BLOCK_STEP_COUNT = 3;
 
-/** The mean power of `BLOCK_FRAME_COUNT` frames. */
-export interface AudioBlock extends ClipInterval {
-  /** 60–250 Hz: engines, footsteps and the fundamental of speech. */
-  lowPower: number;
-  /** 250–3,800 Hz. */
-  vocalPower: number;
-}
+/** The mean powers of `BLOCK_STEP_COUNT` steps. */
+export type AudioBlock = ClipInterval &
+  Pick<AudioStep, 'totalPower' | 'vocalPower'>;
 
 export interface DecodedAudio {
   blocks: AudioBlock[];
@@ -44,38 +37,30 @@ const OUTPUT_ARGUMENTS = [
 ].flat();
 
 function buildBlock(
-  spectra: readonly MelSpectrum[],
+  steps: readonly AudioStep[],
   blockIndex: number,
 ): AudioBlock {
-  const getMeanPower = (startBand: number, endBand?: number): number =>
-    sumBy(spectra, spectrum =>
-      sumBy(spectrum.slice(startBand, endBand), power => power),
-    ) / spectra.length;
   return {
-    startSec: blockIndex * BLOCK_FRAME_COUNT * HOP_SEC,
-    endSec: (blockIndex + 1) * BLOCK_FRAME_COUNT * HOP_SEC,
-    lowPower: getMeanPower(0, VOCAL_START_BAND),
-    vocalPower: getMeanPower(VOCAL_START_BAND),
+    startSec: blockIndex * BLOCK_STEP_COUNT * STEP_SEC,
+    endSec: (blockIndex + 1) * BLOCK_STEP_COUNT * STEP_SEC,
+    totalPower: sumBy(steps, step => step.totalPower) / steps.length,
+    vocalPower: sumBy(steps, step => step.vocalPower) / steps.length,
   };
 }
 
-/** Streams the first audio track, retaining none of its samples. */
+/** Streams the first audio track, retaining only one chunk of its samples. */
 export async function decodeAudio(source: MediaSource): Promise<DecodedAudio> {
-  const analyzer = new MelAnalyzer();
   const segmenter = new VocalizationSegmenter();
-  const classifier = new StreamingClassifier(step => segmenter.pushStep(step));
   const blocks: AudioBlock[] = [];
-  let blockSpectra: MelSpectrum[] = [];
-
-  function processHop(hop: Buffer): void {
-    const spectrum = analyzer.analyzeHop(hop);
-    classifier.pushSpectrum(spectrum);
-    blockSpectra.push(spectrum);
-    if (blockSpectra.length === BLOCK_FRAME_COUNT) {
-      blocks.push(buildBlock(blockSpectra, blocks.length));
-      blockSpectra = [];
+  let blockSteps: AudioStep[] = [];
+  const classifier = new StreamingClassifier(step => {
+    segmenter.pushStep(step);
+    blockSteps.push(step);
+    if (blockSteps.length === BLOCK_STEP_COUNT) {
+      blocks.push(buildBlock(blockSteps, blocks.length));
+      blockSteps = [];
     }
-  }
+  });
 
   await runMediaCommand(
     'ffmpeg',
@@ -84,11 +69,11 @@ export async function decodeAudio(source: MediaSource): Promise<DecodedAudio> {
     stdout =>
       readBlocks(
         stdout,
-        HOP_SAMPLE_COUNT * Int16Array.BYTES_PER_ELEMENT,
-        processHop,
+        STEP_SAMPLE_COUNT * Int16Array.BYTES_PER_ELEMENT,
+        pcm => classifier.pushSamples(pcm),
       ),
   );
-  classifier.flushSteps();
+  await classifier.flushSteps();
   segmenter.endSegment();
   return { blocks, vocalizations: segmenter.vocalizations };
 }

@@ -1,84 +1,48 @@
-import {
-  applyConvolution,
-  type Convolution,
-  type FeatureMap,
-} from './convolution';
-import { HOP_SEC, type MelSpectrum } from './melSpectrum';
-import { buildNetworkInput } from './networkInput';
-import trainedModel from './trainedModel.json';
+import path from 'node:path';
+import type { InferenceSession } from 'onnxruntime-node';
 
-/** In the order of the network's outputs. */
+// These describe the model that scripts/audioModel/export.py writes.
+export const SAMPLE_RATE_HZ = 16_000;
+export const STEP_SAMPLE_COUNT = 1280;
+export const STEP_SEC = STEP_SAMPLE_COUNT / SAMPLE_RATE_HZ;
 export const VOCAL_SIGNS = ['bark', 'howl', 'whine'] as const;
-export const FRAMES_PER_STEP = 4;
-export const STEP_SEC = FRAMES_PER_STEP * HOP_SEC;
+/** The functions build copies the file next to its bundle. */
+export const MODEL_PATH = path.join(__dirname, 'dogSounds.onnx');
 
 /** The network's output for `STEP_SEC` of audio. */
-export interface StepPrediction {
+export interface AudioStep {
+  /** The mean square amplitude in 60–7,000 Hz. */
+  totalPower: number;
+  /** The same in 250–3,800 Hz, which excludes engines, footsteps and hiss. */
+  vocalPower: number;
   /** The log odds of any dog sound. */
   dogLogit: number;
   /** One per `VOCAL_SIGNS`. */
   signLogits: number[];
 }
 
-/** The stored weights are base64 8-bit integers, with one scale per filter. */
-function decodeConvolution({
-  time,
-  frequency,
-  biases,
-  scales,
-  weights,
-}: typeof trainedModel.outputLayer): Convolution {
-  const quantizedWeights = new Int8Array(Buffer.from(weights, 'base64'));
-  const filterLength = quantizedWeights.length / scales.length;
-  return {
-    time,
-    frequency,
-    biases,
-    weights: Float64Array.from(
-      quantizedWeights,
-      (weight, index) =>
-        weight * (scales[Math.floor(index / filterLength)] ?? 0),
-    ),
-  };
-}
+let sessionPromise: Promise<InferenceSession> | undefined;
 
-interface HiddenLayer {
-  convolution: Convolution;
-  isResidual: boolean;
-  /** Reused for the next chunk, because V8 lets tens of MB of dead buffers accumulate. */
-  outputValues?: Float32Array;
-}
-
-const HIDDEN_LAYERS: HiddenLayer[] = trainedModel.hiddenLayers.map(layer => ({
-  convolution: decodeConvolution(layer),
-  isResidual: layer.isResidual,
-}));
-const OUTPUT_LAYER = decodeConvolution(trainedModel.outputLayer);
-
-function applyHiddenLayer(input: FeatureMap, layer: HiddenLayer): FeatureMap {
-  const output = applyConvolution(input, layer.convolution, layer.outputValues);
-  const { values } = output;
-  layer.outputValues = values;
-  for (let index = 0; index < values.length; index += 1) {
-    const residual = layer.isResidual ? (input.values[index] ?? 0) : 0;
-    values[index] = Math.max(0, (values[index] ?? 0) + residual);
+/** `samples` holds a whole number of steps, with full scale at 1. */
+export async function predictSteps(
+  samples: Float32Array,
+): Promise<AudioStep[]> {
+  // Every function shares one bundle, and only those that read a clip need the runtime.
+  const runtime = await import('onnxruntime-node');
+  sessionPromise ??= runtime.InferenceSession.create(MODEL_PATH, {
+    // ffmpeg uses the other cores.
+    intraOpNumThreads: 1,
+  });
+  const session = await sessionPromise;
+  const { steps } = await session.run({ samples: new runtime.Tensor(samples) });
+  if (!(steps?.data instanceof Float32Array)) {
+    throw new Error(`${MODEL_PATH} must have a float32 output named steps`);
   }
-  return output;
-}
-
-/** Returns one prediction per `FRAMES_PER_STEP` of `spectra`. */
-export function predictSteps(
-  spectra: readonly MelSpectrum[],
-): StepPrediction[] {
-  const { frameCount, channelCount, values } = applyConvolution(
-    HIDDEN_LAYERS.reduce(applyHiddenLayer, buildNetworkInput(spectra)),
-    OUTPUT_LAYER,
-  );
-  return Array.from({ length: frameCount }, (_, step) => {
-    const [dogLogit = 0, ...signLogits] = values.subarray(
-      step * channelCount,
-      (step + 1) * channelCount,
-    );
-    return { dogLogit, signLogits };
+  const { data, dims } = steps;
+  const [rowCount = 0, columnCount = 0] = dims;
+  return Array.from({ length: rowCount }, (_, row) => {
+    const [totalPower = 0, vocalPower = 0, dogLogit = 0, ...signLogits] =
+      data.subarray(row * columnCount, (row + 1) * columnCount);
+    return { totalPower, vocalPower, dogLogit, signLogits };
   });
 }

@@ -1,40 +1,52 @@
-import { BAND_COUNT, type MelSpectrum } from './melSpectrum';
-import { FRAMES_PER_STEP, predictSteps, type StepPrediction } from './network';
+import { predictSteps, STEP_SAMPLE_COUNT, type AudioStep } from './network';
 
 /** Bounds the memory that a long clip uses. */
-export const CHUNK_FRAME_COUNT = 750 * FRAMES_PER_STEP;
+export const CHUNK_STEP_COUNT = 400;
 /** Covers the network's receptive field and its input normalization on one side of a step. */
-const CONTEXT_STEP_COUNT = 36;
-const CONTEXT_FRAME_COUNT = CONTEXT_STEP_COUNT * FRAMES_PER_STEP;
-/** The context of the stream's first and last steps. */
-export const SILENT_CONTEXT = Array.from({ length: CONTEXT_FRAME_COUNT }, () =>
-  new Array<number>(BAND_COUNT).fill(0),
-);
+export const CONTEXT_STEP_COUNT = 40;
+const CONTEXT_SAMPLE_COUNT = CONTEXT_STEP_COUNT * STEP_SAMPLE_COUNT;
+const FULL_SCALE = 2 ** 15;
 
-/** Runs the network on overlapping chunks, with the same result as on the whole stream. */
+/**
+ * Runs the network on overlapping chunks, with the same result as on the whole stream.
+ * Silence is the context of the stream's first and last steps.
+ */
 export class StreamingClassifier {
-  private spectra: MelSpectrum[] = [...SILENT_CONTEXT];
-  private readonly onStep: (step: StepPrediction) => void;
+  private readonly samples = new Float32Array(
+    CHUNK_STEP_COUNT * STEP_SAMPLE_COUNT,
+  );
+  private sampleCount = CONTEXT_SAMPLE_COUNT;
+  private readonly onStep: (step: AudioStep) => void;
 
-  constructor(onStep: (step: StepPrediction) => void) {
+  constructor(onStep: (step: AudioStep) => void) {
     this.onStep = onStep;
   }
 
-  pushSpectrum(spectrum: MelSpectrum): void {
-    this.spectra.push(spectrum);
-    if (this.spectra.length === CHUNK_FRAME_COUNT) {
-      this.classifyChunk(this.spectra);
-      this.spectra = this.spectra.slice(-2 * CONTEXT_FRAME_COUNT);
+  /** `pcm` holds the next `STEP_SAMPLE_COUNT` signed 16-bit little-endian samples. */
+  async pushSamples(pcm: Buffer): Promise<void> {
+    const { samples, sampleCount } = this;
+    for (let index = 0; index < STEP_SAMPLE_COUNT; index += 1) {
+      samples[sampleCount + index] =
+        pcm.readInt16LE(index * Int16Array.BYTES_PER_ELEMENT) / FULL_SCALE;
+    }
+    this.sampleCount += STEP_SAMPLE_COUNT;
+    if (this.sampleCount === samples.length) {
+      await this.classifyChunk(samples);
+      this.sampleCount = 2 * CONTEXT_SAMPLE_COUNT;
+      samples.copyWithin(0, -this.sampleCount);
     }
   }
 
   /** Call it once, at the end of the stream. */
-  flushSteps(): void {
-    this.classifyChunk([...this.spectra, ...SILENT_CONTEXT]);
+  async flushSteps(): Promise<void> {
+    const chunk = new Float32Array(this.sampleCount + CONTEXT_SAMPLE_COUNT);
+    chunk.set(this.samples.subarray(0, this.sampleCount));
+    await this.classifyChunk(chunk);
   }
 
-  private classifyChunk(spectra: readonly MelSpectrum[]): void {
-    predictSteps(spectra)
+  private async classifyChunk(chunk: Float32Array): Promise<void> {
+    const steps = await predictSteps(chunk);
+    steps
       .slice(CONTEXT_STEP_COUNT, -CONTEXT_STEP_COUNT)
       .forEach(step => this.onStep(step));
   }

@@ -1,16 +1,16 @@
 import type { ClipEvent, DetectableSign } from '@doorstep/core';
 import { getLengthSec, groupIntervals } from '../intervals';
 import { sumBy } from '../statistics';
-import { STEP_SEC, VOCAL_SIGNS, type StepPrediction } from './network';
+import { STEP_SEC, VOCAL_SIGNS, type AudioStep } from './network';
 
 /** A vocalization is a run of steps above `SEGMENT_LOGIT` that reaches `DETECTION_LOGIT`. */
-export const SEGMENT_LOGIT = 0;
-/** Choose it again after training: see docs/clip-reading.md. */
-export const DETECTION_LOGIT = 1.75;
+export const SEGMENT_LOGIT = -2.5;
+/** Choose it again after training: see docs/sound-model.md. */
+export const DETECTION_LOGIT = 0.65;
 const MIN_DETECTION_COUNT = 3;
 const MAX_DETECTION_GAP_SEC = 30;
 
-function selectSign(steps: readonly StepPrediction[]): DetectableSign {
+function selectSign(steps: readonly AudioStep[]): DetectableSign {
   return VOCAL_SIGNS.map((sign, index) => ({
     sign,
     logit: sumBy(steps, ({ signLogits }) => signLogits[index] ?? 0),
@@ -22,10 +22,10 @@ function selectSign(steps: readonly StepPrediction[]): DetectableSign {
 /** Extracts each single bark, howl and whine from a stream of predictions. */
 export class VocalizationSegmenter {
   readonly vocalizations: ClipEvent[] = [];
-  private segmentSteps: StepPrediction[] = [];
+  private segmentSteps: AudioStep[] = [];
   private stepCount = 0;
 
-  pushStep(step: StepPrediction): void {
+  pushStep(step: AudioStep): void {
     if (step.dogLogit > SEGMENT_LOGIT) {
       this.segmentSteps.push(step);
     } else {
