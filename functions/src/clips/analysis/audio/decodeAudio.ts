@@ -12,7 +12,7 @@ import {
   STEP_SEC,
   type AudioStep,
 } from './network';
-import { StreamingClassifier } from './streamingClassifier';
+import { BYTES_PER_SAMPLE, StreamingClassifier } from './streamingClassifier';
 import { VocalizationSegmenter } from './vocalizations';
 
 const BLOCK_STEP_COUNT = 3;
@@ -67,10 +67,8 @@ export async function decodeAudio(source: MediaSource): Promise<DecodedAudio> {
     source,
     { output: OUTPUT_ARGUMENTS },
     stdout =>
-      readBlocks(
-        stdout,
-        STEP_SAMPLE_COUNT * Int16Array.BYTES_PER_ELEMENT,
-        pcm => classifier.pushSamples(pcm),
+      readBlocks(stdout, STEP_SAMPLE_COUNT * BYTES_PER_SAMPLE, pcm =>
+        classifier.pushSamples(pcm),
       ),
   );
   await classifier.flushSteps();

@@ -5,6 +5,7 @@ export const CHUNK_STEP_COUNT = 400;
 /** Covers the network's receptive field and its input normalization on one side of a step. */
 export const CONTEXT_STEP_COUNT = 40;
 const CONTEXT_SAMPLE_COUNT = CONTEXT_STEP_COUNT * STEP_SAMPLE_COUNT;
+export const BYTES_PER_SAMPLE = 2;
 const FULL_SCALE = 2 ** 15;
 
 /**
@@ -24,12 +25,11 @@ export class StreamingClassifier {
 
   /** `pcm` holds the next `STEP_SAMPLE_COUNT` signed 16-bit little-endian samples. */
   async pushSamples(pcm: Buffer): Promise<void> {
-    const { samples, sampleCount } = this;
-    for (let index = 0; index < STEP_SAMPLE_COUNT; index += 1) {
-      samples[sampleCount + index] =
-        pcm.readInt16LE(index * Int16Array.BYTES_PER_ELEMENT) / FULL_SCALE;
+    const { samples } = this;
+    for (let offset = 0; offset < pcm.length; offset += BYTES_PER_SAMPLE) {
+      samples[this.sampleCount] = pcm.readInt16LE(offset) / FULL_SCALE;
+      this.sampleCount += 1;
     }
-    this.sampleCount += STEP_SAMPLE_COUNT;
     if (this.sampleCount === samples.length) {
       await this.classifyChunk(samples);
       this.sampleCount = 2 * CONTEXT_SAMPLE_COUNT;
