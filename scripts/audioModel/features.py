@@ -60,8 +60,10 @@ def compute_mel_powers(
 def sum_nearby_frames(values: torch.Tensor) -> torch.Tensor:
     """Sums (batch, channel, frame, band) over the frames within NORMALIZATION_RADIUS."""
     padding = (0, 0, NORMALIZATION_RADIUS + 1, NORMALIZATION_RADIUS)
-    sums = functional.pad(values, padding).cumsum(2)
-    return sums[:, :, NORMALIZATION_FRAME_COUNT:] - sums[:, :, :-NORMALIZATION_FRAME_COUNT]
+    # In float32, the rounding error would depend on a frame's position in its chunk.
+    sums = functional.pad(values, padding).double().cumsum(2)
+    window_sums = sums[:, :, NORMALIZATION_FRAME_COUNT:] - sums[:, :, :-NORMALIZATION_FRAME_COUNT]
+    return window_sums.float()
 
 
 def build_network_input(mel_powers: torch.Tensor) -> torch.Tensor:

@@ -44,7 +44,7 @@ it('gives the same logits across a chunk boundary as for the whole stream', asyn
   const expectedSteps = await classifyAtOnce(noiseSteps);
   const steps = await classifyStream(noiseSteps);
   expect(steps.map(step => step.dogLogit)).toEqual(
-    expectedSteps.map(step => expect.closeTo(step.dogLogit, 2)),
+    expectedSteps.map(step => expect.closeTo(step.dogLogit, 4)),
   );
 });
 
