@@ -131,13 +131,25 @@ it('detaches a clip whose file is missing', async () => {
   expect(store.sessions.getRecord(sessionId).clipId).toBeUndefined();
 });
 
-it('keeps an uploaded clip whose file was removed before its job', async () => {
-  const { startQueue, fileSystem, store, getClip } = await createQueuedUpload();
-  store.clips.updateRecord(getClip().id, { uploadState: 'done' });
-  fileSystem.files.clear();
-  await startQueue();
-  expect(getClip().deletedAt).toBeUndefined();
-  expect(getUploadJobs(store).getAllRows()).toEqual([]);
+describe('when the file of an uploaded clip was removed before its job', () => {
+  async function restartQueue() {
+    const upload = await createQueuedUpload();
+    const { startQueue, fileSystem, store, getClip } = upload;
+    store.clips.updateRecord(getClip().id, { uploadState: 'done' });
+    fileSystem.files.clear();
+    await startQueue();
+    return upload;
+  }
+
+  it('keeps the clip', async () => {
+    const { getClip } = await restartQueue();
+    expect(getClip().deletedAt).toBeUndefined();
+  });
+
+  it('removes the job', async () => {
+    const { store } = await restartQueue();
+    expect(getUploadJobs(store).getAllRows()).toEqual([]);
+  });
 });
 
 it('finishes an upload that was in progress when the queue restarted', async () => {
