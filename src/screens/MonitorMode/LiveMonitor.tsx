@@ -63,7 +63,7 @@ export function LiveMonitor(): ReactElement {
         {device.hasRecordingFailed && (
           <MonitorNote
             icon={CircleAlert}
-            message="The last session wasn’t fully recorded. Check this phone for free space."
+            message="The last session wasn’t fully recorded. Check this phone’s camera and free space."
           />
         )}
         <MicrophoneNote />
